@@ -1,0 +1,3 @@
+export async function startFakeOidcProvider() {
+  return { settings: {}, async stop() {} };
+}

@@ -1,0 +1,3 @@
+export async function startFakePaymentGateway() {
+  return { settings: {}, async stop() {} };
+}

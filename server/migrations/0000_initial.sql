@@ -1,0 +1,247 @@
+CREATE TYPE "public"."booking_status" AS ENUM('confirmed', 'in_house', 'checked_out', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."check_in_status" AS ENUM('submitted', 'confirmed', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('stay', 'message', 'order', 'activity', 'campaign', 'staff_task', 'alert');--> statement-breakpoint
+CREATE TYPE "public"."pms_event_type" AS ENUM('checkin.confirmed', 'order.paid', 'order.refunded', 'deal.granted', 'note.created');--> statement-breakpoint
+CREATE TYPE "public"."pms_sync_status" AS ENUM('pending', 'synced', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."staff_role" AS ENUM('staff', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."thread_kind" AS ENUM('hostel', 'staff', 'request', 'activity');--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"pms_booking_id" text,
+	"reference" text NOT NULL,
+	"channel_reference" text,
+	"surname" text NOT NULL,
+	"first_name" text,
+	"full_name" text,
+	"search_name" text NOT NULL,
+	"arrival" date NOT NULL,
+	"departure" date NOT NULL,
+	"room" text,
+	"guest_count" integer,
+	"status" "booking_status" NOT NULL,
+	"pms_updated_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"full_name" text NOT NULL,
+	"encrypted_birth_date" text NOT NULL,
+	"nationality" char(2) NOT NULL,
+	"doc_type" "document_type" NOT NULL,
+	"encrypted_doc_number" text NOT NULL,
+	"arrival_time" text NOT NULL,
+	"terms_accepted" boolean NOT NULL,
+	"status" "check_in_status" NOT NULL,
+	"reject_reason" text,
+	"check_in_qr_code" text,
+	"reviewed_by" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hostels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"currency" char(3) NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"review_url" text,
+	"cover_image_url" text,
+	"address" text,
+	"phone" text,
+	"contact_email" text,
+	"check_in_time" text DEFAULT '14:00' NOT NULL,
+	"check_out_time" text DEFAULT '11:00' NOT NULL,
+	"wifi_name" text,
+	"wifi_password" text,
+	"house_guide_sections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"terms" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid,
+	"full_jpeg" "bytea" NOT NULL,
+	"list_jpeg" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"subject_user_id" uuid,
+	"kind" "notification_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pms_connections" (
+	"hostel_id" uuid PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone,
+	"last_error_code" text
+);
+--> statement-breakpoint
+CREATE TABLE "pms_sync_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"stay_id" uuid,
+	"event_type" "pms_event_type" NOT NULL,
+	"source_id" uuid NOT NULL,
+	"encrypted_payload" text,
+	"status" "pms_sync_status" DEFAULT 'pending' NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"last_error_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"synced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "join_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"hostel_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" "staff_role" NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"user_id" uuid NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"role" "staff_role" NOT NULL,
+	CONSTRAINT "memberships_user_id_hostel_id_pk" PRIMARY KEY("user_id","hostel_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" "thread_kind" NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid,
+	"latest_sequence" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"campaigns_enabled" boolean DEFAULT true NOT NULL,
+	"community_rules_accepted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pms_connections" ADD CONSTRAINT "pms_connections_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_tokens" ADD CONSTRAINT "join_tokens_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_tokens" ADD CONSTRAINT "join_tokens_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stays" ADD CONSTRAINT "stays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stays" ADD CONSTRAINT "stays_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stays" ADD CONSTRAINT "stays_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_hostel_id_pms_booking_id_index" ON "bookings" USING btree ("hostel_id","pms_booking_id");--> statement-breakpoint
+CREATE INDEX "bookings_reference_index" ON "bookings" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "bookings_channel_reference_index" ON "bookings" USING btree ("channel_reference");--> statement-breakpoint
+CREATE INDEX "bookings_hostel_id_arrival_id_index" ON "bookings" USING btree ("hostel_id","arrival","id");--> statement-breakpoint
+CREATE INDEX "bookings_hostel_id_departure_index" ON "bookings" USING btree ("hostel_id","departure");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_stay_id_index" ON "check_ins" USING btree ("stay_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" USING btree ("hostel_id","check_in_qr_code");--> statement-breakpoint
+CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USING btree ("hostel_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "images_stay_id_index" ON "images" USING btree ("stay_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pms_sync_items_source_id_event_type_index" ON "pms_sync_items" USING btree ("source_id","event_type");--> statement-breakpoint
+CREATE INDEX "pms_sync_items_hostel_id_status_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "pms_sync_items_hostel_id_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pms_sync_items_stay_id_index" ON "pms_sync_items" USING btree ("stay_id");--> statement-breakpoint
+CREATE INDEX "pms_sync_items_next_attempt_at_index" ON "pms_sync_items" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "join_tokens_booking_id_index" ON "join_tokens" USING btree ("booking_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stays_booking_id_user_id_index" ON "stays" USING btree ("booking_id","user_id");--> statement-breakpoint
+CREATE INDEX "stays_user_id_index" ON "stays" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "stays_hostel_id_index" ON "stays" USING btree ("hostel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_email_hostel_id_index" ON "invites" USING btree ("email","hostel_id");--> statement-breakpoint
+CREATE INDEX "invites_hostel_id_index" ON "invites" USING btree ("hostel_id");--> statement-breakpoint
+CREATE INDEX "memberships_hostel_id_index" ON "memberships" USING btree ("hostel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

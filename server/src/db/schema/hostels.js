@@ -1,0 +1,30 @@
+import {
+  char,
+  doublePrecision,
+  jsonb,
+  pgTable,
+  text,
+} from "drizzle-orm/pg-core";
+import { instant, primaryId } from "../columns.js";
+
+export const hostels = pgTable("hostels", {
+  id: primaryId(),
+  name: text().notNull(),
+  timezone: text().notNull(),
+  currency: char({ length: 3 }).notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  reviewUrl: text(),
+  coverImageUrl: text(),
+  address: text(),
+  phone: text(),
+  contactEmail: text(),
+  checkInTime: text().notNull().default("14:00"),
+  checkOutTime: text().notNull().default("11:00"),
+  wifiName: text(),
+  wifiPassword: text(),
+  // [{ title, body }]
+  houseGuideSections: jsonb().notNull().default([]),
+  terms: text(),
+  createdAt: instant().notNull(),
+});

@@ -1,0 +1,36 @@
+import { sql } from "drizzle-orm";
+import { createDb } from "./pool.js";
+
+const commitCallbacksByTransaction = new WeakMap();
+
+/**
+ * Runs `callback(tx)` in a READ COMMITTED transaction. The callback must query through `tx` only:
+ * a query on the pool can wait forever for a connection that other transactions hold.
+ * Drizzle's `db.transaction` is not used on the pool, because it leaks the connection when BEGIN fails.
+ */
+export async function runTransaction(db, callback) {
+  const commitCallbacks = [];
+  const client = await db.$client.connect();
+
+  const result = await createDb(client)
+    .transaction((tx) => {
+      commitCallbacksByTransaction.set(tx, commitCallbacks);
+      return callback(tx);
+    })
+    .finally(() => client.release());
+
+  commitCallbacks.forEach((commitCallback) => commitCallback());
+  return result;
+}
+
+/** Calls the synchronous `callback` once `tx` has committed, and never after a rollback. */
+export function runAfterCommit(tx, callback) {
+  commitCallbacksByTransaction.get(tx).push(callback);
+}
+
+/** Serializes the transactions that pass the same `key`. For cases with no row to lock. */
+export async function acquireAdvisoryLock(tx, key) {
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+  );
+}

@@ -1,0 +1,17 @@
+import { runAfterCommit } from "../../db/transaction.js";
+import { getStaffRoom } from "../../realtime/rooms.js";
+import { listBookingUserIds } from "../access/access.service.js";
+
+/** Runs in the transaction that changed the dates, status or other fields of `bookingIds`. */
+export async function propagateBookingChanges(
+  context,
+  tx,
+  { hostelId, bookingIds },
+) {
+  const guestUserIds = await listBookingUserIds(tx, bookingIds);
+
+  runAfterCommit(tx, () => {
+    context.realtime.refreshAccess(guestUserIds);
+    context.realtime.invalidateTags(getStaffRoom(hostelId), ["bookings"]);
+  });
+}

@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { CalendarDate } from "../../http/schemas.js";
+
+export const Dashboard = z
+  .object({
+    today: CalendarDate,
+    arrivalCount: z.int(),
+    pendingCheckInCount: z.int(),
+    pms: z.object({
+      isConnected: z.boolean(),
+      pendingCount: z.int(),
+      failedCount: z.int(),
+      syncedTodayCount: z.int(),
+    }),
+  })
+  .meta({ id: "Dashboard" });

@@ -1,0 +1,132 @@
+import { and, eq } from "drizzle-orm";
+import { bookings } from "../../db/schema/bookings.js";
+import { stays } from "../../db/schema/stays.js";
+import { runAfterCommit, runTransaction } from "../../db/transaction.js";
+import { ConflictError, ForbiddenError } from "../../http/errors.js";
+import { getStaffRoom, getUserRoom } from "../../realtime/rooms.js";
+import { listBookingUserIds } from "../access/access.service.js";
+import { notifyUsers } from "../notifications/notifications.service.js";
+import { createThread } from "../threads/threads.service.js";
+import {
+  findBookingByJoinToken,
+  findBookingByReference,
+} from "./bookingLookup.js";
+import { loadStay } from "./stays.service.js";
+
+export async function insertStay(
+  { clock },
+  tx,
+  { userId, hostelId, bookingId },
+) {
+  const [stay] = await tx
+    .insert(stays)
+    .values({ userId, hostelId, bookingId, joinedAt: clock.now() })
+    .returning();
+  await createThread(tx, {
+    id: stay.id,
+    kind: "staff",
+    hostelId,
+    stayId: stay.id,
+  });
+  return stay;
+}
+
+async function restoreStay(tx, stayId) {
+  const [stay] = await tx
+    .update(stays)
+    .set({ removedAt: null })
+    .where(eq(stays.id, stayId))
+    .returning();
+  return stay;
+}
+
+async function announceJoin(context, tx, { user, booking, companionUserIds }) {
+  await notifyUsers(context, tx, {
+    userIds: companionUserIds,
+    hostelId: booking.hostelId,
+    kind: "stay",
+    messageKey: "arrival.companionJoined",
+    values: {
+      displayName: user.displayName,
+      reference: booking.reference,
+      context: user.displayName ? undefined : "unnamed",
+    },
+    target: { type: "booking", id: booking.id },
+    subjectUserId: user.id,
+  });
+
+  runAfterCommit(tx, () => {
+    context.realtime.refreshAccess([user.id]);
+    context.realtime.invalidateTags(companionUserIds.map(getUserRoom), ["me"]);
+    context.realtime.invalidateTags(getStaffRoom(booking.hostelId), [
+      "bookings",
+    ]);
+  });
+}
+
+async function addGuestToBooking(
+  context,
+  tx,
+  { user, bookingId, isApprovedByStaff },
+) {
+  // Without the lock, two guests could both see one free guest slot and both join.
+  const [booking] = await tx
+    .select()
+    .from(bookings)
+    .where(eq(bookings.id, bookingId))
+    .for("no key update");
+
+  const [existingStay] = await tx
+    .select()
+    .from(stays)
+    .where(and(eq(stays.bookingId, bookingId), eq(stays.userId, user.id)));
+  if (existingStay && !existingStay.removedAt) {
+    return existingStay;
+  }
+  if (existingStay && !isApprovedByStaff) {
+    throw new ForbiddenError(
+      "STAY_REMOVED",
+      `Staff removed userId=${user.id}; rejoining needs a joinToken from staff`,
+    );
+  }
+
+  const companionUserIds = await listBookingUserIds(tx, [bookingId]);
+  if (
+    booking.guestCount !== null &&
+    companionUserIds.length >= booking.guestCount
+  ) {
+    throw new ConflictError(
+      "BOOKING_FULL",
+      `bookingId=${bookingId} reached guestCount=${booking.guestCount}`,
+    );
+  }
+
+  await announceJoin(context, tx, { user, booking, companionUserIds });
+  if (existingStay) {
+    return restoreStay(tx, existingStay.id);
+  }
+  return insertStay(context, tx, {
+    userId: user.id,
+    hostelId: booking.hostelId,
+    bookingId,
+  });
+}
+
+/** Joining a booking again returns the existing stay. */
+export async function joinStay(context, { caller, joinToken, ...lookup }) {
+  const booking = joinToken
+    ? await findBookingByJoinToken(context, joinToken)
+    : await findBookingByReference(context, {
+        userId: caller.userId,
+        ...lookup,
+      });
+
+  const stay = await runTransaction(context.db, (tx) =>
+    addGuestToBooking(context, tx, {
+      user: caller.user,
+      bookingId: booking.id,
+      isApprovedByStaff: booking.isApprovedByStaff,
+    }),
+  );
+  return loadStay(context, stay.id);
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { staffRole } from "../../db/schema/team.js";
+import { Email, Id, Instant } from "../../http/schemas.js";
+
+export const StaffRole = z.enum(staffRole.enumValues);
+
+export const InviteInput = z.object({
+  id: Id.optional(),
+  hostelId: Id,
+  email: Email,
+  role: StaffRole,
+});
+
+export const Invite = z
+  .object({
+    id: Id,
+    hostelId: Id,
+    email: z.string(),
+    role: StaffRole,
+    expiresAt: Instant,
+    acceptedAt: Instant.nullable(),
+  })
+  .meta({ id: "Invite" });

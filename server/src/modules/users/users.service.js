@@ -1,0 +1,33 @@
+import { eq } from "drizzle-orm";
+import { users } from "../../db/schema/users.js";
+import { runTransaction } from "../../db/transaction.js";
+import { setPushToken } from "./sessions.service.js";
+
+export async function findUserByEmail(db, email) {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+/** `locale` applies only to a new user. */
+export async function findOrCreateUser({ clock }, tx, { email, locale }) {
+  await tx
+    .insert(users)
+    .values({ email, locale, createdAt: clock.now() })
+    .onConflictDoNothing();
+  return findUserByEmail(tx, email);
+}
+
+export function updateUser(
+  context,
+  { caller, pushToken = caller.pushToken, ...changes },
+) {
+  return runTransaction(context.db, async (tx) => {
+    if (Object.keys(changes).length > 0) {
+      await tx.update(users).set(changes).where(eq(users.id, caller.userId));
+    }
+    if (pushToken !== caller.pushToken) {
+      await setPushToken(context, tx, { caller, pushToken });
+    }
+    return { ...caller.user, ...changes, pushToken };
+  });
+}

@@ -1,0 +1,151 @@
+import { sql } from "drizzle-orm";
+import { expect, test } from "vitest";
+import { createHttpPmsAdapter } from "../../src/adapters/pmsAdapter.js";
+import { createConfirmedCheckIn } from "../factories/checkIns.js";
+import { connectFakePms, createHostel } from "../factories/hostels.js";
+import { createGuest } from "../factories/stays.js";
+import { server } from "../support/testServer.js";
+
+async function queueCheckIn(hostel) {
+  await createConfirmedCheckIn(
+    hostel,
+    await createGuest(hostel, { booking: { reference: "HH1001" } }),
+  );
+  await server.runJobs();
+}
+
+async function queueCheckInWithPmsDown() {
+  const hostel = await createHostel(server);
+  const pms = await connectFakePms(hostel);
+  pms.isDown = true;
+  await queueCheckIn(hostel);
+  return { hostel, pms };
+}
+
+async function runJobsAfter(delaysMinutes) {
+  for (const minutes of delaysMinutes) {
+    await server.advanceTime({ minutes });
+    await server.runJobs();
+  }
+}
+
+async function getSyncItem(hostel) {
+  const { body } = await hostel.manager.get("/pms-sync-items", {
+    hostelId: hostel.id,
+  });
+  return body.items[0];
+}
+
+test("the PMS receives a confirmed check-in as a signed event", async () => {
+  const hostel = await createHostel(server);
+  const pms = await connectFakePms(hostel);
+
+  await queueCheckIn(hostel);
+
+  expect(pms.events).toMatchObject([
+    {
+      type: "checkin.confirmed",
+      data: { reference: "HH1001", pmsBookingId: null, docNumber: "XDB482913" },
+    },
+  ]);
+  expect((await getSyncItem(hostel)).status).toBe("synced");
+});
+
+test("an item is still pending 320 minutes after it was queued", async () => {
+  const { hostel } = await queueCheckInWithPmsDown();
+
+  await runJobsAfter([1, 5, 15, 60, 239]);
+
+  expect(await getSyncItem(hostel)).toMatchObject({
+    status: "pending",
+    attemptCount: 5,
+  });
+});
+
+test("an item fails 321 minutes after it was queued", async () => {
+  const { hostel } = await queueCheckInWithPmsDown();
+
+  await runJobsAfter([1, 5, 15, 60, 240]);
+
+  expect(await getSyncItem(hostel)).toMatchObject({
+    status: "failed",
+    attemptCount: 6,
+    lastErrorCode: "PMS_SERVER_ERROR",
+  });
+});
+
+test("retries keep the webhook-id", async () => {
+  const { hostel, pms } = await queueCheckInWithPmsDown();
+
+  await runJobsAfter([1, 5]);
+
+  const { id } = await getSyncItem(hostel);
+  expect(pms.attempts).toEqual([id, id, id]);
+});
+
+test("a manual retry delivers a failed item", async () => {
+  const { hostel, pms } = await queueCheckInWithPmsDown();
+  await runJobsAfter([1, 5, 15, 60, 240]);
+  pms.isDown = false;
+
+  await hostel.manager.post(
+    `/pms-sync-items/${(await getSyncItem(hostel)).id}/retry`,
+  );
+  await server.runJobs();
+
+  expect((await getSyncItem(hostel)).status).toBe("synced");
+});
+
+test("an item uses no attempt while no PMS is connected", async () => {
+  const hostel = await createHostel(server);
+  await queueCheckIn(hostel);
+
+  await server.advanceTime({ hours: 12 });
+  await server.runCronJobs();
+
+  expect(await getSyncItem(hostel)).toMatchObject({
+    status: "pending",
+    attemptCount: 0,
+  });
+});
+
+test("waiting items go out when a PMS is connected", async () => {
+  const hostel = await createHostel(server);
+  await queueCheckIn(hostel);
+
+  const pms = await connectFakePms(hostel);
+  await server.runJobs();
+
+  expect(pms.events).toHaveLength(1);
+});
+
+test("the cron delivers an item whose job was lost", async () => {
+  const hostel = await createHostel(server);
+  const pms = await connectFakePms(hostel);
+  await createConfirmedCheckIn(hostel, await createGuest(hostel));
+  await server.db.execute(
+    sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+  );
+
+  await server.runCronJobs();
+
+  expect(pms.events).toHaveLength(1);
+});
+
+test.each(["http", "https"])(
+  "the adapter sends nothing over %s to a loopback address that is not listed",
+  async (protocol) => {
+    const pms = await connectFakePms(await createHostel(server));
+    const adapter = createHttpPmsAdapter({ pmsAllowedIps: [] });
+
+    const result = await adapter.sendEvent({
+      url: pms.url.replace("http", protocol),
+      secret: pms.secret,
+      eventId: "event_1",
+      event: {},
+    });
+
+    expect(result).toEqual({ errorCode: "PMS_URL_NOT_ALLOWED" });
+    expect(pms.attempts).toEqual([]);
+  },
+);
