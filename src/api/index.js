@@ -1,0 +1,2 @@
+export * from "./generated/endpoints";
+export { api } from "./generated/pagedEndpoints";

@@ -1,0 +1,13 @@
+import { io } from "socket.io-client";
+
+const MAX_RECONNECT_DELAY_MS = 10_000;
+
+/** Connects, and reconnects with exponential backoff. */
+export function openSocket({ apiUrl, token }) {
+  return io(apiUrl, {
+    transports: ["websocket"],
+    auth: { token },
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+  });
+}

@@ -1,0 +1,59 @@
+import { StyleSheet } from "react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { tones } from "@assets/colors";
+import { spacing } from "@assets/scales";
+import { useAnnouncement } from "@hooks/useAnnouncement";
+import AppText from "./AppText";
+import Card from "./Card";
+import Column from "./Column";
+import Icon from "./Icon";
+
+const DEFAULT_ICONS = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+/** An inline message. `action` is an element after the text, such as a TextButton. */
+const Notice = ({
+  tone = "info",
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+}) => {
+  const color = tones[tone].foreground;
+  const isError = tone === "error";
+  useAnnouncement(isError ? (title ?? message) : null);
+
+  return (
+    <Card
+      tone={tone}
+      role={isError ? "alert" : undefined}
+      style={[styles.notice, action && styles.withAction]}
+    >
+      <Icon icon={icon} color={color} />
+      <Column isFlexible>
+        {Boolean(title) && (
+          <AppText weight="bold" color={color}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(message) && <AppText color={color}>{message}</AppText>}
+      </Column>
+      {action}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: "row", padding: spacing.md },
+  withAction: { alignItems: "center" },
+});
+
+export default Notice;

@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+const ApiUrlContext = createContext(null);
+
+export default ApiUrlContext;

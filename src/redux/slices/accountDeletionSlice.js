@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const accountDeletionSlice = createSlice({
+  name: "accountDeletion",
+  initialState: {},
+  reducers: {},
+});

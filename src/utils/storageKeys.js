@@ -1,0 +1,16 @@
+const storageKeys = {
+  // In Keychain or Keystore.
+  session: "session",
+  secureDrafts: "secureDrafts",
+  accountDeletion: "accountDeletion",
+
+  // In AsyncStorage.
+  hasLaunched: "hasLaunched",
+  preferences: "preferences",
+  drafts: "drafts",
+  apiCache: "apiCache",
+  outbox: "outbox",
+  notifications: "notifications",
+};
+
+export default storageKeys;
