@@ -1,0 +1,3 @@
+const HomeAnnouncements = () => null;
+
+export default HomeAnnouncements;

@@ -1,0 +1,3 @@
+const HomeExtrasSection = () => null;
+
+export default HomeExtrasSection;

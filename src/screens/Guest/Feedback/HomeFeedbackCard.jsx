@@ -1,0 +1,3 @@
+const HomeFeedbackCard = () => null;
+
+export default HomeFeedbackCard;

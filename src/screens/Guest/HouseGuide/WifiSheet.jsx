@@ -1,0 +1,3 @@
+const WifiSheet = () => null;
+
+export default WifiSheet;

@@ -1,0 +1,3 @@
+const InboxPrefetch = () => null;
+
+export default InboxPrefetch;

@@ -1,0 +1,3 @@
+const LocalPrefetch = () => null;
+
+export default LocalPrefetch;

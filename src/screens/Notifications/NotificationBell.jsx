@@ -1,0 +1,3 @@
+const NotificationBell = () => null;
+
+export default NotificationBell;

@@ -1,0 +1,3 @@
+const NotificationsDeniedBanner = () => null;
+
+export default NotificationsDeniedBanner;

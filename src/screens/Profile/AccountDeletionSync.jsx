@@ -1,0 +1,3 @@
+const AccountDeletionSync = () => null;
+
+export default AccountDeletionSync;

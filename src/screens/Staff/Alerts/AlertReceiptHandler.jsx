@@ -1,0 +1,3 @@
+const AlertReceiptHandler = () => null;
+
+export default AlertReceiptHandler;

@@ -1,0 +1,3 @@
+const DashboardAlerts = () => null;
+
+export default DashboardAlerts;

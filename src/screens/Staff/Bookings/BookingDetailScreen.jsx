@@ -1,0 +1,144 @@
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import { useGetBookingQuery, useUpdateBookingStatusMutation } from "@api";
+import Avatar from "@components/Avatar";
+import ListRow from "@components/ListRow";
+import Notice from "@components/Notice";
+import PersonHeader from "@components/PersonHeader";
+import RowGroup from "@components/RowGroup";
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import SectionHeader from "@components/SectionHeader";
+import ConfirmSheet from "@components/sheets/ConfirmSheet";
+import DetailSkeleton from "@components/states/DetailSkeleton";
+import QueryContent from "@components/states/QueryContent";
+import { useSheet } from "@hooks/useSheet";
+import routeNames from "@utils/routeNames";
+import CheckInStatusBadge from "../CheckIns/CheckInStatusBadge";
+import BookingCard from "./BookingCard";
+import { getBookingName } from "./BookingRow";
+import BookingStatusBadge from "./BookingStatusBadge";
+import BookingStatusButton from "./BookingStatusButton";
+
+const GuestList = ({ guests }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (guests.length === 0) {
+    return <Notice tone="neutral" message={t("booking.noGuests")} />;
+  }
+  return (
+    <RowGroup>
+      {guests.map(({ stayId, displayName, checkInStatus }) => (
+        <ListRow
+          key={stayId}
+          leading={<Avatar name={displayName} />}
+          title={displayName}
+          trailing={<CheckInStatusBadge status={checkInStatus} />}
+          onPress={() =>
+            navigation.navigate(routeNames.guestDetail, { stayId })
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+};
+
+const BookingActions = ({
+  booking: { id: bookingId, reference, status, pmsBookingId },
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [updateBookingStatus] = useUpdateBookingStatusMutation();
+  const cancelSheet = useSheet();
+  // A booking from the PMS is cancelled there.
+  const isCancellable = status === "confirmed" && !pmsBookingId;
+
+  return (
+    <>
+      <RowGroup>
+        {status !== "cancelled" && (
+          <ListRow
+            icon={QrCodeIcon}
+            title={t("booking.showJoinQr")}
+            onPress={() =>
+              navigation.navigate(routeNames.joinQr, { bookingId, reference })
+            }
+          />
+        )}
+        <ListRow
+          icon={NotebookPen}
+          title={t("booking.notes")}
+          onPress={() =>
+            navigation.navigate(routeNames.bookingNotes, { bookingId })
+          }
+        />
+        {isCancellable && (
+          <ListRow
+            icon={CalendarX}
+            title={t("booking.cancel")}
+            color="error"
+            trailing={null}
+            onPress={cancelSheet.open}
+          />
+        )}
+      </RowGroup>
+      <ConfirmSheet
+        sheet={cancelSheet}
+        title={t("booking.cancelTitle", { reference })}
+        message={t("booking.cancelMessage")}
+        confirmTitle={t("booking.cancel")}
+        cancelTitle={t("booking.keep")}
+        onConfirm={() =>
+          updateBookingStatus({
+            id: bookingId,
+            body: { status: "cancelled" },
+          }).unwrap()
+        }
+      />
+    </>
+  );
+};
+
+const BookingDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const bookingQuery = useGetBookingQuery({ id: route.params.bookingId });
+
+  return (
+    <Screen
+      title={t("booking.title")}
+      footer={
+        bookingQuery.currentData && (
+          <BookingStatusButton booking={bookingQuery.currentData} />
+        )
+      }
+    >
+      <ScreenScrollView onRefresh={bookingQuery.refetch}>
+        <QueryContent query={bookingQuery} skeleton={<DetailSkeleton />}>
+          {(booking) => (
+            <>
+              <PersonHeader
+                name={getBookingName(booking)}
+                subtitle={t(
+                  booking.pmsBookingId
+                    ? "booking.fromPms"
+                    : "booking.addedByStaff",
+                )}
+                trailing={<BookingStatusBadge status={booking.status} />}
+              />
+              <BookingCard booking={booking} />
+              <SectionHeader title={t("booking.guests")} />
+              <GuestList guests={booking.guests} />
+              <BookingActions booking={booking} />
+            </>
+          )}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default BookingDetailScreen;

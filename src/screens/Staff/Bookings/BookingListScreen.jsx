@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import Plus from "lucide-react-native/icons/plus";
+import { api } from "@api";
+import { spacing } from "@assets/scales";
+import ChipGroup from "@components/ChipGroup";
+import IconButton from "@components/IconButton";
+import Screen from "@components/screen/Screen";
+import SearchBox from "@components/SearchBox";
+import EmptyState from "@components/states/EmptyState";
+import QueryList from "@components/states/QueryList";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { useDebouncedValue } from "@hooks/useDebouncedValue";
+import { usePagedQuery } from "@hooks/usePagedQuery";
+import routeNames from "@utils/routeNames";
+import BookingRow from "./BookingRow";
+
+const FILTERS = [
+  "arriving_today",
+  "in_house",
+  "departing_today",
+  "upcoming",
+  "all",
+];
+
+const BookingListScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const [selectedFilter, setSelectedFilter] = useState("arriving_today");
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  // A search covers every booking.
+  const filter = search ? "all" : selectedFilter;
+  const bookingsQuery = usePagedQuery(api.endpoints.listBookingsPages, {
+    hostelId: useCurrentHostel().id,
+    filter,
+    search,
+  });
+  const filterOptions = FILTERS.map((value) => ({
+    value,
+    label: t(`bookingList.filters.${value}`),
+  }));
+
+  const openManualBooking = () => navigation.navigate(routeNames.manualBooking);
+
+  return (
+    <Screen
+      title={t("bookingList.title")}
+      headerActions={
+        <IconButton
+          icon={Plus}
+          label={t("manualBooking.title")}
+          variant="primary"
+          onPress={openManualBooking}
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchBox
+          label={t("bookingList.search")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {!search && (
+        <ChipGroup
+          label={t("common.filter")}
+          options={filterOptions}
+          value={filter}
+          onChange={setSelectedFilter}
+        />
+      )}
+      <QueryList
+        query={bookingsQuery}
+        emptyState={
+          <EmptyState
+            image="emptySearch"
+            title={t(
+              search ? "bookingList.noMatchTitle" : "bookingList.emptyTitle",
+            )}
+            message={t("bookingList.emptyMessage")}
+            action={{
+              title: t("manualBooking.title"),
+              onPress: openManualBooking,
+            }}
+          />
+        }
+        renderItem={({ item }) => (
+          <BookingRow
+            booking={item}
+            isArrivingToday={filter === "arriving_today"}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
+
+export default BookingListScreen;

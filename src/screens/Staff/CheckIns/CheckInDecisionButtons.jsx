@@ -1,0 +1,77 @@
+import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { useConfirmCheckInMutation, useRejectCheckInMutation } from "@api";
+import Button from "@components/Button";
+import FormSheet from "@components/form/FormSheet";
+import TextField from "@components/form/TextField";
+import Row from "@components/Row";
+import { useApiForm } from "@hooks/useApiForm";
+import { useSheet } from "@hooks/useSheet";
+import { showSuccessToast } from "@utils/toasts";
+
+const CheckInDecisionButtons = ({ checkIn: { id, fullName }, onDecided }) => {
+  const { t } = useTranslation();
+  const [confirmCheckIn] = useConfirmCheckInMutation();
+  const [rejectCheckIn] = useRejectCheckInMutation();
+  const rejectSheet = useSheet();
+
+  const rejectForm = useApiForm({
+    draftKey: `rejectCheckIn:${id}`,
+    // A reason can quote the document number.
+    isDraftSecure: true,
+    defaultValues: { rejectReason: "" },
+    async onSubmit(body) {
+      await rejectCheckIn({ id, body }).unwrap();
+      rejectSheet.close();
+      showSuccessToast(t("checkInReview.rejected", { name: fullName }));
+      onDecided();
+    },
+  });
+
+  async function handleConfirm() {
+    await confirmCheckIn({ id }).unwrap();
+    showSuccessToast(t("checkInReview.confirmed", { name: fullName }));
+    onDecided();
+  }
+
+  return (
+    <Row gap="sm">
+      <Button
+        title={t("checkInReview.reject")}
+        variant="secondary"
+        requiresConnection
+        onPress={rejectSheet.open}
+        style={styles.rejectButton}
+      />
+      <Button
+        title={t("checkInReview.confirm")}
+        requiresConnection
+        onPress={handleConfirm}
+        style={styles.confirmButton}
+      />
+      <FormSheet
+        sheet={rejectSheet}
+        form={rejectForm}
+        title={t("checkInReview.rejectTitle")}
+        submitTitle={t("checkInReview.rejectSubmit")}
+      >
+        <TextField
+          name="rejectReason"
+          label={t("checkInReview.reason")}
+          description={t("checkInReview.reasonVisibility", { name: fullName })}
+          isRequired
+          multiline
+          maxLength={300}
+          autoFocus
+        />
+      </FormSheet>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  rejectButton: { flex: 2 },
+  confirmButton: { flex: 3 },
+});
+
+export default CheckInDecisionButtons;

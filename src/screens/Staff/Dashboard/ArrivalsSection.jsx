@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import sortBy from "lodash/sortBy";
+import Luggage from "lucide-react-native/icons/luggage";
+import { useListBookingsQuery } from "@api";
+import Column from "@components/Column";
+import Notice from "@components/Notice";
+import RowGroup from "@components/RowGroup";
+import SectionHeader from "@components/SectionHeader";
+import QueryContent from "@components/states/QueryContent";
+import RowListSkeleton from "@components/states/RowListSkeleton";
+import { useCurrentHostel } from "@hooks/useAccount";
+import routeNames from "@utils/routeNames";
+import BookingRow, { getArrivalTime } from "../Bookings/BookingRow";
+
+const MAX_ROW_COUNT = 8;
+const MAX_PAGE_SIZE = 200;
+
+const hasArrived = (booking) => booking.status !== "confirmed";
+
+/** Lists the guests who are expected next. */
+const ArrivalsSection = ({ arrivalCount }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const arrivalsQuery = useListBookingsQuery({
+    hostelId: useCurrentHostel().id,
+    filter: "arriving_today",
+    limit: MAX_PAGE_SIZE,
+  });
+
+  if (arrivalCount === 0) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Luggage}
+        message={t("dashboard.noArrivals")}
+      />
+    );
+  }
+  return (
+    <Column gap="xs">
+      <SectionHeader
+        title={t("bookingList.filters.arriving_today")}
+        actionTitle={t("dashboard.allArrivals", { total: arrivalCount })}
+        onActionPress={() => navigation.navigate(routeNames.bookingList)}
+      />
+      <QueryContent
+        query={arrivalsQuery}
+        skeleton={<RowListSkeleton rowCount={3} />}
+      >
+        {({ items }) => (
+          <RowGroup isPlain>
+            {sortBy(items, [hasArrived, getArrivalTime])
+              .slice(0, MAX_ROW_COUNT)
+              .map((booking) => (
+                <BookingRow
+                  key={booking.id}
+                  booking={booking}
+                  isArrivingToday
+                />
+              ))}
+          </RowGroup>
+        )}
+      </QueryContent>
+    </Column>
+  );
+};
+
+export default ArrivalsSection;

@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import Column from "@components/Column";
+import IconButton from "@components/IconButton";
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import QueryContent from "@components/states/QueryContent";
+import RowListSkeleton from "@components/states/RowListSkeleton";
+import Skeleton from "@components/states/Skeleton";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { useRefreshAll } from "@hooks/useRefreshAll";
+import AvatarButton from "@screens/common/AvatarButton";
+import NotificationBell from "@screens/Notifications/NotificationBell";
+import NotificationsDeniedBanner from "@screens/Notifications/NotificationsDeniedBanner";
+import { formatStayDate, getLocalDate } from "@utils/dates";
+import routeNames from "@utils/routeNames";
+import { joinDetails } from "@utils/text";
+import DashboardAlerts from "../Alerts/DashboardAlerts";
+import ArrivalsSection from "./ArrivalsSection";
+import DashboardTiles from "./DashboardTiles";
+import { useDashboardQuery } from "./useDashboardQuery";
+
+const DashboardSkeleton = () => (
+  <Column gap="xl">
+    <Skeleton height={148} />
+    <RowListSkeleton rowCount={4} />
+  </Column>
+);
+
+const DashboardScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const hostel = useCurrentHostel();
+  const dashboardQuery = useDashboardQuery();
+  const refreshAll = useRefreshAll();
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon={ScanLine}
+        label={t("checkInQrScanner.title")}
+        variant="primary"
+        onPress={() => navigation.navigate(routeNames.checkInQrScanner)}
+      />
+      <NotificationBell />
+      <AvatarButton />
+    </>
+  );
+
+  return (
+    <Screen
+      hasLargeTitle
+      title={t("dashboard.title")}
+      overline={joinDetails([
+        hostel.name,
+        formatStayDate(getLocalDate(hostel.timezone)),
+      ])}
+      headerActions={headerActions}
+    >
+      <ScreenScrollView onRefresh={refreshAll}>
+        <NotificationsDeniedBanner />
+        <DashboardAlerts />
+        <QueryContent query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+          {(dashboard) => (
+            <>
+              <DashboardTiles dashboard={dashboard} />
+              <ArrivalsSection arrivalCount={dashboard.arrivalCount} />
+            </>
+          )}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default DashboardScreen;

@@ -1,0 +1,6 @@
+import { useGetDashboardQuery } from "@api";
+import { useCurrentHostel } from "@hooks/useAccount";
+
+export function useDashboardQuery() {
+  return useGetDashboardQuery({ hostelId: useCurrentHostel().id });
+}

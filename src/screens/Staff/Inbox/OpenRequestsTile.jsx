@@ -1,0 +1,3 @@
+const OpenRequestsTile = () => null;
+
+export default OpenRequestsTile;

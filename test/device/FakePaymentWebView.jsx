@@ -1,0 +1,3 @@
+const FakePaymentWebView = () => null;
+
+export default FakePaymentWebView;

@@ -1,0 +1,3 @@
+const FakeStreetMap = () => null;
+
+export default FakeStreetMap;
