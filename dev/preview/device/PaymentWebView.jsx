@@ -1,0 +1,3 @@
+const PaymentWebView = () => null;
+
+export default PaymentWebView;

@@ -1,0 +1,3 @@
+const StreetMap = () => null;
+
+export default StreetMap;

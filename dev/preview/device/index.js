@@ -1,0 +1,43 @@
+import packageInfo from "../../../package.json";
+import { backgroundFetch } from "./backgroundFetch";
+import { createConnectivity } from "./connectivity";
+import { filePicker } from "./filePicker";
+import { links } from "./links";
+import { location } from "./location";
+import { notifications } from "./notifications";
+import PaymentWebView from "./PaymentWebView";
+import { photoPicker } from "./photoPicker";
+import { platformSignIn } from "./platformSignIn";
+import QrCamera from "./QrCamera";
+import { secureStorage, storage } from "./storage";
+import StreetMap from "./StreetMap";
+
+function findBestLanguage(languages) {
+  return navigator.languages
+    .map((tag) => tag.split("-")[0])
+    .find((language) => languages.includes(language));
+}
+
+/** The browser's stand-ins for the capabilities in src/device/index.js. */
+export function createBrowserDevice() {
+  return {
+    appInfo: { getVersion: () => packageInfo.version },
+    backgroundFetch,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    connectivity: createConnectivity(),
+    filePicker,
+    launchScreen: { hide() {} },
+    links,
+    locale: { findBestLanguage },
+    location,
+    notifications,
+    photoPicker,
+    platformSignIn,
+    secureStorage,
+    shareSheet: { shareText: async (text) => window.prompt("Share", text) },
+    storage,
+    PaymentWebView,
+    QrCamera,
+    StreetMap,
+  };
+}

@@ -1,0 +1,116 @@
+import { createConfirmedCheckIn } from "../server/test/factories/checkIns.js";
+import { createStaff } from "../server/test/factories/hostels.js";
+import { createBooking, createGuest } from "../server/test/factories/stays.js";
+import { expect, test } from "./support/fixtures.js";
+import {
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  scanQrCode,
+} from "./support/phone.js";
+
+async function openBookings(openApp, hostel) {
+  const page = await openApp(await createStaff(hostel));
+  await openTab(page, "Manage");
+  await pressButton(page, /^Bookings/);
+  return page;
+}
+
+test("staff scan a check-in QR code and mark the guest arrived", async ({
+  hostel,
+  openApp,
+}) => {
+  const { checkInQrCode } = await createConfirmedCheckIn(
+    hostel,
+    await createGuest(hostel),
+  );
+  const page = await openApp(await createStaff(hostel));
+  await pressButton(page, "Scan a desk pass");
+  await scanQrCode(page, checkInQrCode);
+
+  await pressButton(page, "Mark arrived");
+
+  await expect(getButton(page, "Mark checked out")).toBeVisible();
+});
+
+test("an unknown typed code shows an error under the field", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openApp(await createStaff(hostel));
+  await pressButton(page, "Scan a desk pass");
+
+  await fillField(page, "Pass code", "AAA AAA");
+  await pressButton(page, "Find guest");
+
+  await expect(getText(page, "No current guest has this pass.")).toBeVisible();
+});
+
+test("a manual booking offers its join QR code", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openBookings(openApp, hostel);
+  await getButton(page, "Add a walk-in").first().click();
+  await fillField(page, "Surname", "Nair");
+
+  await pressButton(page, "Save booking");
+  await pressButton(page, "Show join code");
+
+  await expect(page.getByRole("img", { name: "Join QR code" })).toBeVisible();
+});
+
+test("the search finds a future booking without its accents", async ({
+  hostel,
+  openApp,
+}) => {
+  await createBooking(hostel, {
+    surname: "Møller",
+    arrival: "2030-04-03",
+    departure: "2030-04-05",
+  });
+  const page = await openBookings(openApp, hostel);
+
+  await page.getByRole("searchbox").fill("moller");
+
+  await expect(getButton(page, /Møller/)).toBeVisible();
+});
+
+test("a guest whom staff remove returns to Join Stay", async ({
+  hostel,
+  openApp,
+}) => {
+  const guestPage = await openApp(
+    await createGuest(hostel, { displayName: "Tom Becker" }),
+  );
+  await pressButton(guestPage, "Check in");
+  const staffPage = await openBookings(openApp, hostel);
+  await pressButton(staffPage, /Lopez/);
+  await pressButton(staffPage, /Tom Becker/);
+
+  await pressButton(staffPage, "Remove from booking");
+  await pressSheetButton(staffPage, "Remove from booking");
+
+  await expect(getText(guestPage, "Find your booking")).toBeVisible();
+});
+
+test("a guest who is invited to the team can switch to staff mode", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp(guest);
+  await pressButton(page, "Profile");
+
+  await hostel.manager.post("/invites", {
+    hostelId: hostel.id,
+    email: guest.email,
+    role: "staff",
+  });
+  await pressButton(page, /Switch to staff mode/);
+
+  await expect(page.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+});
