@@ -1,7 +1,12 @@
 CREATE TYPE "public"."booking_status" AS ENUM('confirmed', 'in_house', 'checked_out', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."check_in_status" AS ENUM('submitted', 'confirmed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statement-breakpoint
+CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('stay', 'message', 'order', 'activity', 'campaign', 'staff_task', 'alert');--> statement-breakpoint
+CREATE TYPE "public"."offer_kind" AS ENUM('tour', 'upgrade', 'late_checkout', 'other');--> statement-breakpoint
+CREATE TYPE "public"."order_failure_reason" AS ENUM('cancelled', 'replaced', 'expired', 'unavailable');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('pending', 'declined', 'succeeded', 'refund_pending', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."pms_event_type" AS ENUM('checkin.confirmed', 'order.paid', 'order.refunded', 'deal.granted', 'note.created');--> statement-breakpoint
 CREATE TYPE "public"."pms_sync_status" AS ENUM('pending', 'synced', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('staff', 'manager');--> statement-breakpoint
@@ -43,6 +48,32 @@ CREATE TABLE "check_ins" (
 	"reviewed_by" uuid,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deal_grants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"deal_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"granted_by" uuid,
+	"granted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"discount_pct" integer NOT NULL,
+	"code" text NOT NULL,
+	"trigger" "deal_trigger" DEFAULT 'manual' NOT NULL,
+	"valid_until" date NOT NULL,
+	"for_future_booking" boolean DEFAULT false NOT NULL,
+	"is_private" boolean DEFAULT false NOT NULL,
+	"offer_id" uuid,
+	"max_quantity" integer,
+	"is_single_use" boolean DEFAULT false NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "hostels" (
@@ -98,6 +129,64 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"target" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"kind" "offer_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"image_url" text,
+	"price_minor" integer NOT NULL,
+	"daily_capacity" integer,
+	"active" boolean DEFAULT true NOT NULL,
+	"featured" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"deal_id" uuid,
+	"offer_title" text NOT NULL,
+	"offer_kind" "offer_kind" NOT NULL,
+	"image_url" text,
+	"unit_price_minor" integer NOT NULL,
+	"deal_title" text,
+	"deal_code" text,
+	"discount_pct" integer DEFAULT 0 NOT NULL,
+	"currency" char(3) NOT NULL,
+	"quantity" integer NOT NULL,
+	"service_date" date NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"status" "order_status" DEFAULT 'pending' NOT NULL,
+	"failure_reason" "order_failure_reason",
+	"payment_ref" text,
+	"capacity_reserved_until" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	"fulfilled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"attempt_number" integer NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" char(3) NOT NULL,
+	"status" "payment_status" DEFAULT 'pending' NOT NULL,
+	"has_settled_order" boolean DEFAULT false NOT NULL,
+	"payment_ref" text,
+	"checkout_url" text,
+	"next_refund_attempt_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "pms_connections" (
@@ -198,11 +287,22 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_users_id_fk" FOREIGN 
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_granted_by_users_id_fk" FOREIGN KEY ("granted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pms_connections" ADD CONSTRAINT "pms_connections_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -227,9 +327,23 @@ CREATE INDEX "bookings_hostel_id_departure_index" ON "bookings" USING btree ("ho
 CREATE UNIQUE INDEX "check_ins_stay_id_index" ON "check_ins" USING btree ("stay_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" USING btree ("hostel_id","check_in_qr_code");--> statement-breakpoint
 CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USING btree ("hostel_id","status","updated_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING btree ("stay_id","deal_id");--> statement-breakpoint
+CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "images_stay_id_index" ON "images" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
+CREATE INDEX "offers_hostel_id_created_at_id_index" ON "offers" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "orders_offer_id_service_date_index" ON "orders" USING btree ("offer_id","service_date");--> statement-breakpoint
+CREATE INDEX "orders_stay_id_number_index" ON "orders" USING btree ("stay_id","number");--> statement-breakpoint
+CREATE INDEX "orders_deal_id_index" ON "orders" USING btree ("deal_id");--> statement-breakpoint
+CREATE INDEX "orders_hostel_id_service_date_offer_title_offer_id_number_index" ON "orders" USING btree ("hostel_id","service_date","offer_title","offer_id","number");--> statement-breakpoint
+CREATE INDEX "orders_hostel_id_paid_at_index" ON "orders" USING btree ("hostel_id","paid_at");--> statement-breakpoint
+CREATE INDEX "orders_service_date_index" ON "orders" USING btree ("service_date") WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_order_id_attempt_number_index" ON "payments" USING btree ("order_id","attempt_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id") WHERE has_settled_order;--> statement-breakpoint
+CREATE INDEX "payments_next_refund_attempt_at_index" ON "payments" USING btree ("next_refund_attempt_at") WHERE status = 'refund_pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "pms_sync_items_source_id_event_type_index" ON "pms_sync_items" USING btree ("source_id","event_type");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_hostel_id_status_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_hostel_id_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
