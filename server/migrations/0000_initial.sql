@@ -2,6 +2,8 @@ CREATE TYPE "public"."booking_status" AS ENUM('confirmed', 'in_house', 'checked_
 CREATE TYPE "public"."check_in_status" AS ENUM('submitted', 'confirmed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statement-breakpoint
 CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout');--> statement-breakpoint
+CREATE TYPE "public"."alert_status" AS ENUM('open', 'claimed', 'resolved');--> statement-breakpoint
+CREATE TYPE "public"."feedback_trigger" AS ENUM('mid_stay', 'checkout');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('stay', 'message', 'order', 'activity', 'campaign', 'staff_task', 'alert');--> statement-breakpoint
 CREATE TYPE "public"."offer_kind" AS ENUM('tour', 'upgrade', 'late_checkout', 'other');--> statement-breakpoint
 CREATE TYPE "public"."order_failure_reason" AS ENUM('cancelled', 'replaced', 'expired', 'unavailable');--> statement-breakpoint
@@ -74,6 +76,50 @@ CREATE TABLE "deals" (
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"response_id" uuid NOT NULL,
+	"is_repeat" boolean DEFAULT false NOT NULL,
+	"score" integer NOT NULL,
+	"comment" text,
+	"status" "alert_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"staff_email_due_at" timestamp (3) with time zone,
+	"manager_email_due_at" timestamp (3) with time zone,
+	"claimed_by" uuid,
+	"resolved_by" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	"is_follow_up_requested" boolean DEFAULT false NOT NULL,
+	"follow_up_score" integer,
+	"follow_up_comment" text,
+	"follow_up_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_forms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"trigger" "feedback_trigger" NOT NULL,
+	"questions" jsonb NOT NULL,
+	"active" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_responses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"form_id" uuid,
+	"trigger" "feedback_trigger" NOT NULL,
+	"questions" jsonb NOT NULL,
+	"answers" jsonb NOT NULL,
+	"overall_score" integer NOT NULL,
+	"unhappy" boolean NOT NULL,
+	"review_opened_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "hostels" (
@@ -292,6 +338,15 @@ ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_stay_id_stays_id_fk" FOREI
 ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_granted_by_users_id_fk" FOREIGN KEY ("granted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_response_id_feedback_responses_id_fk" FOREIGN KEY ("response_id") REFERENCES "public"."feedback_responses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_forms" ADD CONSTRAINT "feedback_forms_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_form_id_feedback_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."feedback_forms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -331,6 +386,20 @@ CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING b
 CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "alerts_hostel_id_created_at_index" ON "alerts" USING btree ("hostel_id","created_at");--> statement-breakpoint
+CREATE INDEX "alerts_unresolved_index" ON "alerts" USING btree ("hostel_id","created_at","id") WHERE resolved_at is null;--> statement-breakpoint
+CREATE INDEX "alerts_stay_id_index" ON "alerts" USING btree ("stay_id");--> statement-breakpoint
+CREATE INDEX "alerts_response_id_index" ON "alerts" USING btree ("response_id");--> statement-breakpoint
+CREATE INDEX "alerts_claimed_by_index" ON "alerts" USING btree ("claimed_by");--> statement-breakpoint
+CREATE INDEX "alerts_resolved_by_index" ON "alerts" USING btree ("resolved_by");--> statement-breakpoint
+CREATE INDEX "alerts_staff_email_due_at_index" ON "alerts" USING btree ("staff_email_due_at") WHERE staff_email_due_at is not null;--> statement-breakpoint
+CREATE INDEX "alerts_manager_email_due_at_index" ON "alerts" USING btree ("manager_email_due_at") WHERE manager_email_due_at is not null;--> statement-breakpoint
+CREATE INDEX "feedback_forms_hostel_id_created_at_id_index" ON "feedback_forms" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "feedback_forms_hostel_id_trigger_index" ON "feedback_forms" USING btree ("hostel_id","trigger") WHERE active;--> statement-breakpoint
+CREATE UNIQUE INDEX "feedback_responses_stay_id_form_id_index" ON "feedback_responses" USING btree ("stay_id","form_id");--> statement-breakpoint
+CREATE INDEX "feedback_responses_form_id_index" ON "feedback_responses" USING btree ("form_id");--> statement-breakpoint
+CREATE INDEX "feedback_responses_hostel_id_created_at_id_index" ON "feedback_responses" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_responses_hostel_id_unhappy_created_at_id_index" ON "feedback_responses" USING btree ("hostel_id","unhappy","created_at","id");--> statement-breakpoint
 CREATE INDEX "images_stay_id_index" ON "images" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint

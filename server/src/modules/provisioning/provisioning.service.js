@@ -1,4 +1,5 @@
 import { runTransaction } from "../../db/transaction.js";
+import { insertDefaultFeedbackForms } from "../feedback/defaultFeedbackForms.js";
 import { insertHostel } from "../hostels/hostels.service.js";
 import { grantMembership } from "../team/memberships.service.js";
 import { createThread } from "../threads/threads.service.js";
@@ -13,6 +14,7 @@ export function provisionHostel(context, { profile, managerEmail }) {
       kind: "hostel",
       hostelId: hostel.id,
     });
+    await insertDefaultFeedbackForms(context, tx, hostel.id);
 
     const manager = await findOrCreateUser(context, tx, {
       email: managerEmail,

@@ -1,0 +1,30 @@
+import { and, eq, sql } from "drizzle-orm";
+import { equalsAny } from "../../db/conditions.js";
+import { alerts, feedbackResponses } from "../../db/schema/feedback.js";
+
+const ratingAnswers = sql`(
+  select coalesce(jsonb_object_agg(key, value), '{}')
+  from jsonb_each(${feedbackResponses.answers})
+  where jsonb_typeof(value) = 'number'
+)`;
+
+/** Erases the guest's text and keeps their scores. Reopens the alerts that a staff member had claimed. */
+export async function eraseUserData(context, tx, { userId, stayIds }) {
+  await tx
+    .update(feedbackResponses)
+    .set({ answers: ratingAnswers })
+    .where(equalsAny(feedbackResponses.stayId, stayIds));
+  await tx
+    .update(alerts)
+    .set({
+      comment: null,
+      followUpComment: null,
+      staffEmailDueAt: null,
+      managerEmailDueAt: null,
+    })
+    .where(equalsAny(alerts.stayId, stayIds));
+  await tx
+    .update(alerts)
+    .set({ status: "open", claimedBy: null })
+    .where(and(eq(alerts.claimedBy, userId), eq(alerts.status, "claimed")));
+}
