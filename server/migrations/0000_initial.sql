@@ -5,6 +5,7 @@ CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout
 CREATE TYPE "public"."alert_status" AS ENUM('open', 'claimed', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."feedback_trigger" AS ENUM('mid_stay', 'checkout');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('stay', 'message', 'order', 'activity', 'campaign', 'staff_task', 'alert');--> statement-breakpoint
+CREATE TYPE "public"."push_delivery_status" AS ENUM('queued', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."offer_kind" AS ENUM('tour', 'upgrade', 'late_checkout', 'other');--> statement-breakpoint
 CREATE TYPE "public"."order_failure_reason" AS ENUM('cancelled', 'replaced', 'expired', 'unavailable');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
@@ -165,6 +166,12 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "muted_notification_kinds" (
+	"user_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	CONSTRAINT "muted_notification_kinds_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -174,7 +181,18 @@ CREATE TABLE "notifications" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"target" jsonb NOT NULL,
+	"is_staff_only" boolean DEFAULT false NOT NULL,
+	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"notification_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"broadcast_id" uuid,
+	"status" "push_delivery_status" NOT NULL,
+	"acknowledged_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -349,9 +367,12 @@ ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_stay_id_stay
 ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_form_id_feedback_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."feedback_forms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,7 +423,12 @@ CREATE INDEX "feedback_responses_hostel_id_created_at_id_index" ON "feedback_res
 CREATE INDEX "feedback_responses_hostel_id_unhappy_created_at_id_index" ON "feedback_responses" USING btree ("hostel_id","unhappy","created_at","id");--> statement-breakpoint
 CREATE INDEX "images_stay_id_index" ON "images" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "push_deliveries_notification_id_session_id_index" ON "push_deliveries" USING btree ("notification_id","session_id");--> statement-breakpoint
+CREATE INDEX "push_deliveries_session_id_acknowledged_at_index" ON "push_deliveries" USING btree ("session_id","acknowledged_at");--> statement-breakpoint
+CREATE INDEX "push_deliveries_broadcast_id_status_index" ON "push_deliveries" USING btree ("broadcast_id","status");--> statement-breakpoint
 CREATE INDEX "offers_hostel_id_created_at_id_index" ON "offers" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "orders_offer_id_service_date_index" ON "orders" USING btree ("offer_id","service_date");--> statement-breakpoint
 CREATE INDEX "orders_stay_id_number_index" ON "orders" USING btree ("stay_id","number");--> statement-breakpoint

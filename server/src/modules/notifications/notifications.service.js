@@ -1,7 +1,10 @@
+import { and, eq, isNull, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/conditions.js";
 import { notifications } from "../../db/schema/notifications.js";
 import { users } from "../../db/schema/users.js";
+import { runAfterCommit } from "../../db/transaction.js";
 import { getTranslator } from "../../i18n.js";
+import { getUserRoom } from "../../realtime/rooms.js";
 
 /**
  * Stores one notification per user, in that user's language.
@@ -40,4 +43,27 @@ export async function notifyUsers(
     };
   });
   await tx.insert(notifications).values(rows);
+}
+
+/** Marks the user's notifications whose `target.threadId` is `threadId` as read. */
+export async function markThreadNotificationsRead(
+  { clock, realtime },
+  tx,
+  { userId, threadId },
+) {
+  const { rowCount } = await tx
+    .update(notifications)
+    .set({ readAt: clock.now() })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isNull(notifications.readAt),
+        sql`${notifications.target} ->> 'threadId' = ${threadId}`,
+      ),
+    );
+  if (rowCount > 0) {
+    runAfterCommit(tx, () =>
+      realtime.invalidateTags(getUserRoom(userId), ["notifications"]),
+    );
+  }
 }
