@@ -4,6 +4,8 @@ CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statemen
 CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout');--> statement-breakpoint
 CREATE TYPE "public"."alert_status" AS ENUM('open', 'claimed', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."feedback_trigger" AS ENUM('mid_stay', 'checkout');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('harassment', 'inappropriate', 'spam', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('open', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('stay', 'message', 'order', 'activity', 'campaign', 'staff_task', 'alert');--> statement-breakpoint
 CREATE TYPE "public"."push_delivery_status" AS ENUM('queued', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."offer_kind" AS ENUM('tour', 'upgrade', 'late_checkout', 'other');--> statement-breakpoint
@@ -12,8 +14,40 @@ CREATE TYPE "public"."order_status" AS ENUM('pending', 'paid', 'failed', 'refund
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'declined', 'succeeded', 'refund_pending', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."pms_event_type" AS ENUM('checkin.confirmed', 'order.paid', 'order.refunded', 'deal.granted', 'note.created');--> statement-breakpoint
 CREATE TYPE "public"."pms_sync_status" AS ENUM('pending', 'synced', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."request_category" AS ENUM('housekeeping', 'maintenance', 'info', 'other');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('open', 'claimed', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('staff', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."message_status" AS ENUM('visible', 'hidden', 'erased');--> statement-breakpoint
 CREATE TYPE "public"."thread_kind" AS ENUM('hostel', 'staff', 'request', 'activity');--> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"meeting_point" text NOT NULL,
+	"cap" integer NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "activity_members" (
+	"activity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "activity_members_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "booking_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"hostel_id" uuid NOT NULL,
@@ -166,6 +200,29 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"status" "report_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	CONSTRAINT "user_blocks_user_id_blocked_user_id_pk" PRIMARY KEY("user_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "user_mutes" (
+	"hostel_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "user_mutes_hostel_id_user_id_pk" PRIMARY KEY("hostel_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "muted_notification_kinds" (
 	"user_id" uuid NOT NULL,
 	"kind" "notification_kind" NOT NULL,
@@ -277,6 +334,30 @@ CREATE TABLE "pms_sync_items" (
 	"synced_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reply_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"stay_id" uuid NOT NULL,
+	"category" "request_category" NOT NULL,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"status" "request_status" DEFAULT 'open' NOT NULL,
+	"claimed_by" uuid,
+	"resolved_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"first_reply_at" timestamp (3) with time zone,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "join_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -311,12 +392,34 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_user_id_hostel_id_pk" PRIMARY KEY("user_id","hostel_id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"change_sequence" integer NOT NULL,
+	"author_id" uuid,
+	"is_from_staff" boolean NOT NULL,
+	"text" text,
+	"activity_id" uuid,
+	"status" "message_status" DEFAULT 'visible' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "read_receipts" (
+	"thread_id" uuid NOT NULL,
+	"reader_id" uuid NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "read_receipts_thread_id_reader_id_pk" PRIMARY KEY("thread_id","reader_id")
+);
+--> statement-breakpoint
 CREATE TABLE "threads" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" "thread_kind" NOT NULL,
 	"hostel_id" uuid NOT NULL,
 	"stay_id" uuid,
-	"latest_sequence" integer DEFAULT 0 NOT NULL
+	"latest_sequence" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -346,6 +449,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_members" ADD CONSTRAINT "activity_members_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_members" ADD CONSTRAINT "activity_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -367,6 +477,14 @@ ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_stay_id_stay
 ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_form_id_feedback_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."feedback_forms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_mutes" ADD CONSTRAINT "user_mutes_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_mutes" ADD CONSTRAINT "user_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -383,6 +501,13 @@ ALTER TABLE "pms_connections" ADD CONSTRAINT "pms_connections_hostel_id_hostels_
 ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pms_sync_items" ADD CONSTRAINT "pms_sync_items_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_templates" ADD CONSTRAINT "reply_templates_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_templates" ADD CONSTRAINT "reply_templates_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_photo_id_images_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_tokens" ADD CONSTRAINT "join_tokens_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_tokens" ADD CONSTRAINT "join_tokens_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stays" ADD CONSTRAINT "stays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -392,9 +517,17 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_hostel_id_hostels_id_fk" FOREIGN K
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_receipts" ADD CONSTRAINT "read_receipts_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activities_hostel_id_starts_at_id_index" ON "activities" USING btree ("hostel_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "activities_creator_id_index" ON "activities" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "activity_members_user_id_index" ON "activity_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "booking_notes_booking_id_created_at_id_index" ON "booking_notes" USING btree ("booking_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_hostel_id_pms_booking_id_index" ON "bookings" USING btree ("hostel_id","pms_booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_reference_index" ON "bookings" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "bookings_channel_reference_index" ON "bookings" USING btree ("channel_reference");--> statement-breakpoint
@@ -422,6 +555,12 @@ CREATE INDEX "feedback_responses_form_id_index" ON "feedback_responses" USING bt
 CREATE INDEX "feedback_responses_hostel_id_created_at_id_index" ON "feedback_responses" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_responses_hostel_id_unhappy_created_at_id_index" ON "feedback_responses" USING btree ("hostel_id","unhappy","created_at","id");--> statement-breakpoint
 CREATE INDEX "images_stay_id_index" ON "images" USING btree ("stay_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_message_id_reporter_id_index" ON "reports" USING btree ("message_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_hostel_id_status_created_at_id_index" ON "reports" USING btree ("hostel_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "user_blocks_blocked_user_id_index" ON "user_blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "user_mutes_user_id_index" ON "user_mutes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
@@ -444,6 +583,11 @@ CREATE INDEX "pms_sync_items_hostel_id_status_created_at_id_index" ON "pms_sync_
 CREATE INDEX "pms_sync_items_hostel_id_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_stay_id_index" ON "pms_sync_items" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_next_attempt_at_index" ON "pms_sync_items" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "reply_templates_hostel_id_created_at_id_index" ON "reply_templates" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_hostel_id_status_opened_at_id_index" ON "requests" USING btree ("hostel_id","status","opened_at","id");--> statement-breakpoint
+CREATE INDEX "requests_hostel_id_created_at_index" ON "requests" USING btree ("hostel_id","created_at");--> statement-breakpoint
+CREATE INDEX "requests_stay_id_created_at_id_index" ON "requests" USING btree ("stay_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_claimed_by_index" ON "requests" USING btree ("claimed_by");--> statement-breakpoint
 CREATE INDEX "join_tokens_booking_id_index" ON "join_tokens" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stays_booking_id_user_id_index" ON "stays" USING btree ("booking_id","user_id");--> statement-breakpoint
 CREATE INDEX "stays_user_id_index" ON "stays" USING btree ("user_id");--> statement-breakpoint
@@ -451,6 +595,14 @@ CREATE INDEX "stays_hostel_id_index" ON "stays" USING btree ("hostel_id");--> st
 CREATE UNIQUE INDEX "invites_email_hostel_id_index" ON "invites" USING btree ("email","hostel_id");--> statement-breakpoint
 CREATE INDEX "invites_hostel_id_index" ON "invites" USING btree ("hostel_id");--> statement-breakpoint
 CREATE INDEX "memberships_hostel_id_index" ON "memberships" USING btree ("hostel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_change_sequence_index" ON "messages" USING btree ("thread_id","change_sequence");--> statement-breakpoint
+CREATE INDEX "messages_thread_id_created_at_sequence_index" ON "messages" USING btree ("thread_id","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "messages_author_id_created_at_index" ON "messages" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_activity_id_index" ON "messages" USING btree ("activity_id") WHERE activity_id is not null;--> statement-breakpoint
+CREATE INDEX "read_receipts_reader_id_index" ON "read_receipts" USING btree ("reader_id");--> statement-breakpoint
+CREATE INDEX "threads_hostel_id_kind_last_message_at_id_index" ON "threads" USING btree ("hostel_id","kind","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_stay_id_index" ON "threads" USING btree ("stay_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
