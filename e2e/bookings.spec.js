@@ -10,6 +10,7 @@ import {
   pressButton,
   pressSheetButton,
   scanQrCode,
+  selectOption,
 } from "./support/phone.js";
 
 async function openBookings(openApp, hostel) {
@@ -113,4 +114,21 @@ test("a guest who is invited to the team can switch to staff mode", async ({
   await pressButton(page, /Switch to staff mode/);
 
   await expect(page.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+});
+
+test("staff extend a booking and the guest's Home shows the new date", async ({
+  hostel,
+  openApp,
+}) => {
+  const guestPage = await openApp(await createGuest(hostel));
+  const staffPage = await openBookings(openApp, hostel);
+  await pressButton(staffPage, /Lopez/);
+  await pressButton(staffPage, "Change dates or room");
+
+  await pressButton(staffPage, /^Leave:/);
+  await pressButton(staffPage, "Next month");
+  await selectOption(staffPage, /^2 Apr 2030/);
+  await pressButton(staffPage, "Save booking");
+
+  await expect(getText(guestPage, "Tue 2 Apr")).toBeVisible();
 });

@@ -26,6 +26,7 @@ const routeNames = {
   guestDetail: "GuestDetail",
   bookingList: "BookingList",
   bookingDetail: "BookingDetail",
+  bookingEditor: "BookingEditor",
   manualBooking: "ManualBooking",
   pmsSyncList: "PmsSyncList",
 

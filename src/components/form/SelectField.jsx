@@ -13,8 +13,12 @@ import { useInputBoxStyles } from "../TextBox";
 import FieldFrame from "./FieldFrame";
 
 const foldText = (text) => deburr(text).toLowerCase().trim();
-const matchesSearch = (searchText, keywords) =>
-  foldText(keywords).includes(foldText(searchText));
+
+/** Matches from the start of a word, so "po" finds Poland and not Singapore. */
+function matchesSearch(searchText, keywords) {
+  const separateWords = (text) => ` ${foldText(text).replace(/[(/_-]/g, " ")}`;
+  return separateWords(keywords).includes(separateWords(searchText));
+}
 
 /** Selects one of many `options`, each `{ value, label, keywords? }`. The search ignores case and accents. */
 const SelectField = ({

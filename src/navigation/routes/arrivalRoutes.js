@@ -82,6 +82,12 @@ export const arrivalRoutes = [
       require("@screens/Staff/Bookings/BookingDetailScreen").default,
   },
   {
+    name: routeNames.bookingEditor,
+    access: "staff",
+    getComponent: () =>
+      require("@screens/Staff/Bookings/BookingEditorScreen").default,
+  },
+  {
     name: routeNames.manualBooking,
     access: "staff",
     getComponent: () =>

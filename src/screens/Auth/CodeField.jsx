@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View } from "react-native";
+import colors from "@assets/colors";
 import AppText from "@components/AppText";
 import FieldFrame from "@components/form/FieldFrame";
 import Row from "@components/Row";
@@ -66,7 +67,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
   },
   // iOS delivers no touches to a view with an opacity of 0.01 or less.
-  invisibleInput: { opacity: 0.02, fontSize: 1 },
+  invisibleInput: {
+    opacity: 0.02,
+    fontSize: 1,
+    color: colors.light.transparent,
+  },
 });
 
 export default CodeField;

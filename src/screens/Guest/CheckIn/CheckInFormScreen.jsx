@@ -87,7 +87,7 @@ const CheckInFormScreen = ({ stay, rejectedCheckIn }) => {
   }));
 
   const form = useApiForm({
-    draftKey: getCheckInDraftKey(stay.id),
+    draftKey: getCheckInDraftKey(stay),
     isDraftSecure: true,
     defaultValues: rejectedCheckIn
       ? convertToFormValues(rejectedCheckIn)

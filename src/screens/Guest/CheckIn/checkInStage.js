@@ -12,4 +12,6 @@ export function getCheckInStage(
   return today <= checkInOpensOn ? "notOpen" : "closed";
 }
 
-export const getCheckInDraftKey = (stayId) => `checkIn:${stayId}`;
+/** A correction has its own key, so that an older draft does not replace the submitted answers. */
+export const getCheckInDraftKey = (stay) =>
+  `checkIn:${stay.checkIn?.id ?? stay.id}`;

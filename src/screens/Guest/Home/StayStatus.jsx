@@ -40,10 +40,7 @@ const StayStatus = ({ stay }) => {
   const navigation = useNavigation();
   const hasDraft = useSelector((state) =>
     Boolean(
-      secureDraftsSlice.selectors.selectDraft(
-        state,
-        getCheckInDraftKey(stay.id),
-      ),
+      secureDraftsSlice.selectors.selectDraft(state, getCheckInDraftKey(stay)),
     ),
   );
   const status = getStatus(stay, hasDraft);

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Pencil from "lucide-react-native/icons/pencil";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import { useGetBookingQuery, useUpdateBookingStatusMutation } from "@api";
 import Avatar from "@components/Avatar";
@@ -47,14 +48,13 @@ const GuestList = ({ guests }) => {
   );
 };
 
-const BookingActions = ({
-  booking: { id: bookingId, reference, status, pmsBookingId },
-}) => {
+const BookingActions = ({ booking }) => {
+  const { id: bookingId, reference, status, pmsBookingId } = booking;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [updateBookingStatus] = useUpdateBookingStatusMutation();
   const cancelSheet = useSheet();
-  // A booking from the PMS is cancelled there.
+  // A booking from the PMS is changed and cancelled there.
   const isCancellable = status === "confirmed" && !pmsBookingId;
 
   return (
@@ -76,6 +76,15 @@ const BookingActions = ({
             navigation.navigate(routeNames.bookingNotes, { bookingId })
           }
         />
+        {!pmsBookingId && (
+          <ListRow
+            icon={Pencil}
+            title={t("booking.edit")}
+            onPress={() =>
+              navigation.navigate(routeNames.bookingEditor, { booking })
+            }
+          />
+        )}
         {isCancellable && (
           <ListRow
             icon={CalendarX}

@@ -1,19 +1,14 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { v4 as generateUuid } from "uuid";
 import { useCreateManualBookingMutation } from "@api";
-import DateField from "@components/form/DateField";
-import FieldRow from "@components/form/FieldRow";
 import FormScreen from "@components/form/FormScreen";
-import StepperField from "@components/form/StepperField";
 import TextField from "@components/form/TextField";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { addDays, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
-
-const MAX_GUEST_COUNT = 50;
+import BookingStayFields from "./BookingStayFields";
 
 const generateReference = () => `W${generateUuid().slice(0, 6).toUpperCase()}`;
 
@@ -42,7 +37,6 @@ const ManualBookingScreen = ({ navigation }) => {
       navigation.replace(routeNames.bookingDetail, { bookingId: booking.id });
     },
   });
-  const arrival = useWatch({ control: form.control, name: "arrival" });
 
   return (
     <FormScreen
@@ -67,24 +61,7 @@ const ManualBookingScreen = ({ navigation }) => {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FieldRow>
-        <DateField name="arrival" label={t("stay.arrive")} isRequired />
-        <DateField
-          name="departure"
-          label={t("stay.leave")}
-          minDate={arrival}
-          isRequired
-          validate={(departure, values) =>
-            departure >= values.arrival || t("errors.DEPARTURE_BEFORE_ARRIVAL")
-          }
-        />
-      </FieldRow>
-      <TextField
-        name="room"
-        label={t("stay.room")}
-        hint={t("common.optional")}
-        maxLength={100}
-      />
+      <BookingStayFields />
       <TextField
         name="reference"
         label={t("booking.reference")}
@@ -93,12 +70,6 @@ const ManualBookingScreen = ({ navigation }) => {
         maxLength={100}
         autoCapitalize="characters"
         autoCorrect={false}
-      />
-      <StepperField
-        name="guestCount"
-        label={t("booking.guestCount")}
-        min={1}
-        max={MAX_GUEST_COUNT}
       />
     </FormScreen>
   );

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useCreateManualBookingMutation } from "@api";
+import FormScreen from "@components/form/FormScreen";
+import PersonHeader from "@components/PersonHeader";
+import { useApiForm } from "@hooks/useApiForm";
+import { getBookingName } from "./BookingRow";
+import BookingStayFields from "./BookingStayFields";
+
+const BookingEditorScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { booking } = route.params;
+  const { hostelId, reference, surname, arrival, departure, room, guestCount } =
+    booking;
+  const [createManualBooking] = useCreateManualBookingMutation();
+
+  const form = useApiForm({
+    draftKey: `booking:${booking.id}`,
+    defaultValues: { arrival, departure, room, guestCount },
+    async onSubmit(values) {
+      // The same reference and surname update the existing booking.
+      await createManualBooking({
+        body: { ...values, hostelId, reference, surname },
+      }).unwrap();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("booking.edit")}
+      submitTitle={t("manualBooking.submit")}
+    >
+      <PersonHeader name={getBookingName(booking)} subtitle={reference} />
+      <BookingStayFields />
+    </FormScreen>
+  );
+};
+
+export default BookingEditorScreen;
