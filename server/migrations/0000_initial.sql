@@ -540,7 +540,7 @@ CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING b
 CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX "alerts_hostel_id_created_at_index" ON "alerts" USING btree ("hostel_id","created_at");--> statement-breakpoint
+CREATE INDEX "alerts_hostel_id_created_at_id_index" ON "alerts" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unresolved_index" ON "alerts" USING btree ("hostel_id","created_at","id") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "alerts_stay_id_index" ON "alerts" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "alerts_response_id_index" ON "alerts" USING btree ("response_id");--> statement-breakpoint
@@ -548,7 +548,7 @@ CREATE INDEX "alerts_claimed_by_index" ON "alerts" USING btree ("claimed_by");--
 CREATE INDEX "alerts_resolved_by_index" ON "alerts" USING btree ("resolved_by");--> statement-breakpoint
 CREATE INDEX "alerts_staff_email_due_at_index" ON "alerts" USING btree ("staff_email_due_at") WHERE staff_email_due_at is not null;--> statement-breakpoint
 CREATE INDEX "alerts_manager_email_due_at_index" ON "alerts" USING btree ("manager_email_due_at") WHERE manager_email_due_at is not null;--> statement-breakpoint
-CREATE INDEX "feedback_forms_hostel_id_created_at_id_index" ON "feedback_forms" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_forms_hostel_id_trigger_created_at_id_index" ON "feedback_forms" USING btree ("hostel_id","trigger","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "feedback_forms_hostel_id_trigger_index" ON "feedback_forms" USING btree ("hostel_id","trigger") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "feedback_responses_stay_id_form_id_index" ON "feedback_responses" USING btree ("stay_id","form_id");--> statement-breakpoint
 CREATE INDEX "feedback_responses_form_id_index" ON "feedback_responses" USING btree ("form_id");--> statement-breakpoint

@@ -36,7 +36,7 @@ export const feedbackForms = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.hostelId, table.createdAt, table.id),
+    index().on(table.hostelId, table.trigger, table.createdAt, table.id),
     uniqueIndex()
       .on(table.hostelId, table.trigger)
       .where(sql`active`),
@@ -94,7 +94,7 @@ export const alerts = pgTable(
     followUpAt: instant(),
   },
   (table) => [
-    index().on(table.hostelId, table.createdAt),
+    index().on(table.hostelId, table.createdAt, table.id),
     index("alerts_unresolved_index")
       .on(table.hostelId, table.createdAt, table.id)
       .where(sql`resolved_at is null`),

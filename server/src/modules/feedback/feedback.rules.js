@@ -12,9 +12,13 @@ export function isUnhappyScore(score) {
   return score <= MAX_UNHAPPY_SCORE;
 }
 
+export function isReviewScore(score) {
+  return score >= MIN_REVIEW_SCORE;
+}
+
 /** Returns the address that the review button opens, or null when there is no button. */
 export function getReviewUrl({ score, reviewUrl }) {
-  return score >= MIN_REVIEW_SCORE ? reviewUrl : null;
+  return isReviewScore(score) ? reviewUrl : null;
 }
 
 /** Returns null for the mid-stay prompt of a stay that is too short to have one. */
@@ -48,7 +52,18 @@ export function isCheckingOut(stay, now) {
 /** Joins the text answers in question order. Returns null when there are none. */
 export function getComment({ questions, answers }) {
   const texts = questions
-    .filter(({ id, type }) => type === "text" && Object.hasOwn(answers, id))
+    .filter(({ id, type }) => type === "text" && answers[id])
     .map(({ id }) => answers[id]);
   return texts.join("\n") || null;
+}
+
+/** Returns the first key of `answers` that matches no question in both id and type. */
+export function findInvalidAnswerId({ questions, answers }) {
+  return Object.keys(answers).find((answerId) => {
+    const answerType =
+      typeof answers[answerId] === "number" ? "rating" : "text";
+    return !questions.some(
+      ({ id, type }) => id === answerId && type === answerType,
+    );
+  });
 }

@@ -1,0 +1,99 @@
+import { eq } from "drizzle-orm";
+import { alerts } from "../../db/schema/feedback.js";
+import { hostels } from "../../db/schema/hostels.js";
+import { runTransaction } from "../../db/transaction.js";
+import { ConflictError, NotFoundError } from "../../http/errors.js";
+import { getOwnActiveStay } from "../access/access.rules.js";
+import { openAlert } from "./alertDelivery.service.js";
+import { getReviewUrl, isUnhappyScore } from "./feedback.rules.js";
+import { announceFeedbackChange } from "./feedbackChanges.js";
+
+async function lockAlert(tx, alertId) {
+  const [alert] = await tx
+    .select()
+    .from(alerts)
+    .where(eq(alerts.id, alertId))
+    .for("update");
+  if (!alert) {
+    throw new NotFoundError(
+      "ALERT_NOT_FOUND",
+      `alertId=${alertId} does not exist`,
+    );
+  }
+  return alert;
+}
+
+async function recordFollowUpScore(
+  context,
+  tx,
+  { guest, alert, score, comment },
+) {
+  const { hostelId, stayId, responseId } = alert;
+
+  await tx
+    .update(alerts)
+    .set({
+      followUpScore: score,
+      followUpComment: comment,
+      followUpAt: context.clock.now(),
+    })
+    .where(eq(alerts.id, alert.id));
+  if (isUnhappyScore(score)) {
+    await openAlert(context, tx, {
+      guest,
+      hostelId,
+      stayId,
+      responseId,
+      score,
+      comment,
+      isRepeat: true,
+    });
+  }
+  announceFeedbackChange(context, tx, alert);
+}
+
+/** An unhappy `score` opens a new alert. A repeat with the same values gets the first result. */
+export function submitFollowUpScore(
+  context,
+  { caller, alertId, score, comment = null },
+) {
+  return runTransaction(context.db, async (tx) => {
+    const alert = await lockAlert(tx, alertId);
+    getOwnActiveStay(caller, alert.stayId);
+    if (!alert.isFollowUpRequested) {
+      throw new ConflictError(
+        "FEEDBACK_NOT_OPEN",
+        `alertId=${alertId} has isFollowUpRequested=false`,
+      );
+    }
+
+    if (alert.followUpScore === null) {
+      await recordFollowUpScore(context, tx, {
+        guest: caller.user,
+        alert,
+        score,
+        comment,
+      });
+    } else if (
+      alert.followUpScore !== score ||
+      alert.followUpComment !== comment
+    ) {
+      throw new ConflictError(
+        "FEEDBACK_ALREADY_SUBMITTED",
+        `alertId=${alertId} has followUpScore=${alert.followUpScore}`,
+      );
+    }
+
+    const [{ reviewUrl }] = await tx
+      .select({ reviewUrl: hostels.reviewUrl })
+      .from(hostels)
+      .where(eq(hostels.id, alert.hostelId));
+    return {
+      responseId: alert.responseId,
+      score,
+      comment,
+      unhappy: isUnhappyScore(score),
+      reviewUrl: getReviewUrl({ score, reviewUrl }),
+    };
+  });
+}
