@@ -2,6 +2,7 @@ CREATE TYPE "public"."booking_status" AS ENUM('confirmed', 'in_house', 'checked_
 CREATE TYPE "public"."check_in_status" AS ENUM('submitted', 'confirmed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statement-breakpoint
 CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout');--> statement-breakpoint
+CREATE TYPE "public"."export_kind" AS ENUM('orders', 'feedback', 'check_ins');--> statement-breakpoint
 CREATE TYPE "public"."alert_status" AS ENUM('open', 'claimed', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."feedback_trigger" AS ENUM('mid_stay', 'checkout');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('harassment', 'inappropriate', 'spam', 'other');--> statement-breakpoint
@@ -111,6 +112,16 @@ CREATE TABLE "deals" (
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "export_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"kind" "export_kind" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "alerts" (
@@ -466,6 +477,8 @@ ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_stay_id_stays_id_fk" FOREI
 ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_granted_by_users_id_fk" FOREIGN KEY ("granted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_links" ADD CONSTRAINT "export_links_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_links" ADD CONSTRAINT "export_links_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_response_id_feedback_responses_id_fk" FOREIGN KEY ("response_id") REFERENCES "public"."feedback_responses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -540,6 +553,8 @@ CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING b
 CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "export_links_session_id_index" ON "export_links" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "export_links_expires_at_index" ON "export_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "alerts_hostel_id_created_at_id_index" ON "alerts" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unresolved_index" ON "alerts" USING btree ("hostel_id","created_at","id") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "alerts_stay_id_index" ON "alerts" USING btree ("stay_id");--> statement-breakpoint
