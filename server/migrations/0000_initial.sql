@@ -20,6 +20,7 @@ CREATE TYPE "public"."request_status" AS ENUM('open', 'claimed', 'resolved');-->
 CREATE TYPE "public"."staff_role" AS ENUM('staff', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."message_status" AS ENUM('visible', 'hidden', 'erased');--> statement-breakpoint
 CREATE TYPE "public"."thread_kind" AS ENUM('hostel', 'staff', 'request', 'activity');--> statement-breakpoint
+CREATE TYPE "public"."tip_category" AS ENUM('food', 'music', 'nightlife', 'sights', 'other');--> statement-breakpoint
 CREATE TABLE "activities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"hostel_id" uuid NOT NULL,
@@ -433,6 +434,21 @@ CREATE TABLE "threads" (
 	"last_message_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "tips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"category" "tip_category" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"opening_notes" text,
+	"image_url" text,
+	"lat" double precision,
+	"lng" double precision,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tips_position_complete" CHECK (("tips"."lat" is null) = ("tips"."lng" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -536,6 +552,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_activity_id_activities_id_fk" FO
 ALTER TABLE "read_receipts" ADD CONSTRAINT "read_receipts_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tips" ADD CONSTRAINT "tips_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tips" ADD CONSTRAINT "tips_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_hostel_id_starts_at_id_index" ON "activities" USING btree ("hostel_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "activities_creator_id_index" ON "activities" USING btree ("creator_id");--> statement-breakpoint
@@ -618,6 +636,8 @@ CREATE INDEX "messages_activity_id_index" ON "messages" USING btree ("activity_i
 CREATE INDEX "read_receipts_reader_id_index" ON "read_receipts" USING btree ("reader_id");--> statement-breakpoint
 CREATE INDEX "threads_hostel_id_kind_last_message_at_id_index" ON "threads" USING btree ("hostel_id","kind","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_stay_id_index" ON "threads" USING btree ("stay_id");--> statement-breakpoint
+CREATE INDEX "tips_hostel_id_created_at_id_index" ON "tips" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tips_created_by_index" ON "tips" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
