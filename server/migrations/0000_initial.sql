@@ -449,6 +449,26 @@ CREATE TABLE "tips" (
 	CONSTRAINT "tips_position_complete" CHECK (("tips"."lat" is null) = ("tips"."lng" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "apple_token_revocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"encrypted_refresh_token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_identities" (
+	"link_token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"auth_subject" text NOT NULL,
+	"encrypted_refresh_token" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "platform_identities" (
+	"auth_subject" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_refresh_token" text
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -467,6 +487,7 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text DEFAULT 'email:' || gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
 	"locale" text DEFAULT 'en' NOT NULL,
@@ -554,6 +575,7 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_hostel_id_hostels_id_fk" FOREIGN K
 ALTER TABLE "threads" ADD CONSTRAINT "threads_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_hostel_id_starts_at_id_index" ON "activities" USING btree ("hostel_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "activities_creator_id_index" ON "activities" USING btree ("creator_id");--> statement-breakpoint
@@ -638,6 +660,8 @@ CREATE INDEX "threads_hostel_id_kind_last_message_at_id_index" ON "threads" USIN
 CREATE INDEX "threads_stay_id_index" ON "threads" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "tips_hostel_id_created_at_id_index" ON "tips" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tips_created_by_index" ON "tips" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "pending_identities_email_index" ON "pending_identities" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "platform_identities_user_id_index" ON "platform_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

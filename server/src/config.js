@@ -1,3 +1,4 @@
+import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 
 export class ConfigError extends Error {}
@@ -9,6 +10,42 @@ const ipAddressList = z
   .string()
   .transform((list) => list.split(",").map((address) => address.trim()))
   .pipe(z.array(z.union([z.ipv4(), z.ipv6()])));
+
+function isP256PrivateKey(pem) {
+  try {
+    return (
+      createPrivateKey(pem).asymmetricKeyDetails.namedCurve === "prime256v1"
+    );
+  } catch {
+    return false;
+  }
+}
+
+// Accepts "\n" for a line break, because many environment files hold single-line values only.
+const p256PrivateKey = z
+  .string()
+  .transform((pem) => pem.replaceAll("\\n", "\n"))
+  .refine(isP256PrivateKey, "expected the PEM text of a P-256 private key");
+
+/** Each group is set whole or not at all. */
+const SETTING_GROUPS = [
+  ["PAYMENT_GATEWAY_URL", "PAYMENT_GATEWAY_SECRET"],
+  ["APPLE_CLIENT_ID", "APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY"],
+];
+
+function checkSettingGroups(settings, refinementContext) {
+  for (const names of SETTING_GROUPS) {
+    const presentName = names.find((name) => settings[name]);
+    const missingName = names.find((name) => !settings[name]);
+    if (presentName && missingName) {
+      refinementContext.addIssue({
+        code: "custom",
+        path: [missingName],
+        message: `must be set together with ${presentName}`,
+      });
+    }
+  }
+}
 
 const DatabaseSettings = z.object({
   DATABASE_URL: z
@@ -35,15 +72,19 @@ const ServerSettings = DatabaseSettings.extend({
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"])
     .default("info"),
-}).refine(
-  (settings) =>
-    Boolean(settings.PAYMENT_GATEWAY_URL) ===
-    Boolean(settings.PAYMENT_GATEWAY_SECRET),
-  {
-    path: ["PAYMENT_GATEWAY_URL"],
-    error: "must be set together with PAYMENT_GATEWAY_SECRET",
-  },
-);
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
+  TERMS_URL: httpUrl.optional(),
+  PRIVACY_URL: httpUrl.optional(),
+  APPLE_ISSUER: baseUrl.default("https://appleid.apple.com"),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: p256PrivateKey.optional(),
+  GOOGLE_ISSUER: baseUrl.default("https://accounts.google.com"),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
+}).superRefine(checkSettingGroups);
 
 function parseSettings(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(
@@ -83,5 +124,21 @@ export function loadConfig(environment) {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     jobConcurrency: settings.JOB_CONCURRENCY,
     logLevel: settings.LOG_LEVEL,
+    metricsHost: settings.METRICS_HOST,
+    metricsPort: settings.METRICS_PORT,
+    termsUrl: settings.TERMS_URL,
+    privacyUrl: settings.PRIVACY_URL,
+    apple: {
+      issuer: settings.APPLE_ISSUER,
+      clientId: settings.APPLE_CLIENT_ID,
+      teamId: settings.APPLE_TEAM_ID,
+      keyId: settings.APPLE_KEY_ID,
+      privateKey: settings.APPLE_PRIVATE_KEY,
+    },
+    google: {
+      issuer: settings.GOOGLE_ISSUER,
+      iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
+      androidClientId: settings.GOOGLE_ANDROID_CLIENT_ID,
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { systemClock } from "./clock.js";
 import { createSmtpMailer } from "./mailer.js";
+import { createOidcProviders } from "./oidcProviders.js";
 import { createHttpPaymentGateway } from "./paymentGateway.js";
 import { createHttpPmsAdapter } from "./pmsAdapter.js";
 import { createSocketPushSender } from "./pushSender.js";
@@ -9,6 +10,7 @@ export function createAdapters(config) {
   return {
     clock: systemClock,
     mailer: createSmtpMailer(config),
+    oidcProviders: createOidcProviders(config),
     pmsAdapter: createHttpPmsAdapter(config),
     paymentGateway: createHttpPaymentGateway(config),
     createPushSender: createSocketPushSender,

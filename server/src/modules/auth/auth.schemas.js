@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { Email } from "../../http/schemas.js";
+import { Email, requiredText } from "../../http/schemas.js";
 import { DEFAULT_LOCALE } from "../../i18n.js";
 import { Locale, User } from "../users/users.schemas.js";
 
@@ -13,6 +13,10 @@ export const SignInCodeVerification = SignInCodeRequest.extend({
     .string()
     .trim()
     .regex(/^\d{6}$/),
+  linkToken: requiredText(100).optional().meta({
+    description:
+      "From verifyPlatformSignIn. Links that identity to the account.",
+  }),
 });
 
 export const Session = z

@@ -7,6 +7,10 @@ export const Locale = z.enum(LOCALES);
 export const User = z
   .object({
     id: Id,
+    authSubject: z.string().meta({
+      description:
+        "The identity that created the account, with the prefix email:, apple: or google:.",
+    }),
     email: z.string(),
     displayName: z
       .string()

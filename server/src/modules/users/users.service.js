@@ -8,11 +8,15 @@ export async function findUserByEmail(db, email) {
   return user;
 }
 
-/** `locale` applies only to a new user. */
-export async function findOrCreateUser({ clock }, tx, { email, locale }) {
+/** `locale` and `authSubject` apply only to a new user. */
+export async function findOrCreateUser(
+  { clock },
+  tx,
+  { email, locale, authSubject },
+) {
   await tx
     .insert(users)
-    .values({ email, locale, createdAt: clock.now() })
+    .values({ email, locale, authSubject, createdAt: clock.now() })
     .onConflictDoNothing();
   return findUserByEmail(tx, email);
 }
@@ -30,4 +34,9 @@ export function updateUser(
     }
     return { ...caller.user, ...changes, pushToken };
   });
+}
+
+/** Foreign keys delete the user's sessions and memberships, and anonymise their stays. */
+export async function deleteUser(tx, userId) {
+  await tx.delete(users).where(eq(users.id, userId));
 }
