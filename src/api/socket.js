@@ -1,5 +1,6 @@
 import { io } from "socket.io-client";
 
+const FIRST_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
 /** Connects, and reconnects with exponential backoff. */
@@ -8,6 +9,7 @@ export function openSocket({ apiUrl, token }) {
     transports: ["websocket"],
     auth: { token },
     forceNew: true,
+    reconnectionDelay: FIRST_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
 }

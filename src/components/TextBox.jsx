@@ -25,7 +25,7 @@ export const useInputBoxStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
-  multilineInput: { minHeight: 96, textAlignVertical: "top" },
+  multilineInput: { minHeight: 96, maxHeight: 160, textAlignVertical: "top" },
 }));
 
 /** A styled TextInput. In a form, use TextField. */

@@ -18,12 +18,12 @@ import { shareSheet } from "./shareSheet";
 import { storage } from "./storage";
 
 /** Returns every native capability. Screens reach it through useDevice. */
-export function createDevice({ apiUrl }) {
+export function createDevice() {
   return {
     appInfo,
     backgroundFetch,
     clipboard,
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     filePicker,
     launchScreen,
     links,

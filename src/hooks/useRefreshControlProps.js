@@ -10,5 +10,7 @@ export function useRefreshControlProps(onRefresh) {
     refreshing: isPending,
     onRefresh: runAction,
     tintColor: colors.textSecondary,
+    colors: [colors.text],
+    progressBackgroundColor: colors.card,
   };
 }

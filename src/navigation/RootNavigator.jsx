@@ -1,9 +1,12 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { shallowEqual, useSelector } from "react-redux";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { api } from "@api";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useDevice } from "@hooks/useDevice";
+import { useIsOffline } from "@hooks/useIsOffline";
 import { useLanguageSync } from "@hooks/useLanguageSync";
 import { useTheme } from "@hooks/useTheme";
 import { selectToken } from "@redux/slices/sessionSlice";
@@ -29,6 +32,7 @@ function createNavigationTheme({ colors, colorScheme }) {
 }
 
 const RootNavigator = () => {
+  const { t } = useTranslation();
   const { launchScreen } = useDevice();
   const theme = useTheme();
   const token = useSelector(selectToken);
@@ -40,6 +44,7 @@ const RootNavigator = () => {
   // This subscription feeds the account selectors of the whole app.
   api.endpoints.getMe.useQuerySubscription(undefined, { skip: !token });
   useLanguageSync();
+  useAnnouncement(useIsOffline() && t("common.offlineBanner"));
 
   function handleReady() {
     setIsReady(true);

@@ -1,3 +1,4 @@
+import { api } from "@api";
 import { openSocket } from "@api/socket";
 import { sessionExpired } from "@api/baseQuery";
 import { socketStatusChanged } from "./slices/connectionSlice";
@@ -6,6 +7,16 @@ import { CACHE_UPDATES_BY_EVENT, socketEventReceived } from "./socketEvents";
 /** The token that the socket should be open with, or null when it should be closed. */
 const selectSocketToken = ({ session, connection }) =>
   connection.isNetworkReachable ? session.token : null;
+
+function needsNewSocket(action, state, previousState) {
+  // Reopening skips the backoff delay that built up while the app was in the background.
+  const isResumingWhileDown =
+    api.internalActions.onFocus.match(action) && state.connection.isSocketDown;
+  return (
+    isResumingWhileDown ||
+    selectSocketToken(state) !== selectSocketToken(previousState)
+  );
+}
 
 function forwardSocketEvents(socket, dispatch) {
   socket.on("connect", () => dispatch(socketStatusChanged({ isDown: false })));
@@ -39,8 +50,7 @@ export function createSocketListener(apiUrl) {
   let socket = null;
 
   return {
-    predicate: (action, state, previousState) =>
-      selectSocketToken(state) !== selectSocketToken(previousState),
+    predicate: needsNewSocket,
     effect: (action, { dispatch, getState }) => {
       socket?.off().close();
       socket = null;

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Dropdown } from "react-native-element-dropdown";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import deburr from "lodash/deburr";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { radii, shadows, spacing } from "@assets/scales";
@@ -33,6 +34,7 @@ const SelectField = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const boxStyles = useInputBoxStyles();
   const field = useFormField({ name, isRequired, validate });
   // Dropdown writes to its items, so it receives copies.
@@ -71,10 +73,16 @@ const SelectField = ({
         )}
         autoScroll={false}
         inverted={false}
-        maxHeight={300}
+        // A menu anchored to the field would open under the keyboard.
+        mode="modal"
+        dropdownPosition="bottom"
+        backgroundColor={colors.backdrop}
         activeColor={colors.infoBackground}
         style={[boxStyles.box, field.errorMessage && boxStyles.invalid]}
-        containerStyle={styles.menu}
+        containerStyle={[
+          styles.menu,
+          isSearchable && [styles.topMenu, { top: insets.top + spacing.lg }],
+        ]}
         placeholderStyle={[boxStyles.text, styles.value, styles.placeholder]}
         selectedTextStyle={[boxStyles.text, styles.value]}
         itemTextStyle={boxStyles.text}
@@ -86,7 +94,10 @@ const SelectField = ({
 const useStyles = createThemedStyles((colors) => ({
   value: { paddingVertical: spacing.md, lineHeight: 22 },
   placeholder: { color: colors.textSecondary },
+  topMenu: { position: "absolute" },
   menu: {
+    width: "92%",
+    maxHeight: 320,
     overflow: "hidden",
     borderRadius: radii.input,
     borderColor: colors.border,

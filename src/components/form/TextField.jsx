@@ -1,6 +1,6 @@
 import { useContext, useEffect } from "react";
-import { Keyboard } from "react-native";
 import { useFormContext } from "react-hook-form";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import { formatWithMask } from "react-native-mask-input";
 import ScrollContext from "@context/ScrollContext";
 import { useFormField } from "@hooks/useFormField";
@@ -12,7 +12,8 @@ function useScrollAboveKeyboard({ frameRef, inputRef }) {
   const scrollToView = useContext(ScrollContext);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+    // On Android, React Native's own keyboardDidShow fires before the screen has shrunk.
+    const subscription = KeyboardEvents.addListener("keyboardDidShow", () => {
       if (inputRef.current?.isFocused()) {
         scrollToView?.(frameRef.current);
       }

@@ -13,7 +13,7 @@ const OfflineBanner = ({ topInset }) => {
   return (
     <Column
       role="status"
-      aria-live="polite"
+
       style={[styles.banner, { paddingTop: topInset + spacing.sm }]}
     >
       <IconText

@@ -1,17 +1,20 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import X from "lucide-react-native/icons/x";
 import { radii, spacing } from "@assets/scales";
-import ScrollContext from "@context/ScrollContext";
 import { createThemedStyles } from "@hooks/useTheme";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import Row from "../Row";
+import ScreenScrollView from "../screen/ScreenScrollView";
 
-/** A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`. It covers toasts while open. */
+/**
+ * A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`. It covers toasts while open.
+ * iOS presents one modal at a time: nest a second sheet inside this one, and close only after a picker has resolved.
+ */
 const Sheet = ({ sheet, title, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -56,13 +59,12 @@ const Sheet = ({ sheet, title, children }) => {
               onPress={sheet.close}
             />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScreenScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentStyle={styles.content}
           >
-            <ScrollContext value={null}>{children}</ScrollContext>
-          </ScrollView>
+            {children}
+          </ScreenScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -84,11 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
+  content: { paddingTop: 0, paddingBottom: spacing.lg },
 }));
 
 export default Sheet;

@@ -19,7 +19,8 @@ const RESEND_DELAY_MS = 30_000;
 const SignInCodeScreen = ({ navigation, route }) => {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const { email } = route.params;
+  // `linkToken` links a platform identity whose provider does not vouch for the address.
+  const { email, linkToken } = route.params;
   const [sendSignInCode] = useSendSignInCodeMutation();
   const [verifySignInCode] = useVerifySignInCodeMutation();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
@@ -29,7 +30,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
     defaultValues: { code: "" },
     async onSubmit({ code }) {
       const session = await verifySignInCode({
-        body: { email, code, locale: i18n.language },
+        body: { email, code, linkToken, locale: i18n.language },
       }).unwrap();
       dispatch(signedIn(session));
     },
