@@ -2,12 +2,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { input: 12, card: 16, sheet: 24, pill: 999 };
 
-/** Minimum heights. A control grows with its text. */
+/** Control heights are minimums: a control grows with its text. */
 export const sizes = {
   button: 52,
   smallButton: 36,
   input: 50,
   touchTarget: 44,
+  narrowScreen: 360,
 };
 
 export const typeScale = {

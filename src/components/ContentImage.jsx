@@ -3,6 +3,9 @@ import { Image, View } from "react-native";
 import ApiUrlContext from "@context/ApiUrlContext";
 import { createThemedStyles } from "@hooks/useTheme";
 
+export const getContentImageUri = ({ apiUrl, imageUrl, size }) =>
+  `${apiUrl}${imageUrl}?size=${size}`;
+
 /**
  * Fills the box that `style` defines with a picture from the API. `children` lie over it.
  * @param {"list" | "full"} [props.size]
@@ -19,7 +22,10 @@ const ContentImage = ({
   const apiUrl = useContext(ApiUrlContext);
   // The path is immutable, so iOS may use its cached copy without asking the server.
   const source = imageUrl
-    ? { uri: `${apiUrl}${imageUrl}?size=${size}`, cache: "force-cache" }
+    ? {
+        uri: getContentImageUri({ apiUrl, imageUrl, size }),
+        cache: "force-cache",
+      }
     : defaultImage;
 
   return (

@@ -42,12 +42,13 @@ export function formatFullDate(date) {
   return moment.utc(date).format(t("formats.dayMonthYear"));
 }
 
-/** "14 Jan to 17 Jan" */
+/** "14 to 17 Jan" or "30 Jan to 2 Feb" */
 export function formatStayRange({ arrival, departure }) {
-  return t("formats.range", {
-    start: formatShortDate(arrival),
-    end: formatShortDate(departure),
-  });
+  const isOneMonth = moment.utc(arrival).isSame(moment.utc(departure), "month");
+  const start = moment
+    .utc(arrival)
+    .format(t(isOneMonth ? "formats.day" : "formats.dayMonth"));
+  return t("formats.range", { start, end: formatShortDate(departure) });
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Thu 14 Jan" */

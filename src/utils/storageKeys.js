@@ -6,6 +6,7 @@ const storageKeys = {
 
   // In AsyncStorage.
   hasLaunched: "hasLaunched",
+  hasRequestedLocation: "hasRequestedLocation",
   preferences: "preferences",
   drafts: "drafts",
   apiCache: "apiCache",

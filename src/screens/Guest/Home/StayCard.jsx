@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useTranslation } from "react-i18next";
 import Moon from "lucide-react-native/icons/moon";
-import { shadows, spacing } from "@assets/scales";
+import { shadows, sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Card from "@components/Card";
@@ -13,7 +13,7 @@ import { HERO_OVERLAP } from "./HomeHero";
 import StayStatus from "./StayStatus";
 
 const StayDate = ({ label, date, align }) => (
-  <Column isFlexible>
+  <Column style={styles.date}>
     <AppText variant="caption" color="textSecondary" align={align}>
       {label}
     </AppText>
@@ -26,14 +26,15 @@ const StayDate = ({ label, date, align }) => (
 const StayCard = ({ stay }) => {
   const { t } = useTranslation();
   const { arrival, departure, nightCount } = stay.booking;
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
 
   return (
-    <Card style={styles.card}>
-      <Row gap="xs">
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+      <Row gap="xs" justify="space-between">
         <StayDate label={t("stay.arrive")} date={arrival} />
         <Badge
           tone="info"
-          icon={Moon}
+          icon={isNarrow ? undefined : Moon}
           label={t("stay.nights", { count: nightCount })}
         />
         <StayDate label={t("stay.leave")} date={departure} align="right" />
@@ -45,6 +46,8 @@ const StayCard = ({ stay }) => {
 };
 
 const styles = StyleSheet.create({
+  date: { flexShrink: 1 },
+  narrowCard: { paddingHorizontal: spacing.sm },
   card: {
     marginTop: -HERO_OVERLAP,
     marginHorizontal: spacing.lg,
