@@ -1,1 +1,86 @@
-export const location = {};
+import { Platform } from "react-native";
+import {
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS,
+} from "react-native-permissions";
+import Geolocation from "@react-native-community/geolocation";
+import storageKeys from "@utils/storageKeys";
+import { storage } from "./storage";
+
+// High accuracy selects GPS, which needs no data connection.
+const POSITION_OPTIONS = {
+  enableHighAccuracy: true,
+  timeout: 15_000,
+  maximumAge: 10_000,
+  distanceFilter: 5,
+};
+
+Geolocation.setRNConfiguration({
+  skipPermissionRequests: true,
+  enableBackgroundLocationUpdates: false,
+});
+
+function listPermissions() {
+  // Android 12 ignores a request for the fine permission without the coarse one.
+  return Platform.OS === "ios"
+    ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
+    : [
+        PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+        PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+      ];
+}
+
+const toPosition = ({ coords }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+});
+
+export const location = {
+  /** @returns {Promise<"granted" | "denied" | "undetermined">} Shows no prompt. */
+  async getPermissionStatus() {
+    const results = Object.values(await checkMultiple(listPermissions()));
+    if (results.includes(RESULTS.GRANTED)) {
+      return "granted";
+    }
+    // Android reports the same result before the first prompt and after a refusal.
+    const hasRequested = await storage.getItem(
+      storageKeys.hasRequestedLocation,
+    );
+    return hasRequested ? "denied" : "undetermined";
+  },
+
+  /** @returns {Promise<"granted" | "denied">} */
+  async requestPermission() {
+    const results = Object.values(await requestMultiple(listPermissions()));
+    if (results.includes(RESULTS.GRANTED)) {
+      // A one-time grant expires, and the next visit to the map must then ask again.
+      await storage.removeItem(storageKeys.hasRequestedLocation);
+      return "granted";
+    }
+    await storage.setItem(storageKeys.hasRequestedLocation, "true");
+    return "denied";
+  },
+
+  /** Resolves with `{ lat, lng }`, or with null when the phone finds no position in time. */
+  findPosition() {
+    return new Promise((resolve) => {
+      Geolocation.getCurrentPosition(
+        (result) => resolve(toPosition(result)),
+        () => resolve(null),
+        POSITION_OPTIONS,
+      );
+    });
+  },
+
+  /** Calls `listener` with each new position, or with null when it is lost. Returns the function that stops it. */
+  watchPosition(listener) {
+    const watchId = Geolocation.watchPosition(
+      (result) => listener(toPosition(result)),
+      () => listener(null),
+      POSITION_OPTIONS,
+    );
+    return () => Geolocation.clearWatch(watchId);
+  },
+};

@@ -1,3 +1,6 @@
-const FakeStreetMap = () => null;
+import { View } from "react-native";
+
+const FakeStreetMap = ({ markers }) =>
+  markers.map(({ id, element }) => <View key={id}>{element}</View>);
 
 export default FakeStreetMap;

@@ -1,0 +1,40 @@
+import { radii } from "@assets/scales";
+import { createThemedStyles } from "@hooks/useTheme";
+import Touchable from "../Touchable";
+import MapPin from "./MapPin";
+import MapView from "./MapView";
+
+const ZOOM = 15;
+
+/** A small static map with one pin. The whole map is a button. */
+const MapThumbnail = ({ position, icon, label, onPress }) => {
+  const styles = useStyles();
+  const marker = {
+    id: "pin",
+    position,
+    element: <MapPin icon={icon} isSelected />,
+  };
+
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()}>
+      <MapView
+        target={position}
+        initialZoom={ZOOM}
+        markers={[marker]}
+        isInteractive={false}
+        style={styles.map}
+      />
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  map: {
+    height: 170,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));
+
+export default MapThumbnail;
