@@ -6,4 +6,5 @@ module.exports = {
     ["module-resolver", { alias: importAliases }],
     "react-native-worklets/plugin",
   ],
+  env: { production: { plugins: ["./scripts/inlineApiUrlPlugin.js"] } },
 };
