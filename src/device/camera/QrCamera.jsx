@@ -1,13 +1,13 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   Camera,
-  useCameraDevice,
+  getDefaultCameraDevice,
   useCameraPermission,
 } from "react-native-vision-camera";
 import { useQrOutput } from "./useQrOutput";
 
-const CameraPreview = ({ cameraDevice, isActive, onScan }) => {
+const CameraPreview = ({ cameraDevice, isActive, onScan, onError }) => {
   const qrOutput = useQrOutput(onScan);
 
   return (
@@ -15,6 +15,9 @@ const CameraPreview = ({ cameraDevice, isActive, onScan }) => {
       device={cameraDevice}
       isActive={isActive}
       outputs={[qrOutput]}
+      // Android's default SurfaceView does not support rounded corners or views above it.
+      implementationMode="compatible"
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -31,16 +34,25 @@ const QrCamera = ({
 }) => {
   const { hasPermission, requestPermission } = useCameraPermission();
   const [isRequestSettled, setIsRequestSettled] = useState(false);
-  const cameraDevice = useCameraDevice("back");
+  // Undefined while loading and null without a usable camera. useCameraDevice returns undefined for both.
+  const [cameraDevice, setCameraDevice] = useState(undefined);
+  const handleCameraError = useCallback(() => setCameraDevice(null), []);
 
   useEffect(() => {
-    requestPermission().finally(() => setIsRequestSettled(true));
-  }, [requestPermission]);
+    requestPermission().then(
+      () => setIsRequestSettled(true),
+      handleCameraError,
+    );
+    getDefaultCameraDevice("back").then(
+      (device) => setCameraDevice(device ?? null),
+      handleCameraError,
+    );
+  }, [handleCameraError, requestPermission]);
 
   if (isRequestSettled && !hasPermission) {
     return deniedFallback;
   }
-  if (isRequestSettled && !cameraDevice) {
+  if (cameraDevice === null) {
     return unavailableFallback;
   }
   return (
@@ -50,6 +62,7 @@ const QrCamera = ({
           cameraDevice={cameraDevice}
           isActive={isActive}
           onScan={onScan}
+          onError={handleCameraError}
         />
       )}
       {children}
