@@ -6,15 +6,18 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 import { createHttpClient } from "@api/httpClient";
+import ErrorBoundary from "@components/ErrorBoundary";
 import ToastHost from "@components/ToastHost";
 import ApiUrlContext from "@context/ApiUrlContext";
 import DeviceContext from "@context/DeviceContext";
 import RootNavigator from "@navigation/RootNavigator";
 import { createAppStore } from "@redux/store";
+import CrashScreen from "@screens/common/CrashScreen";
 
-const App = ({ device, apiUrl }) => {
+/** Android remounts App in the same JavaScript runtime when it recreates the activity, so index.js memoizes `createStore`. */
+const App = ({ device, apiUrl, createStore = createAppStore }) => {
   const [{ store, persistor }] = useState(() =>
-    createAppStore({ device, apiUrl, httpClient: createHttpClient(apiUrl) }),
+    createStore({ device, apiUrl, httpClient: createHttpClient(apiUrl) }),
   );
 
   return (
@@ -25,7 +28,9 @@ const App = ({ device, apiUrl }) => {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <PersistGate persistor={persistor}>
-                  <RootNavigator />
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <RootNavigator />
+                  </ErrorBoundary>
                   <ToastHost />
                 </PersistGate>
               </KeyboardProvider>
