@@ -1,5 +1,4 @@
 module.exports = {
-  assets: ["./src/assets/fonts/source"],
   dependencies: {
     // iOS scans QR codes with the camera's own object output.
     "react-native-vision-camera-barcode-scanner": { platforms: { ios: null } },
