@@ -1,7 +1,30 @@
+import { z } from "zod";
 import { ServiceUnavailableError } from "../http/errors.js";
 import { postSignedJson } from "./signedRequest.js";
 
-/** Returns null when no gateway is configured. */
+const Checkout = z.object({
+  paymentRef: z.string().min(1).max(255),
+  checkoutUrl: z.url({ protocol: /^https?$/ }),
+});
+
+function parseCheckout(responseBody) {
+  const { success, data } = Checkout.safeParse(responseBody);
+  if (!success) {
+    throw new ServiceUnavailableError(
+      "PAYMENT_GATEWAY_UNAVAILABLE",
+      "POST /payments returned no valid paymentRef and checkoutUrl",
+    );
+  }
+  return data;
+}
+
+/**
+ * @typedef {object} PaymentGateway Results arrive as events on POST /webhooks/payments.
+ * @property {(payment: object) => Promise<{ paymentRef: string, checkoutUrl: string }>} createPayment
+ * @property {(refund: object) => Promise<void>} refundPayment Repeating a call has no further effect.
+ *
+ * @returns {PaymentGateway | null} Null when no gateway is configured.
+ */
 export function createHttpPaymentGateway({
   paymentGatewayUrl,
   paymentGatewaySecret,
@@ -28,7 +51,9 @@ export function createHttpPaymentGateway({
 
   return {
     createPayment: (payment) =>
-      postToGateway("/payments", `payment_${payment.paymentId}`, payment),
+      postToGateway("/payments", `payment_${payment.paymentId}`, payment).then(
+        parseCheckout,
+      ),
     refundPayment: (refund) =>
       postToGateway("/refunds", `refund_${refund.paymentId}`, refund),
   };

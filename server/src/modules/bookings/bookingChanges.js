@@ -1,6 +1,7 @@
 import { runAfterCommit } from "../../db/transaction.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
 import { listBookingUserIds } from "../access/access.service.js";
+import { grantCheckOutDeals } from "../deals/dealGrants.service.js";
 
 /** Runs in the transaction that changed the dates, status or other fields of `bookingIds`. */
 export async function propagateBookingChanges(
@@ -8,6 +9,7 @@ export async function propagateBookingChanges(
   tx,
   { hostelId, bookingIds },
 ) {
+  await grantCheckOutDeals(context, tx, { bookingIds });
   const guestUserIds = await listBookingUserIds(tx, bookingIds);
 
   runAfterCommit(tx, () => {

@@ -4,6 +4,7 @@ import { stays } from "../../db/schema/stays.js";
 import { runTransaction } from "../../db/transaction.js";
 import { ConflictError } from "../../http/errors.js";
 import { assertStaffAccess } from "../access/access.rules.js";
+import { grantCheckInDeals } from "../deals/dealGrants.service.js";
 import { notifyUsers } from "../notifications/notifications.service.js";
 import { enqueuePmsEvent } from "../pms/pmsQueue.service.js";
 import { generateCheckInQrCode } from "./checkIns.rules.js";
@@ -102,6 +103,7 @@ export function confirmCheckIn(context, { caller, checkInId }) {
         termsAccepted,
       },
     });
+    await grantCheckInDeals(context, tx, { stayId });
     return loadCheckIn(context, tx, checkInId);
   });
 }

@@ -1,0 +1,188 @@
+import { and, eq } from "drizzle-orm";
+import { getLocalDate } from "../../calendar.js";
+import { equalsAny } from "../../db/conditions.js";
+import { isRepeatedCreate } from "../../db/idempotency.js";
+import { orders } from "../../db/schema/orders.js";
+import { runTransaction } from "../../db/transaction.js";
+import { ConflictError } from "../../http/errors.js";
+import { getOwnActiveStay } from "../access/access.rules.js";
+import { getHostelSummary } from "../hostels/hostels.service.js";
+import {
+  loadActiveOffer,
+  loadCapacity,
+} from "../offers/offerAvailability.service.js";
+import {
+  findNextAvailability,
+  getServiceDateRange,
+  listAvailability,
+} from "../offers/offers.rules.js";
+import { MAX_QUANTITY } from "../offers/offers.schemas.js";
+import {
+  assertCapacityAvailable,
+  evaluateDeals,
+  resolveDeal,
+} from "./orderEligibility.service.js";
+import {
+  assertServiceDateInRange,
+  calculateAmountMinor,
+  getCapacityReservedUntil,
+} from "./orders.rules.js";
+import { loadOrder, lockStayAndOffer } from "./orders.service.js";
+import {
+  announceOrderChange,
+  failPendingOrders,
+  markOrderPaid,
+} from "./orderStatus.service.js";
+
+export function assertGatewayConfigured({ paymentGateway }) {
+  if (!paymentGateway) {
+    throw new ConflictError(
+      "PAYMENT_GATEWAY_NOT_CONFIGURED",
+      "PAYMENT_GATEWAY_URL is not set",
+    );
+  }
+}
+
+/** Returns the dates, deals and prices of a possible order. Reserves nothing. */
+export async function getOrderQuote(
+  context,
+  { caller, stayId, offerId, quantity, serviceDate: requestedDate },
+) {
+  const { db, clock, paymentGateway } = context;
+  const stay = getOwnActiveStay(caller, stayId);
+  const today = getLocalDate(clock.now(), stay.timezone);
+  const { kind, priceMinor } = await loadActiveOffer(db, {
+    hostelId: stay.hostelId,
+    offerId,
+  });
+  const { currency } = await getHostelSummary(context, stay);
+
+  const dateRange = getServiceDateRange({ kind, stay, today });
+  const capacity = await loadCapacity(context, db, {
+    offerId,
+    stayId,
+    ...dateRange,
+  });
+  const availability = listAvailability(capacity, dateRange);
+  const selectedAvailability =
+    availability.find(({ date }) => date === requestedDate) ??
+    findNextAvailability(capacity, dateRange);
+  const serviceDate = selectedAvailability?.date ?? null;
+
+  const evaluations = await evaluateDeals(db, {
+    order: { stayId, offerId, quantity, serviceDate },
+    today,
+  });
+  const deals = evaluations
+    .filter(({ errorCode }) => !errorCode)
+    .map(({ deal }) => ({
+      ...deal,
+      amountMinor: calculateAmountMinor({
+        priceMinor,
+        quantity,
+        discountPct: deal.discountPct,
+      }),
+    }));
+
+  return {
+    availability,
+    serviceDate,
+    quantity,
+    maxQuantity: MAX_QUANTITY,
+    currency,
+    subtotalMinor: calculateAmountMinor({ priceMinor, quantity }),
+    deals,
+    canPayOnline: Boolean(paymentGateway),
+  };
+}
+
+async function insertOrder({ clock }, tx, { input, offer, deal }) {
+  const { id, stayId, quantity, serviceDate } = input;
+  const { currency } = await getHostelSummary({ db: tx }, offer);
+
+  const [order] = await tx
+    .insert(orders)
+    .values({
+      id,
+      stayId,
+      quantity,
+      serviceDate,
+      currency,
+      hostelId: offer.hostelId,
+      offerId: offer.id,
+      offerTitle: offer.title,
+      offerKind: offer.kind,
+      imageUrl: offer.imageUrl,
+      unitPriceMinor: offer.priceMinor,
+      dealId: deal?.id,
+      dealTitle: deal?.title,
+      dealCode: deal?.code,
+      discountPct: deal?.discountPct,
+      amountMinor: calculateAmountMinor({
+        priceMinor: offer.priceMinor,
+        quantity,
+        discountPct: deal?.discountPct,
+      }),
+      capacityReservedUntil: getCapacityReservedUntil(clock.now()),
+      createdAt: clock.now(),
+    })
+    .returning();
+  return order;
+}
+
+/** Reserves the capacity and the deal. An order with a total of zero is paid at once. */
+export function createPendingOrder(context, { caller, ...input }) {
+  const { id, stayId, offerId, serviceDate } = input;
+  const stay = getOwnActiveStay(caller, stayId);
+  const today = getLocalDate(context.clock.now(), stay.timezone);
+  const ownerCondition = equalsAny(
+    orders.stayId,
+    caller.stays.map((ownStay) => ownStay.id),
+  );
+
+  return runTransaction(context.db, async (tx) => {
+    if (await isRepeatedCreate(tx, { table: orders, id, ownerCondition })) {
+      return loadOrder(tx, id);
+    }
+
+    await lockStayAndOffer(tx, input);
+    const offer = await loadActiveOffer(tx, {
+      hostelId: stay.hostelId,
+      offerId,
+    });
+    assertServiceDateInRange({ serviceDate, kind: offer.kind, stay, today });
+    await assertCapacityAvailable(context, tx, input);
+    const deal = await resolveDeal(tx, { order: input, today });
+
+    await failPendingOrders(context, tx, {
+      where: and(
+        eq(orders.stayId, stayId),
+        eq(orders.offerId, offerId),
+        eq(orders.serviceDate, serviceDate),
+      ),
+      failureReason: "replaced",
+    });
+    const order = await insertOrder(context, tx, { input, offer, deal });
+    if (order.amountMinor === 0) {
+      await markOrderPaid(context, tx, { order, paymentRef: null });
+    } else {
+      assertGatewayConfigured(context);
+      await announceOrderChange(context, tx, order);
+    }
+    return loadOrder(tx, order.id);
+  });
+}
+
+/** Reserves the capacity of a locked order again. Throws when the capacity or the deal is no longer available. */
+export async function renewReservation(context, tx, { order, today }) {
+  await assertCapacityAvailable(context, tx, order);
+  await resolveDeal(tx, { order, today });
+
+  await tx
+    .update(orders)
+    .set({
+      capacityReservedUntil: getCapacityReservedUntil(context.clock.now()),
+    })
+    .where(eq(orders.id, order.id));
+  await announceOrderChange(context, tx, order);
+}
