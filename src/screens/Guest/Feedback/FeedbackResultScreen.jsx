@@ -1,0 +1,135 @@
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import Copy from "lucide-react-native/icons/copy";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { useRecordReviewOpenMutation } from "@api";
+import AppText from "@components/AppText";
+import Button from "@components/Button";
+import Card from "@components/Card";
+import Column from "@components/Column";
+import Illustration from "@components/Illustration";
+import PageIntro from "@components/PageIntro";
+import Row from "@components/Row";
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import { useCurrentHostel, useMe } from "@hooks/useAccount";
+import { useDevice } from "@hooks/useDevice";
+import ScoreStars from "@screens/common/Feedback/ScoreStars";
+import routeNames from "@utils/routeNames";
+import { getFirstName } from "@utils/text";
+import { showSuccessToast } from "@utils/toasts";
+
+function getOutcome({ unhappy, reviewUrl }) {
+  if (unhappy) {
+    return "unhappy";
+  }
+  return reviewUrl ? "review" : "neutral";
+}
+
+const RatingCard = ({ result: { score, comment, reviewUrl } }) => {
+  const { t } = useTranslation();
+  const { clipboard } = useDevice();
+
+  function copyComment() {
+    clipboard.copyText(comment);
+    showSuccessToast(t("common.copied"));
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column isFlexible>
+          <AppText weight="medium">{t("feedbackResult.yourRating")}</AppText>
+        </Column>
+        <ScoreStars score={score} />
+      </Row>
+      {Boolean(comment) && (
+        <AppText color="textSecondary">
+          {t("feedback.quote", { text: comment })}
+        </AppText>
+      )}
+      {Boolean(comment && reviewUrl) && (
+        <Button
+          title={t("feedbackResult.copyComment")}
+          icon={Copy}
+          variant="secondary"
+          isSmall
+          onPress={copyComment}
+        />
+      )}
+    </Card>
+  );
+};
+
+const ResultButtons = ({ result: { responseId, unhappy, reviewUrl } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { links } = useDevice();
+  const [recordReviewOpen] = useRecordReviewOpenMutation();
+
+  function openReviewSite() {
+    // Not awaited: a failed count must not keep the guest from the review site.
+    recordReviewOpen({ id: responseId });
+    return links.openUrl(reviewUrl);
+  }
+
+  return (
+    <>
+      {unhappy && (
+        <Button
+          title={t("feedbackResult.chat")}
+          icon={MessageCircle}
+          onPress={() =>
+            navigation.popTo(routeNames.tabs, {
+              screen: routeNames.inbox,
+              params: { segment: "chat" },
+            })
+          }
+        />
+      )}
+      {Boolean(reviewUrl) && (
+        <Button
+          title={t("feedbackResult.share")}
+          icon={ExternalLink}
+          onPress={openReviewSite}
+        />
+      )}
+      <Button
+        title={t("common.backToHome")}
+        variant={unhappy || reviewUrl ? "secondary" : "primary"}
+        onPress={() =>
+          navigation.popTo(routeNames.tabs, { screen: routeNames.home })
+        }
+      />
+    </>
+  );
+};
+
+/** @param {{ route: { params: import("@api/generated/schema").FollowUpScore } }} props */
+const FeedbackResultScreen = ({ route: { params: result } }) => {
+  const { t } = useTranslation();
+  const name = getFirstName(useMe().user.displayName);
+  const hostelName = useCurrentHostel().name;
+
+  return (
+    <Screen footer={<ResultButtons result={result} />}>
+      <ScreenScrollView>
+        <Illustration name={result.unhappy ? "emptyChat" : "allDone"} />
+        <PageIntro
+          align="center"
+          title={t(
+            result.unhappy ? "feedbackResult.sorry" : "feedbackResult.thanks",
+            { name },
+          )}
+          message={t(`feedbackResult.messages.${getOutcome(result)}`, {
+            hostelName,
+          })}
+        />
+        <RatingCard result={result} />
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default FeedbackResultScreen;

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import Column from "@components/Column";
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import EmptyState from "@components/states/EmptyState";
+import QueryContent from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
+import routeNames from "@utils/routeNames";
+
+const FeedbackSkeleton = () => (
+  <Column gap="lg">
+    <Skeleton width="75%" height={34} />
+    <Skeleton height={80} />
+    <Skeleton height={180} />
+    <Skeleton height={100} />
+  </Column>
+);
+
+/** Shows the loading or error state of `query`, and after that that there is nothing to answer. */
+const FeedbackUnavailableScreen = ({ query }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <QueryContent query={query} skeleton={<FeedbackSkeleton />}>
+          {() => (
+            <EmptyState
+              image="allDone"
+              title={t("feedback.unavailableTitle")}
+              message={t("feedback.unavailableMessage")}
+              action={{
+                title: t("common.backToHome"),
+                onPress: () =>
+                  navigation.popTo(routeNames.tabs, {
+                    screen: routeNames.home,
+                  }),
+              }}
+            />
+          )}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default FeedbackUnavailableScreen;

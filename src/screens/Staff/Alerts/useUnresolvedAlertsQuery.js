@@ -1,0 +1,6 @@
+import { useListAlertsQuery } from "@api";
+import { useCurrentHostel } from "@hooks/useAccount";
+
+export function useUnresolvedAlertsQuery() {
+  return useListAlertsQuery({ hostelId: useCurrentHostel().id });
+}

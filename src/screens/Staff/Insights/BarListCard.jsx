@@ -1,0 +1,53 @@
+import { View } from "react-native";
+import { radii } from "@assets/scales";
+import AppText from "@components/AppText";
+import Card from "@components/Card";
+import Column from "@components/Column";
+import Row from "@components/Row";
+import SectionHeader from "@components/SectionHeader";
+import { createThemedStyles, useTheme } from "@hooks/useTheme";
+
+/** Each of `bars` is `{ key, label, detail?, value, ratio, color }`, with `ratio` from 0 to 1. Renders nothing without bars. */
+const BarListCard = ({ title, bars }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (bars.length === 0) {
+    return null;
+  }
+
+  return (
+    <Card>
+      <SectionHeader title={title} />
+      {bars.map(({ key, label, detail, value, ratio, color }) => (
+        <Column key={key} gap="xs" accessible>
+          <Row gap="sm">
+            <Column isFlexible>
+              <AppText variant="small">{label}</AppText>
+            </Column>
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+            <AppText variant="small" weight="bold">
+              {value}
+            </AppText>
+          </Row>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${100 * ratio}%`, backgroundColor: colors[color] },
+              ]}
+            />
+          </View>
+        </Column>
+      ))}
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { borderRadius: radii.pill, backgroundColor: colors.surface },
+  bar: { height: 8, borderRadius: radii.pill },
+}));
+
+export default BarListCard;

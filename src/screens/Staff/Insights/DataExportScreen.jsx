@@ -1,0 +1,72 @@
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import { useCreateExportLinkMutation } from "@api";
+import DateField from "@components/form/DateField";
+import FieldRow from "@components/form/FieldRow";
+import FormScreen from "@components/form/FormScreen";
+import IconText from "@components/IconText";
+import Notice from "@components/Notice";
+import ApiUrlContext from "@context/ApiUrlContext";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { useApiForm } from "@hooks/useApiForm";
+import { useDevice } from "@hooks/useDevice";
+import { addDays, formatFullDate, getLocalDate } from "@utils/dates";
+import ExportKindField from "./ExportKindField";
+
+const DataExportScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const apiUrl = useContext(ApiUrlContext);
+  const hostel = useCurrentHostel();
+  const [createExportLink] = useCreateExportLinkMutation();
+  const today = getLocalDate(hostel.timezone);
+
+  const form = useApiForm({
+    defaultValues: {
+      kind: "orders",
+      startDate: addDays(today, 1 - route.params.dayCount),
+      endDate: today,
+    },
+    onSubmit: async (values) => {
+      const { path } = await createExportLink({
+        body: { ...values, hostelId: hostel.id },
+      }).unwrap();
+      await links.openUrl(`${apiUrl}${path}`);
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("dataExport.title")}
+      submitTitle={t("dataExport.submit")}
+    >
+      <ExportKindField />
+      <FieldRow>
+        <DateField
+          name="startDate"
+          label={t("dataExport.startDate")}
+          maxDate={today}
+          formatValue={formatFullDate}
+        />
+        <DateField
+          name="endDate"
+          label={t("dataExport.endDate")}
+          formatValue={formatFullDate}
+        />
+      </FieldRow>
+      {form.watch("kind") === "check_ins" && (
+        <Notice
+          tone="warning"
+          icon={ShieldAlert}
+          message={t("dataExport.documentWarning")}
+        />
+      )}
+      <IconText icon={FileSpreadsheet} text={t("dataExport.explanation")} />
+    </FormScreen>
+  );
+};
+
+export default DataExportScreen;
