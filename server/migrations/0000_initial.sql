@@ -1,4 +1,6 @@
 CREATE TYPE "public"."booking_status" AS ENUM('confirmed', 'in_house', 'checked_out', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."campaign_audience" AS ENUM('in_house', 'arriving_today', 'departing_tomorrow', 'checked_in');--> statement-breakpoint
+CREATE TYPE "public"."campaign_status" AS ENUM('scheduled', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."check_in_status" AS ENUM('submitted', 'confirmed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('passport', 'id_card');--> statement-breakpoint
 CREATE TYPE "public"."deal_trigger" AS ENUM('manual', 'on_checkin', 'on_checkout');--> statement-breakpoint
@@ -66,6 +68,30 @@ CREATE TABLE "bookings" (
 	"guest_count" integer,
 	"status" "booking_status" NOT NULL,
 	"pms_updated_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_audience_members" (
+	"user_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	CONSTRAINT "campaign_audience_members_user_id_campaign_id_pk" PRIMARY KEY("user_id","campaign_id")
+);
+--> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hostel_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"audience" "campaign_audience" NOT NULL,
+	"offer_id" uuid,
+	"deal_id" uuid,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"status" "campaign_status" DEFAULT 'scheduled' NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"audience_count" integer DEFAULT 0 NOT NULL,
+	"skipped_count" integer DEFAULT 0 NOT NULL,
+	"failed_count" integer DEFAULT 0 NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -506,6 +532,12 @@ ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_booking_id_bookings_id
 ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_audience_members" ADD CONSTRAINT "campaign_audience_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_audience_members" ADD CONSTRAINT "campaign_audience_members_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -540,7 +572,6 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -586,6 +617,9 @@ CREATE INDEX "bookings_reference_index" ON "bookings" USING btree ("reference");
 CREATE INDEX "bookings_channel_reference_index" ON "bookings" USING btree ("channel_reference");--> statement-breakpoint
 CREATE INDEX "bookings_hostel_id_arrival_id_index" ON "bookings" USING btree ("hostel_id","arrival","id");--> statement-breakpoint
 CREATE INDEX "bookings_hostel_id_departure_index" ON "bookings" USING btree ("hostel_id","departure");--> statement-breakpoint
+CREATE INDEX "campaign_audience_members_campaign_id_index" ON "campaign_audience_members" USING btree ("campaign_id");--> statement-breakpoint
+CREATE INDEX "campaigns_hostel_id_send_at_id_index" ON "campaigns" USING btree ("hostel_id","send_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_status_send_at_index" ON "campaigns" USING btree ("status","send_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_stay_id_index" ON "check_ins" USING btree ("stay_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" USING btree ("hostel_id","check_in_qr_code");--> statement-breakpoint
 CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USING btree ("hostel_id","status","updated_at","id");--> statement-breakpoint

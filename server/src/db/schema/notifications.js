@@ -12,7 +12,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { foreignId, instant, primaryId } from "../columns.js";
 import { hostels } from "./hostels.js";
-import { sessions, users } from "./users.js";
+import { users } from "./users.js";
 
 export const notificationKind = pgEnum("notification_kind", [
   "stay",
@@ -63,7 +63,8 @@ export const pushDeliveries = pgTable(
   {
     id: primaryId(),
     notificationId: foreignId(notifications).notNull(),
-    sessionId: foreignId(sessions).notNull(),
+    // No foreign key: a concurrent sign-out must not fail the transaction that notifies.
+    sessionId: uuid().notNull(),
     // Groups the deliveries of one bulk send. For a campaign it is the campaign's id.
     broadcastId: uuid(),
     status: pushDeliveryStatus().notNull(),

@@ -5,65 +5,73 @@ import { users } from "../../db/schema/users.js";
 import { runAfterCommit } from "../../db/transaction.js";
 import { getTranslator } from "../../i18n.js";
 import { getUserRoom } from "../../realtime/rooms.js";
+import { insertNotifications, sendPush } from "./pushDelivery.service.js";
+
+export function announceNotificationChange({ realtime }, tx, userIds) {
+  runAfterCommit(tx, () =>
+    realtime.invalidateTags(userIds.map(getUserRoom), ["notifications"]),
+  );
+}
 
 /**
- * Stores one notification per user, in that user's language.
+ * Stores one notification per user, in that user's language, and pushes it right after the commit.
  * @param {object} notification
- * @param {"stay" | "message" | "order" | "activity" | "campaign" | "staff_task" | "alert"} notification.kind
+ * @param {"stay" | "message" | "order" | "activity" | "staff_task" | "alert"} notification.kind
  * @param {string} notification.messageKey A locale key with `title` and `body` entries, interpolated with `values`.
- * @param {{ type: string, id: string, stayId?: string }} notification.target The record that a tap opens.
+ * @param {{ type: string, id: string, stayId?: string, threadId?: string }} notification.target The record that a tap opens.
  * @param {string} [notification.subjectUserId] The user whose name or words `values` contain.
  */
 export async function notifyUsers(
-  { clock },
+  context,
   tx,
   { userIds, hostelId, kind, messageKey, values, target, subjectUserId },
 ) {
-  const recipients = await tx
-    .select({ id: users.id, locale: users.locale })
+  const localeGroups = await tx
+    .select({ locale: users.locale, userIds: sql`json_agg(${users.id})` })
     .from(users)
-    .where(equalsAny(users.id, userIds));
-  if (recipients.length === 0) {
-    return;
-  }
+    .where(equalsAny(users.id, userIds))
+    .groupBy(users.locale);
 
-  const rows = recipients.map((recipient) => {
-    const t = getTranslator(recipient.locale);
+  for (const localeGroup of localeGroups) {
+    const t = getTranslator(localeGroup.locale);
     const title = t(`${messageKey}.title`, values);
     const body = t(`${messageKey}.body`, values);
-    return {
-      userId: recipient.id,
-      hostelId,
+    const content = { hostelId, kind, title, body, target };
+
+    const pushes = await insertNotifications(context, tx, {
+      userIds: localeGroup.userIds,
+      content,
       subjectUserId,
-      kind,
-      title,
-      body,
-      target,
-      createdAt: clock.now(),
-    };
-  });
-  await tx.insert(notifications).values(rows);
+    });
+    runAfterCommit(tx, () =>
+      pushes.forEach((push) => sendPush(context, { ...content, ...push })),
+    );
+  }
+  announceNotificationChange(context, tx, userIds);
 }
 
-/** Marks the user's notifications whose `target.threadId` is `threadId` as read. */
-export async function markThreadNotificationsRead(
-  { clock, realtime },
+/** Marks the user's notifications that satisfy `condition` as read. */
+export async function markNotificationsRead(
+  context,
   tx,
-  { userId, threadId },
+  { userId, condition },
 ) {
   const { rowCount } = await tx
     .update(notifications)
-    .set({ readAt: clock.now() })
+    .set({ readAt: context.clock.now() })
     .where(
       and(
         eq(notifications.userId, userId),
         isNull(notifications.readAt),
-        sql`${notifications.target} ->> 'threadId' = ${threadId}`,
+        condition,
       ),
     );
   if (rowCount > 0) {
-    runAfterCommit(tx, () =>
-      realtime.invalidateTags(getUserRoom(userId), ["notifications"]),
-    );
+    announceNotificationChange(context, tx, [userId]);
   }
+}
+
+export function markThreadNotificationsRead(context, tx, { userId, threadId }) {
+  const condition = sql`${notifications.target} ->> 'threadId' = ${threadId}`;
+  return markNotificationsRead(context, tx, { userId, condition });
 }
