@@ -45,6 +45,7 @@ export function createRootReducer({ storage, secureStorage }) {
     outbox: persist(outboxSlice.reducer, { key: storageKeys.outbox, storage }),
     notifications: persist(notificationsSlice.reducer, {
       key: storageKeys.notifications,
+      blacklist: ["openThreadId", "pressedNotification"],
       storage,
     }),
     [api.reducerPath]: persist(api.reducer, {

@@ -14,7 +14,7 @@ export function buildUser(fields) {
     locale: "en",
     campaignsEnabled: true,
     communityRulesAccepted: true,
-    pushToken: null,
+    pushToken: "push-token",
     ...fields,
   };
 }

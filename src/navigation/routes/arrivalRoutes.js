@@ -1,6 +1,7 @@
 import House from "lucide-react-native/icons/house";
 import IdCard from "lucide-react-native/icons/id-card";
 import LayoutDashboard from "lucide-react-native/icons/layout-dashboard";
+import OpenAlertBadge from "@screens/Staff/Alerts/OpenAlertBadge";
 import PendingCheckInBadge from "@screens/Staff/CheckIns/PendingCheckInBadge";
 import routeNames from "@utils/routeNames";
 
@@ -36,7 +37,11 @@ export const arrivalRoutes = [
   {
     name: routeNames.dashboard,
     access: "staff",
-    tab: { icon: LayoutDashboard, labelKey: "dashboard.title" },
+    tab: {
+      icon: LayoutDashboard,
+      labelKey: "dashboard.title",
+      Badge: OpenAlertBadge,
+    },
     getComponent: () =>
       require("@screens/Staff/Dashboard/DashboardScreen").default,
   },

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, lt, lte, ne, or, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, ne, or, sql } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import { containsText } from "../../db/conditions.js";
 import { isRepeatedCreate } from "../../db/idempotency.js";
@@ -11,6 +11,7 @@ import { FieldError, NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { foldName, matchesBookingSurname } from "../../personNames.js";
 import { assertStaffAccess } from "../access/access.rules.js";
+import { isBookingInHouse } from "../stays/stays.conditions.js";
 import { bookingSummaryFields } from "../stays/stays.service.js";
 import { propagateBookingChanges } from "./bookingChanges.js";
 import { lockHostelBookings, upsertBookings } from "./bookingUpsert.service.js";
@@ -41,15 +42,7 @@ const isNotCancelled = ne(bookings.status, "cancelled");
 /** Conditions by filter name. `today` is the calendar date in the hostel's time zone. */
 export const BOOKING_FILTERS = {
   arriving_today: (today) => and(eq(bookings.arrival, today), isNotCancelled),
-  in_house: (today) =>
-    and(
-      lte(bookings.arrival, today),
-      gte(bookings.departure, today),
-      or(
-        eq(bookings.status, "in_house"),
-        and(eq(bookings.status, "confirmed"), lt(bookings.arrival, today)),
-      ),
-    ),
+  in_house: isBookingInHouse,
   departing_today: (today) =>
     and(eq(bookings.departure, today), isNotCancelled),
   upcoming: (today) => and(gt(bookings.arrival, today), isNotCancelled),
