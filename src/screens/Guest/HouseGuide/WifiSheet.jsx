@@ -1,3 +1,62 @@
-const WifiSheet = () => null;
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import { useGetHostelQuery } from "@api";
+import Sheet from "@components/sheets/Sheet";
+import EmptyState from "@components/states/EmptyState";
+import QueryContent from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
+import { useCurrentHostel } from "@hooks/useAccount";
+import routeNames from "@utils/routeNames";
+import WifiCredentials from "./WifiCredentials";
+
+const WifiSheet = ({ sheet }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hostelQuery = useGetHostelQuery({ id: useCurrentHostel().id });
+
+  function closeAndNavigate(routeName, params) {
+    sheet.close();
+    navigation.navigate(routeName, params);
+  }
+
+  function renderContent(hostel) {
+    if (hostel.wifiName) {
+      return <WifiCredentials hostel={hostel} />;
+    }
+    if (hostel.hasWifi) {
+      return (
+        <EmptyState
+          image="locked"
+          title={t("wifi.lockedTitle")}
+          message={t("wifi.lockedMessage")}
+          action={{
+            title: t("wifi.openCheckIn"),
+            onPress: () => closeAndNavigate(routeNames.checkIn),
+          }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        image="offline"
+        title={t("wifi.missingTitle")}
+        message={t("wifi.missingMessage")}
+        action={{
+          title: t("home.askStaff"),
+          onPress: () =>
+            closeAndNavigate(routeNames.inbox, { segment: "chat" }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet sheet={sheet} title={t("home.wifi")}>
+      <QueryContent query={hostelQuery} skeleton={<Skeleton height={320} />}>
+        {renderContent}
+      </QueryContent>
+    </Sheet>
+  );
+};
 
 export default WifiSheet;

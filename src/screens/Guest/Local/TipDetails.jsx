@@ -1,0 +1,88 @@
+import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
+import Footprints from "lucide-react-native/icons/footprints";
+import Users from "lucide-react-native/icons/users";
+import { spacing } from "@assets/scales";
+import AppText from "@components/AppText";
+import Badge from "@components/Badge";
+import Column from "@components/Column";
+import IconText from "@components/IconText";
+import IconTile from "@components/IconTile";
+import ListRow from "@components/ListRow";
+import MapThumbnail from "@components/map/MapThumbnail";
+import Row from "@components/Row";
+import RowGroup from "@components/RowGroup";
+import { useLocationAccess } from "@hooks/useLocationAccess";
+import routeNames from "@utils/routeNames";
+import { TIP_CATEGORY_ICONS } from "../../common/tips/tipCategories";
+import { formatTipDistance } from "./tipDistances";
+import { useShowOnMap } from "./useShowOnMap";
+
+const TipDetails = ({ tip }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
+  const distance = formatTipDistance(tip, useLocationAccess().status);
+  const categoryIcon = TIP_CATEGORY_ICONS[tip.category];
+
+  return (
+    <Column gap="lg" style={styles.details}>
+      <Column gap="sm">
+        <AppText variant="display" role="heading">
+          {tip.title}
+        </AppText>
+        <Row gap="sm" style={styles.summary}>
+          <Badge
+            label={t(`tip.categories.${tip.category}`)}
+            icon={categoryIcon}
+            tone="info"
+          />
+          {distance && <IconText icon={Footprints} text={distance} />}
+        </Row>
+      </Column>
+
+      <AppText selectable>{tip.body}</AppText>
+
+      {tip.openingNotes && (
+        <Row>
+          <IconTile icon={Clock} />
+          <Column isFlexible>
+            <AppText variant="small" color="textSecondary">
+              {t("tip.openingNotes")}
+            </AppText>
+            <AppText weight="medium">{tip.openingNotes}</AppText>
+          </Column>
+        </Row>
+      )}
+
+      {tip.position && (
+        <MapThumbnail
+          position={tip.position}
+          icon={categoryIcon}
+          label={t("map.showOnMap")}
+          onPress={() => showOnMap(tip.id)}
+        />
+      )}
+
+      <RowGroup>
+        <ListRow
+          icon={Users}
+          title={t("tip.planActivityTitle")}
+          subtitle={t("tip.planActivityMessage")}
+          onPress={() =>
+            navigation.navigate(routeNames.newActivity, { title: tip.title })
+          }
+        />
+      </RowGroup>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  summary: { flexWrap: "wrap" },
+});
+
+export default TipDetails;
