@@ -1,3 +1,11 @@
+import { Platform } from "react-native";
+
 export function createFakePlatformSignIn() {
-  return {};
+  return {
+    platform: Platform.OS,
+    requestAuthorization: jest.fn(async () => ({
+      authorizationCode: "authorization-code",
+      codeVerifier: "code-verifier",
+    })),
+  };
 }

@@ -41,4 +41,14 @@ export const accountRoutes = [
     access: "account",
     getComponent: () => require("@screens/Profile/LanguageScreen").default,
   },
+  {
+    name: routeNames.privacy,
+    access: "account",
+    getComponent: () => require("@screens/Profile/PrivacyScreen").default,
+  },
+  {
+    name: routeNames.deleteAccount,
+    access: "account",
+    getComponent: () => require("@screens/Profile/DeleteAccountScreen").default,
+  },
 ];

@@ -14,6 +14,9 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useApiForm } from "@hooks/useApiForm";
 import { validateEmailAddress } from "@utils/emailAddress";
 import routeNames from "@utils/routeNames";
+import AccountDeletionNotice from "./AccountDeletionNotice";
+import LegalNotice from "./LegalNotice";
+import PlatformSignInButtons from "./PlatformSignInButtons";
 
 const EmailSignInScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
@@ -35,6 +38,7 @@ const EmailSignInScreen = ({ navigation }) => {
           <LogoMark />
           <AppText variant="title">{t("common.appName")}</AppText>
         </Row>
+        <AccountDeletionNotice />
         <PageIntro title={t("signIn.title")} message={t("signIn.message")} />
         <FormProvider {...form}>
           <TextField
@@ -51,6 +55,8 @@ const EmailSignInScreen = ({ navigation }) => {
           />
         </FormProvider>
         <SubmitButton form={form} title={t("signIn.sendCode")} />
+        <PlatformSignInButtons />
+        <LegalNotice />
       </ScreenScrollView>
     </Screen>
   );

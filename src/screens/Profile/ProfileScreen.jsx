@@ -1,8 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import BedDouble from "lucide-react-native/icons/bed-double";
+import Bell from "lucide-react-native/icons/bell";
 import Languages from "lucide-react-native/icons/languages";
 import LogOut from "lucide-react-native/icons/log-out";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import Shield from "lucide-react-native/icons/shield";
+import TicketPercent from "lucide-react-native/icons/ticket-percent";
+import Trash from "lucide-react-native/icons/trash";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import ListRow from "@components/ListRow";
@@ -27,6 +32,9 @@ const ProfileScreen = ({ navigation }) => {
   const { user, stays } = useMe();
   const nameSheet = useSheet();
   const signOutSheet = useSheet();
+  const activeStayCount = stays.filter(
+    ({ accessStatus }) => accessStatus === "active",
+  ).length;
 
   return (
     <Screen title={t("profile.title")}>
@@ -48,16 +56,41 @@ const ProfileScreen = ({ navigation }) => {
           <ListRow
             icon={BedDouble}
             title={t("stayList.title")}
-            value={stays.length}
+            value={
+              activeStayCount > 0 &&
+              t("profile.activeStays", { count: activeStayCount })
+            }
             onPress={() => navigation.navigate(routeNames.stayList)}
+          />
+          <ListRow
+            icon={ReceiptText}
+            title={t("profile.orders")}
+            onPress={() => navigation.navigate(routeNames.orderList)}
+          />
+          <ListRow
+            icon={TicketPercent}
+            title={t("profile.deals")}
+            onPress={() => navigation.navigate(routeNames.dealList)}
           />
         </RowGroup>
         <RowGroup>
+          <ListRow
+            icon={Bell}
+            title={t("profile.notifications")}
+            onPress={() =>
+              navigation.navigate(routeNames.notificationPreferences)
+            }
+          />
           <ListRow
             icon={Languages}
             title={t("language.title")}
             value={LANGUAGE_NAMES[i18n.language]}
             onPress={() => navigation.navigate(routeNames.language)}
+          />
+          <ListRow
+            icon={Shield}
+            title={t("profile.privacy")}
+            onPress={() => navigation.navigate(routeNames.privacy)}
           />
         </RowGroup>
         <RowGroup>
@@ -66,6 +99,13 @@ const ProfileScreen = ({ navigation }) => {
             title={t("profile.signOut")}
             trailing={null}
             onPress={signOutSheet.open}
+          />
+          <ListRow
+            icon={Trash}
+            title={t("deleteAccount.title")}
+            color="error"
+            trailing={null}
+            onPress={() => navigation.navigate(routeNames.deleteAccount)}
           />
         </RowGroup>
         <AppText variant="caption" color="textSecondary" align="center">

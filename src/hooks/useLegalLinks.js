@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { useGetAppConfigQuery } from "@api";
+
+/** Returns `{ name, title, url }` for each legal document that the server has configured. */
+export function useLegalLinks() {
+  const { t } = useTranslation();
+  const { data: appConfig } = useGetAppConfigQuery();
+
+  return [
+    { name: "terms", title: t("legal.terms"), url: appConfig?.termsUrl },
+    {
+      name: "privacyPolicy",
+      title: t("legal.privacyPolicy"),
+      url: appConfig?.privacyUrl,
+    },
+  ].filter(({ url }) => url);
+}

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { spacing } from "@assets/scales";
+import AppText from "@components/AppText";
+import TextButton from "@components/TextButton";
+import { useDevice } from "@hooks/useDevice";
+import { useLegalLinks } from "@hooks/useLegalLinks";
+
+const LegalNotice = () => {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const legalLinks = useLegalLinks();
+  if (legalLinks.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.notice}>
+      <AppText variant="small" color="textSecondary" align="center">
+        {t("legal.consent")}
+      </AppText>
+      <View style={styles.links}>
+        {legalLinks.map(({ name, title, url }) => (
+          <TextButton
+            key={name}
+            title={title}
+            variant="small"
+            onPress={() => links.openUrl(url)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: "flex-end" },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.xl,
+    // Offsets the links' touch targets, so that they read as the next line.
+    marginTop: -spacing.sm,
+  },
+});
+
+export default LegalNotice;
