@@ -1,0 +1,16 @@
+import Column from "@components/Column";
+import Skeleton from "@components/states/Skeleton";
+
+const OfferListSkeleton = ({ cardCount = 3 }) => (
+  <Column gap="xl">
+    {Array.from({ length: cardCount }, (item, index) => (
+      <Column key={index} gap="sm">
+        <Skeleton height={186} />
+        <Skeleton width="60%" />
+        <Skeleton width="25%" height={12} />
+      </Column>
+    ))}
+  </Column>
+);
+
+export default OfferListSkeleton;

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
+import Button from "@components/Button";
+import Notice from "@components/Notice";
+import PriceBar from "@screens/common/extras/PriceBar";
+import { formatStayDate } from "@utils/dates";
+import { getErrorMessage } from "@utils/errorMessages";
+import routeNames from "@utils/routeNames";
+
+const OrderFormFooter = ({ offer, orderForm }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    form,
+    quote,
+    isQuoteStale,
+    bestDeal,
+    quantity,
+    remainingCapacity,
+    exceedsCapacity,
+  } = orderForm;
+
+  const createChatAction = (draftText) => ({
+    title: t("offer.askReception"),
+    onPress: () =>
+      navigation.popTo(routeNames.tabs, {
+        screen: routeNames.inbox,
+        params: { segment: "chat", draftText },
+      }),
+  });
+
+  if (!quote.serviceDate) {
+    return (
+      <Button
+        variant="secondary"
+        {...createChatAction(t("offer.questionDraft", { title: offer.title }))}
+      />
+    );
+  }
+
+  const isFree = (bestDeal?.amountMinor ?? quote.subtotalMinor) === 0;
+  const submitAction = {
+    title: t(isFree ? "offer.bookFree" : "common.continue"),
+    isLoading: form.isSubmitting || isQuoteStale,
+    isDisabled: exceedsCapacity,
+    requiresConnection: true,
+    onPress: form.submit,
+  };
+  const chatAction = createChatAction(
+    t("offer.orderDraft", {
+      title: offer.title,
+      quantity,
+      date: formatStayDate(quote.serviceDate),
+    }),
+  );
+  const capacityMessage =
+    remainingCapacity === 0
+      ? t("offer.daySoldOut")
+      : t("offer.capacityExceeded", { count: remainingCapacity });
+
+  return (
+    <>
+      {exceedsCapacity && <Notice tone="error" message={capacityMessage} />}
+      {!exceedsCapacity && form.submitError && (
+        <Notice tone="error" message={getErrorMessage(form.submitError)} />
+      )}
+      <PriceBar
+        subtotalMinor={quote.subtotalMinor}
+        currency={quote.currency}
+        deal={bestDeal}
+        action={isFree || quote.canPayOnline ? submitAction : chatAction}
+      />
+    </>
+  );
+};
+
+export default OrderFormFooter;

@@ -1,0 +1,58 @@
+import { useWatch } from "react-hook-form";
+import { useNavigation } from "@react-navigation/native";
+import { useGetOrderQuoteQuery } from "@api";
+import { useActiveStay } from "@hooks/useAccount";
+import { useApiForm } from "@hooks/useApiForm";
+import routeNames from "@utils/routeNames";
+import { useOrderCreation } from "../Orders/orderQueries";
+
+/** Holds the guest's choice of date and quantity with its quote. Submitting orders with the best deal. */
+export function useOrderForm(offer) {
+  const navigation = useNavigation();
+  const stayId = useActiveStay().id;
+  const createPendingOrder = useOrderCreation();
+
+  const form = useApiForm({
+    defaultValues: { quantity: 1 },
+    onSubmit: submitOrder,
+  });
+  const { requestedDate, quantity } = useWatch({ control: form.control });
+  const query = useGetOrderQuoteQuery({
+    stayId,
+    offerId: offer.id,
+    quantity,
+    serviceDate: requestedDate,
+  });
+  // `data` keeps the previous quote on screen while the next one loads.
+  const quote = query.isError ? query.currentData : query.data;
+  // A deal on a free offer would be used up for nothing.
+  const bestDeal = offer.priceMinor > 0 ? quote?.deals[0] : undefined;
+
+  async function submitOrder(values, { clientId }) {
+    const order = await createPendingOrder({
+      id: clientId,
+      stayId,
+      offerId: offer.id,
+      quantity: quote.quantity,
+      serviceDate: quote.serviceDate,
+      dealId: bestDeal?.id,
+    });
+    navigation.navigate(routeNames.orderPayment, { orderId: order.id });
+  }
+
+  const selectedAvailability = quote?.availability.find(
+    ({ date }) => date === quote.serviceDate,
+  );
+  const remainingCapacity = selectedAvailability?.remainingCapacity ?? Infinity;
+
+  return {
+    form,
+    quoteQuery: { ...query, currentData: quote },
+    quote,
+    isQuoteStale: !query.currentData,
+    bestDeal,
+    quantity,
+    remainingCapacity,
+    exceedsCapacity: quantity > remainingCapacity,
+  };
+}

@@ -1,0 +1,42 @@
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import DetailSkeleton from "@components/states/DetailSkeleton";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import routeNames from "@utils/routeNames";
+import OrderPaymentScreen from "./OrderPaymentScreen";
+import { useOrderQuery } from "./orderQueries";
+import OrderReceiptScreen from "./OrderReceiptScreen";
+
+/** Serves the payment and receipt routes. The order's status decides which of the two shows. */
+const OrderScreen = ({ navigation, route }) => {
+  const orderQuery = useOrderQuery(route.params.orderId);
+  const order = getVisibleData(orderQuery);
+
+  // After a purchase, Done also closes the offer's screen.
+  const close = () =>
+    route.name === routeNames.orderPayment
+      ? navigation.popTo(routeNames.tabs)
+      : navigation.goBack();
+
+  if (!order) {
+    return (
+      <Screen>
+        <ScreenScrollView>
+          <QueryContent query={orderQuery} skeleton={<DetailSkeleton />} />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  if (order.status === "pending") {
+    return <OrderPaymentScreen key={order.id} order={order} />;
+  }
+  return (
+    <OrderReceiptScreen
+      order={order}
+      onRefresh={orderQuery.refetch}
+      onDone={close}
+    />
+  );
+};
+
+export default OrderScreen;

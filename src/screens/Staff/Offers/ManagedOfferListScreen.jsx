@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import Badge from "@components/Badge";
+import ListRow from "@components/ListRow";
+import { useCurrentHostel } from "@hooks/useAccount";
+import OfferImage from "@screens/common/extras/OfferImage";
+import { formatOfferPrice } from "@screens/common/extras/offerText";
+import routeNames from "@utils/routeNames";
+import { joinDetails } from "@utils/text";
+import ContentListScreen from "../Content/ContentListScreen";
+import { useManagedOffersQuery } from "./useManagedOffersQuery";
+
+const ManagedOfferRow = ({ offer, onPress }) => {
+  const { t } = useTranslation();
+  const { currency } = useCurrentHostel();
+
+  return (
+    <ListRow
+      leading={
+        <OfferImage
+          kind={offer.kind}
+          imageUrl={offer.imageUrl}
+          thumbnailSize={56}
+        />
+      }
+      title={offer.title}
+      subtitle={joinDetails([
+        formatOfferPrice(offer, currency),
+        offer.dailyCapacity &&
+          t("offerEditor.perDay", { dailyCapacity: offer.dailyCapacity }),
+        offer.featured && t("offerEditor.onHome"),
+      ])}
+      trailing={
+        offer.active ? undefined : <Badge label={t("content.inactive")} />
+      }
+      onPress={onPress}
+    />
+  );
+};
+
+const ManagedOfferListScreen = ({ navigation }) => {
+  const offersQuery = useManagedOffersQuery();
+  const openEditor = (offer) =>
+    navigation.navigate(routeNames.offerEditor, { offer });
+
+  return (
+    <ContentListScreen
+      section="offers"
+      query={offersQuery}
+      onCreate={openEditor}
+      renderItem={({ item }) => (
+        <ManagedOfferRow offer={item} onPress={() => openEditor(item)} />
+      )}
+    />
+  );
+};
+
+export default ManagedOfferListScreen;

@@ -1,0 +1,10 @@
+import { useListManagedOffersQuery } from "@api";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { OFFER_PAGE_SIZE } from "@screens/common/extras/offerText";
+
+export function useManagedOffersQuery() {
+  return useListManagedOffersQuery({
+    hostelId: useCurrentHostel().id,
+    limit: OFFER_PAGE_SIZE,
+  });
+}

@@ -1,0 +1,50 @@
+import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import AppText from "@components/AppText";
+import Card from "@components/Card";
+import Column from "@components/Column";
+import Row from "@components/Row";
+import { createThemedStyles } from "@hooks/useTheme";
+import { formatDealTerms } from "./dealText";
+
+/** `trailing` ends the deal's row, and `children` follow below it. Other props go to the Card. */
+const DealCard = ({ deal, trailing, children, ...cardProps }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Card tone="warning" {...cardProps}>
+      <Row>
+        <AppText
+          variant="title"
+          color="warning"
+          align="center"
+          style={styles.percent}
+        >
+          {t("deal.percent", { discountPct: deal.discountPct })}
+        </AppText>
+        <View style={styles.divider} />
+        <Column isFlexible>
+          <AppText weight="medium">{deal.title}</AppText>
+          <AppText variant="small" color="textSecondary">
+            {formatDealTerms(deal)}
+          </AppText>
+        </Column>
+        {trailing}
+      </Row>
+      {children}
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  percent: { minWidth: 56 },
+  divider: {
+    width: 1,
+    alignSelf: "stretch",
+    opacity: 0.3,
+    backgroundColor: colors.warning,
+  },
+}));
+
+export default DealCard;
