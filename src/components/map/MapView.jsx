@@ -44,6 +44,10 @@ const MapView = ({
   }, [duration, initialCamera, isReady, target]);
 
   function handleCameraChange(newCamera) {
+    // While it loads, a native map may report its default camera instead of initialCamera.
+    if (!isReady) {
+      return;
+    }
     setCamera(newCamera);
     onCenterChange?.(newCamera.center);
   }
