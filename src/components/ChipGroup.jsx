@@ -75,7 +75,9 @@ const useStyles = createThemedStyles((colors) => ({
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: "center" },
   chip: {
     minHeight: sizes.smallButton,
-    paddingHorizontal: spacing.lg,
+    minWidth: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
