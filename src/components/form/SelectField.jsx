@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useWindowDimensions } from "react-native";
 import { useTranslation } from "react-i18next";
 import { Dropdown } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -34,6 +35,7 @@ const SelectField = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const boxStyles = useInputBoxStyles();
   const field = useFormField({ name, isRequired, validate });
@@ -81,7 +83,8 @@ const SelectField = ({
         style={[boxStyles.box, field.errorMessage && boxStyles.invalid]}
         containerStyle={[
           styles.menu,
-          isSearchable && [styles.topMenu, { top: insets.top + spacing.lg }],
+          { width: windowWidth - 2 * spacing.lg },
+          isSearchable && [styles.topMenu, { marginTop: insets.top }],
         ]}
         placeholderStyle={[boxStyles.text, styles.value, styles.placeholder]}
         selectedTextStyle={[boxStyles.text, styles.value]}
@@ -94,9 +97,8 @@ const SelectField = ({
 const useStyles = createThemedStyles((colors) => ({
   value: { paddingVertical: spacing.md, lineHeight: 22 },
   placeholder: { color: colors.textSecondary },
-  topMenu: { position: "absolute" },
+  topMenu: { marginBottom: "auto" },
   menu: {
-    width: "92%",
     maxHeight: 320,
     overflow: "hidden",
     borderRadius: radii.input,
