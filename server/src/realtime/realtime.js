@@ -4,6 +4,7 @@ import { getUserRoom } from "./rooms.js";
 import { authenticateSocket, createRoomSynchronizer } from "./socketAccess.js";
 
 const REFRESH_ACCESS_EVENT = "access:refresh";
+const EXTEND_ACCESS_EVENT = "access:extend";
 // Clients send only the handshake. Every write goes over HTTP.
 const MAX_INBOUND_BYTES = 4096;
 
@@ -17,32 +18,39 @@ export async function createRealtime(context, roomResolvers) {
   const closePublisher = await attachPostgresAdapter(io, context);
   const synchronizersBySocketId = new Map();
 
-  function refreshLocalAccess(userIds) {
+  function listSynchronizers(userIds) {
     const socketIds = userIds.flatMap((userId) => [
       ...(io.sockets.adapter.rooms.get(getUserRoom(userId)) ?? []),
     ]);
-    socketIds.forEach((socketId) => synchronizersBySocketId.get(socketId)());
+    return socketIds.map((socketId) => synchronizersBySocketId.get(socketId));
+  }
+
+  function refreshLocalAccess(userIds) {
+    listSynchronizers(userIds).forEach(({ replaceRooms }) => replaceRooms());
+  }
+
+  function extendLocalAccess(userIds) {
+    return Promise.all(
+      listSynchronizers(userIds).map(({ joinRooms }) => joinRooms()),
+    );
   }
 
   io.use((socket, next) => authenticateSocket(context, socket, next));
   io.on(REFRESH_ACCESS_EVENT, refreshLocalAccess);
+  io.on(EXTEND_ACCESS_EVENT, extendLocalAccess);
   io.on("connection", (socket) => {
-    const synchronizeRooms = createRoomSynchronizer(
-      context,
-      socket,
-      roomResolvers,
-    );
-    synchronizersBySocketId.set(socket.id, synchronizeRooms);
+    const synchronizer = createRoomSynchronizer(context, socket, roomResolvers);
+    synchronizersBySocketId.set(socket.id, synchronizer);
     socket.on("disconnect", () => synchronizersBySocketId.delete(socket.id));
     socket.join(getUserRoom(socket.data.userId));
-    synchronizeRooms();
+    synchronizer.joinRooms();
   });
 
   /** `rooms` is one room or a list. A socket in several of them receives the event once. */
-  function emit(rooms, eventName, payload) {
+  function emit(rooms, eventName, payload, { excludedRooms = [] } = {}) {
     // Socket.IO broadcasts to every socket when the room list is empty.
     if (rooms.length > 0) {
-      io.to(rooms).emit(eventName, payload);
+      io.to(rooms).except(excludedRooms).emit(eventName, payload);
     }
   }
 
@@ -60,6 +68,12 @@ export async function createRealtime(context, roomResolvers) {
         refreshLocalAccess(userIds);
         io.serverSideEmit(REFRESH_ACCESS_EVENT, userIds);
       }
+    },
+
+    /** Like refreshAccess, for a change that only adds rooms. Resolves once this process's sockets have joined them. */
+    async extendAccess(userIds) {
+      io.serverSideEmit(EXTEND_ACCESS_EVENT, userIds);
+      await extendLocalAccess(userIds);
     },
 
     attach(httpServer) {

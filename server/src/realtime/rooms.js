@@ -12,3 +12,12 @@ export const getStaffRoom = (hostelId) => `staff:${hostelId}`;
 
 /** The guest who holds the stay, also after it has ended. */
 export const getStayRoom = (stayId) => `stay:${stayId}`;
+
+/** The guest who sent the request, until their access ends. */
+export const getRequestRoom = (requestId) => `request:${requestId}`;
+
+/** The activity's members who have an active stay. */
+export const getActivityRoom = (activityId) => `activity:${activityId}`;
+
+/** The users who have blocked `userId`. That user's community messages skip this room. */
+export const getBlockerRoom = (userId) => `blockers:${userId}`;

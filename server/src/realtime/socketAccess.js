@@ -34,8 +34,9 @@ function leaveRestrictedRooms(socket) {
 }
 
 /**
- * Returns a function that puts `socket` in exactly the rooms that `roomResolvers` list for its caller.
- * That function emits "access:update" when done, and runs again when a stay or the session expires.
+ * Returns `joinRooms`, which adds `socket` to the rooms that `roomResolvers` list for its caller, and
+ * `replaceRooms`, which first leaves its current rooms. Both emit "access:update" when done.
+ * `replaceRooms` also runs when a stay or the session expires.
  */
 export function createRoomSynchronizer(context, socket, roomResolvers) {
   let latestRunId = 0;
@@ -53,8 +54,6 @@ export function createRoomSynchronizer(context, socket, roomResolvers) {
   }
 
   async function synchronizeRooms() {
-    // Leaving before the query means that no event reaches a socket whose access has just ended.
-    leaveRestrictedRooms(socket);
     cancelExpiryTimer?.();
     latestRunId += 1;
     const runId = latestRunId;
@@ -71,17 +70,23 @@ export function createRoomSynchronizer(context, socket, roomResolvers) {
     socket.join(access.rooms);
     cancelExpiryTimer = context.clock.scheduleAt(
       access.expiresAt,
-      startSynchronization,
+      replaceRooms,
     );
     socket.emit("access:update");
   }
 
-  function startSynchronization() {
-    synchronizeRooms().catch((error) =>
+  function joinRooms() {
+    return synchronizeRooms().catch((error) =>
       closeForReconnect(context, socket, error),
     );
   }
 
+  function replaceRooms() {
+    // Leaving before the query means that no event reaches a socket whose access has just ended.
+    leaveRestrictedRooms(socket);
+    return joinRooms();
+  }
+
   socket.on("disconnect", () => cancelExpiryTimer?.());
-  return startSynchronization;
+  return { joinRooms, replaceRooms };
 }

@@ -9,7 +9,7 @@ export const operations = [
     path: "/dashboard",
     operationId: "getDashboard",
     summary: "Read today's counts for a hostel (staff)",
-    tags: ["dashboard", "bookings", "checkIns", "pms"],
+    tags: ["dashboard", "bookings", "checkIns", "pms", "inbox"],
     query: HostelQuery,
     response: Dashboard,
     handle: (context, { caller, query }) =>

@@ -6,6 +6,9 @@ export const Dashboard = z
     today: CalendarDate,
     arrivalCount: z.int(),
     pendingCheckInCount: z.int(),
+    openRequestCount: z
+      .int()
+      .meta({ description: "Requests that are not resolved." }),
     pms: z.object({
       isConnected: z.boolean(),
       pendingCount: z.int(),

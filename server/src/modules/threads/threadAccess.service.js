@@ -1,0 +1,53 @@
+import { and, eq, isNull, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../../db/preparedQuery.js";
+import { activities, activityMembers } from "../../db/schema/activities.js";
+import { bookings } from "../../db/schema/bookings.js";
+import { userBlocks, userMutes } from "../../db/schema/moderation.js";
+import { stays } from "../../db/schema/stays.js";
+import { threads } from "../../db/schema/threads.js";
+import { getThreadAccess } from "./threads.rules.js";
+
+const callerId = sql.placeholder("userId");
+
+// One statement loads everything that decides access to a thread of any kind.
+const selectThread = definePreparedQuery("select_thread", (db) =>
+  db
+    .select({
+      id: threads.id,
+      kind: threads.kind,
+      hostelId: threads.hostelId,
+      stayId: threads.stayId,
+      latestSequence: threads.latestSequence,
+      // Null once the stay is removed or its account is deleted.
+      guestUserId: stays.userId,
+      departure: bookings.departure,
+      isActivityHidden: activities.hidden,
+      activityCancelledAt: activities.cancelledAt,
+      isCallerMember: sql`exists(
+        select from ${activityMembers}
+        where ${activityMembers.activityId} = ${activities.id} and ${activityMembers.userId} = ${callerId}
+      )`,
+      isCallerMuted: sql`exists(
+        select from ${userMutes}
+        where ${userMutes.hostelId} = ${threads.hostelId} and ${userMutes.userId} = ${callerId}
+      )`,
+      blockedUserIds: sql`array(
+        select ${userBlocks.blockedUserId} from ${userBlocks}
+        where ${userBlocks.userId} = ${callerId} order by 1
+      )`,
+    })
+    .from(threads)
+    .leftJoin(stays, and(eq(stays.id, threads.stayId), isNull(stays.removedAt)))
+    .leftJoin(bookings, eq(bookings.id, stays.bookingId))
+    .leftJoin(activities, eq(activities.id, threads.id))
+    .where(eq(threads.id, sql.placeholder("threadId"))),
+);
+
+/** @returns {Promise<{ thread: object, access: import("./threads.rules.js").ThreadAccess }>} */
+export async function loadThreadAccess({ db, clock }, { caller, threadId }) {
+  const [thread] = await selectThread(db, { threadId, userId: caller.userId });
+  return {
+    thread,
+    access: getThreadAccess({ caller, thread, now: clock.now() }),
+  };
+}
