@@ -60,7 +60,6 @@ const routeNames = {
   guestPicker: "GuestPicker",
   bookingNotes: "BookingNotes",
   replyTemplateList: "ReplyTemplateList",
-  replyTemplateEditor: "ReplyTemplateEditor",
 
   community: "Community",
   staffCommunity: "StaffCommunity",
