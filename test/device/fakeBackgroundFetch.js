@@ -1,3 +1,3 @@
 export function createFakeBackgroundFetch() {
-  return {};
+  return { start: jest.fn(async () => {}) };
 }

@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import union from "lodash/union";
 import { sessionExpired } from "@api/baseQuery";
 import { signedOut } from "./sessionSlice";
 
@@ -12,6 +13,8 @@ const initialState = {
   promptedModes: [],
   receivedIds: [],
   openThreadId: null,
+  // Waits here while the account loads or the mode switches.
+  pressedNotification: null,
 };
 
 export const notificationsSlice = createSlice({
@@ -19,15 +22,28 @@ export const notificationsSlice = createSlice({
   initialState,
   reducers: {
     permissionStatusChanged(state, { payload: permissionStatus }) {
-      state.permissionStatus = permissionStatus;
+      // Android reports a refused or revoked permission as undetermined.
+      const wasDetermined = ["granted", "denied"].includes(
+        state.permissionStatus,
+      );
+      state.permissionStatus =
+        wasDetermined && permissionStatus === "undetermined"
+          ? "denied"
+          : permissionStatus;
     },
     permissionPrompted(state, { payload: mode }) {
       state.promptedModes.push(mode);
     },
-    notificationReceived(state, { payload: notificationId }) {
-      state.receivedIds = [...state.receivedIds, notificationId].slice(
+    notificationsReceived(state, { payload: ids }) {
+      state.receivedIds = union(state.receivedIds, ids).slice(
         -MAX_RECEIVED_ID_COUNT,
       );
+    },
+    notificationPressed(state, { payload: notification }) {
+      state.pressedNotification = notification;
+    },
+    notificationOpened(state) {
+      state.pressedNotification = null;
     },
     threadOpened(state, { payload: threadId }) {
       state.openThreadId = threadId;
@@ -48,7 +64,9 @@ export const notificationsSlice = createSlice({
 export const {
   permissionStatusChanged,
   permissionPrompted,
-  notificationReceived,
+  notificationsReceived,
+  notificationPressed,
+  notificationOpened,
   threadOpened,
   threadClosed,
 } = notificationsSlice.actions;

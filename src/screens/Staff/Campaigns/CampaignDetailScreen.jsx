@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { useGetCampaignQuery } from "@api";
+import Card from "@components/Card";
+import DetailRow from "@components/DetailRow";
+import Screen from "@components/screen/Screen";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import { useCurrentHostel } from "@hooks/useAccount";
+import CardListSkeleton from "@screens/Notifications/CardListSkeleton";
+import NotificationPreview from "@screens/Notifications/NotificationPreview";
+import { formatLocalDateTime, formatLocalTime } from "@utils/dates";
+import CampaignActions from "./CampaignActions";
+import CampaignResult from "./CampaignResult";
+import CampaignStatusBadge from "./CampaignStatusBadge";
+
+const CampaignDetails = ({ campaign }) => {
+  const { t } = useTranslation();
+  const { timezone } = useCurrentHostel();
+  const { title, body, audience, sendAt, linkTitle } = campaign;
+
+  return (
+    <>
+      <NotificationPreview
+        notifications={[
+          { title, body, time: formatLocalTime(sendAt, timezone) },
+        ]}
+      />
+      <CampaignResult campaign={campaign} />
+      <Card>
+        <DetailRow label={t("campaign.status")}>
+          <CampaignStatusBadge campaign={campaign} />
+        </DetailRow>
+        <DetailRow
+          label={t("campaign.audience")}
+          value={t(`campaign.audiences.${audience}`)}
+        />
+        <DetailRow
+          label={t("campaign.sendAt")}
+          value={formatLocalDateTime(sendAt, timezone)}
+        />
+        <DetailRow
+          label={t("campaign.link")}
+          value={linkTitle ?? t("campaign.noLink")}
+        />
+      </Card>
+    </>
+  );
+};
+
+const CampaignDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const campaignQuery = useGetCampaignQuery({ id: route.params.campaignId });
+  const campaign = getVisibleData(campaignQuery);
+
+  return (
+    <Screen
+      title={t("campaignDetail.title")}
+      footer={
+        campaign &&
+        !campaign.isSending && <CampaignActions campaign={campaign} />
+      }
+    >
+      <ScreenScrollView onRefresh={campaignQuery.refetch}>
+        <QueryContent
+          query={campaignQuery}
+          skeleton={<CardListSkeleton cardCount={3} />}
+        >
+          {() => <CampaignDetails campaign={campaign} />}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default CampaignDetailScreen;
