@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { stays } from "../../src/db/schema/stays.js";
 import { sessions, users } from "../../src/db/schema/users.js";
+import { hashToken } from "../../src/keyring.js";
 import { createBooking, createGuest } from "./stays.js";
 import { generateEmail, getResponseBody } from "./users.js";
 
@@ -45,7 +46,7 @@ export function listPushedTokens(server, campaign) {
     .map(({ token }) => token);
 }
 
-/** Inserts guests who arrive on the default date, without the API, and returns their push tokens. */
+/** Inserts guests who arrive on the default date, without the API, and returns their ids. An id is also that guest's session and push token. */
 export async function insertArrivingGuests(hostel, guestCount) {
   const { db, clock } = hostel.server;
   const createdAt = clock.now();
@@ -53,8 +54,8 @@ export async function insertArrivingGuests(hostel, guestCount) {
   const userIds = Array.from({ length: guestCount }, () => randomUUID());
   const sessionRows = userIds.map((userId) => ({
     userId,
-    tokenHash: randomUUID(),
-    pushToken: randomUUID(),
+    tokenHash: hashToken(userId),
+    pushToken: userId,
     createdAt,
     expiresAt: new Date("2031-01-01"),
   }));
@@ -63,15 +64,13 @@ export async function insertArrivingGuests(hostel, guestCount) {
     .insert(users)
     .values(userIds.map((id) => ({ id, email: generateEmail(), createdAt })));
   await db.insert(sessions).values(sessionRows);
-  await db
-    .insert(stays)
-    .values(
-      userIds.map((userId) => ({
-        userId,
-        hostelId: hostel.id,
-        bookingId: booking.id,
-        joinedAt: createdAt,
-      })),
-    );
-  return sessionRows.map(({ pushToken }) => pushToken);
+  await db.insert(stays).values(
+    userIds.map((userId) => ({
+      userId,
+      hostelId: hostel.id,
+      bookingId: booking.id,
+      joinedAt: createdAt,
+    })),
+  );
+  return userIds;
 }
