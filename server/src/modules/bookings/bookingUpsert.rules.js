@@ -16,41 +16,66 @@ export const SOURCE_FIELDS = [
   "status",
 ];
 
-const ARRIVED_STATUSES = ["in_house", "checked_out"];
-
-function listReferences({ reference, channelReference }) {
-  return channelReference ? [reference, channelReference] : [reference];
+function appendToGroup(groupsByKey, key, item) {
+  if (!groupsByKey.has(key)) {
+    groupsByKey.set(key, []);
+  }
+  groupsByKey.get(key).push(item);
 }
 
-/** Finds bookings by `pmsBookingId`, then by either reference. */
-function createBookingIndex() {
+/** Finds the booking of each of `rows` by `pmsBookingId`, then by either reference. */
+function createBookingIndex(rows) {
+  const rowReferences = new Set(rows.map((row) => row.reference));
   const bookingsByPmsId = new Map();
   const bookingsByReference = new Map();
+  const bookingsByChannelReference = new Map();
 
   function add(booking) {
-    if (booking.pmsBookingId) {
-      bookingsByPmsId.set(booking.pmsBookingId, booking);
+    const { pmsBookingId, reference, channelReference } = booking;
+    appendToGroup(bookingsByReference, reference, booking);
+    if (channelReference) {
+      appendToGroup(bookingsByChannelReference, channelReference, booking);
     }
-    for (const reference of listReferences(booking)) {
-      const bookingSet = bookingsByReference.get(reference) ?? new Set();
-      bookingsByReference.set(reference, bookingSet.add(booking));
+    if (pmsBookingId) {
+      bookingsByPmsId.set(pmsBookingId, booking);
     }
   }
 
+  /** One agency number can cover several bookings, so it matches only a single booking that has no row of its own. */
+  function listChannelMatches({ channelReference }) {
+    const candidates =
+      bookingsByReference.get(channelReference) ??
+      bookingsByChannelReference.get(channelReference);
+    const isUnambiguous =
+      candidates?.length === 1 && !rowReferences.has(candidates[0].reference);
+    return isUnambiguous ? candidates : [];
+  }
+
   function findMatch(row) {
-    if (bookingsByPmsId.has(row.pmsBookingId)) {
-      return bookingsByPmsId.get(row.pmsBookingId);
-    }
-    const candidates = listReferences(row).flatMap((reference) => [
-      ...(bookingsByReference.get(reference) ?? []),
-    ]);
     // Two different pmsBookingIds are two bookings, even with one reference.
-    return candidates.find(
-      (booking) => !row.pmsBookingId || !booking.pmsBookingId,
+    const isMergeable = (booking) => !row.pmsBookingId || !booking.pmsBookingId;
+
+    return (
+      bookingsByPmsId.get(row.pmsBookingId) ??
+      bookingsByReference.get(row.reference)?.find(isMergeable) ??
+      bookingsByChannelReference.get(row.reference)?.find(isMergeable) ??
+      listChannelMatches(row).find(isMergeable)
     );
   }
 
   return { add, findMatch };
+}
+
+/** No source undoes an arrival, and only the PMS undoes a check-out. */
+function isStatusOutdated(booking, row) {
+  if (row.status === "confirmed") {
+    return ["in_house", "checked_out"].includes(booking.status);
+  }
+  return (
+    row.status === "in_house" &&
+    booking.status === "checked_out" &&
+    !row.pmsBookingId
+  );
 }
 
 function mergeRow(booking, row) {
@@ -61,10 +86,7 @@ function mergeRow(booking, row) {
     ]),
   );
 
-  if (
-    merged.status === "confirmed" &&
-    ARRIVED_STATUSES.includes(booking.status)
-  ) {
+  if (isStatusOutdated(booking, row)) {
     merged.status = booking.status;
   }
   // An agency's export knows the booking only by its own number, which must not replace the PMS reference.
@@ -85,7 +107,7 @@ function mergeRow(booking, row) {
  * and `bookingsToWrite`.
  */
 export function planBookingUpsert({ storedBookings, rows, pmsUpdatedAt }) {
-  const index = createBookingIndex();
+  const index = createBookingIndex(rows);
   storedBookings.forEach((booking) => index.add({ ...booking }));
   const bookingsToWrite = new Set();
 

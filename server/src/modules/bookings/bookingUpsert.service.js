@@ -1,14 +1,19 @@
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import chunk from "lodash-es/chunk.js";
 import { equalsAny } from "../../db/conditions.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { acquireAdvisoryLock } from "../../db/transaction.js";
 import { propagateBookingChanges } from "./bookingChanges.js";
 import { planBookingUpsert, SOURCE_FIELDS } from "./bookingUpsert.rules.js";
 
-// Keeps one statement below PostgreSQL's limit of 65,535 parameters.
-const ROWS_PER_STATEMENT = 1000;
+// Each field with its SQL type, in the order of Drizzle's insert column list.
+const recordDefinition = sql.join(
+  Object.entries(getTableColumns(bookings)).map(
+    ([field, column]) =>
+      sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  ),
+  sql`, `,
+);
 
 const conflictUpdates = Object.fromEntries(
   [...SOURCE_FIELDS, "searchName", "pmsUpdatedAt"].map((field) => [
@@ -44,6 +49,16 @@ function selectCandidateBookings(tx, { hostelId, rows }) {
     .orderBy(bookings.createdAt, bookings.id);
 }
 
+/** Binds `records` as one JSON parameter. `values()` binds one per cell, which is slow and limited to 65,535. */
+function writeBookings(tx, records) {
+  return tx
+    .insert(bookings)
+    .select(
+      sql`select * from json_to_recordset(${JSON.stringify(records)}) as record(${recordDefinition})`,
+    )
+    .onConflictDoUpdate({ target: bookings.id, set: conflictUpdates });
+}
+
 /**
  * The one write path for bookings from the PMS, a file or the manual form.
  * @returns {Promise<{ bookingId: string, action: "created" | "updated" | "unchanged" }[]>} One outcome per row.
@@ -65,19 +80,15 @@ export async function upsertBookings(
   }
 
   const createdAt = context.clock.now();
-  for (const batch of chunk(bookingsToWrite, ROWS_PER_STATEMENT)) {
-    await tx
-      .insert(bookings)
-      .values(
-        batch.map((booking) => ({
-          ...booking,
-          hostelId,
-          createdBy,
-          createdAt,
-        })),
-      )
-      .onConflictDoUpdate({ target: bookings.id, set: conflictUpdates });
-  }
+  await writeBookings(
+    tx,
+    bookingsToWrite.map((booking) => ({
+      ...booking,
+      hostelId,
+      createdBy,
+      createdAt,
+    })),
+  );
 
   const updatedBookingIds = outcomes
     .filter(({ action }) => action === "updated")

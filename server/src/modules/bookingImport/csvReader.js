@@ -1,0 +1,51 @@
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import maxBy from "lodash-es/maxBy.js";
+import Papa from "papaparse";
+import { FieldError } from "../../http/errors.js";
+import { findHeader } from "./header.rules.js";
+import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from "./importLimits.js";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
+
+/** Picks the delimiter that gives the best header. A title row misleads Papa Parse's own detection. */
+function detectDelimiter(text) {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+
+  return maxBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse(sample, {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
+    return findHeader(data)?.score ?? 0;
+  });
+}
+
+/** Returns the rows as lists of text. Empty rows stay, so that an index gives the file's own row number. */
+export function readCsvRows(bytes) {
+  const text = iconv
+    .decode(bytes, chardet.detect(bytes))
+    .replace(/\r\n?/g, "\n");
+  if (text.includes("\0")) {
+    throw new Error("file has binary content");
+  }
+
+  const { data, errors } = Papa.parse(text.trimEnd(), {
+    delimiter: detectDelimiter(text),
+    newline: "\n",
+    preview: MAX_READ_ROW_COUNT,
+  });
+  // An unbalanced quote swallows the rows after it.
+  const quoteError = errors.find(({ type }) => type === "Quotes");
+  if (quoteError) {
+    const rowNumber = quoteError.row + 1;
+    throw new FieldError(
+      "file",
+      "CSV_QUOTE_UNBALANCED",
+      `rowNumber=${rowNumber}: ${quoteError.message}`,
+      { rowNumber },
+    );
+  }
+  return data;
+}
