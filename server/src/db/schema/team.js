@@ -40,6 +40,6 @@ export const invites = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.email, table.hostelId),
-    index().on(table.hostelId),
+    index().on(table.hostelId, table.createdAt, table.id),
   ],
 );

@@ -1,8 +1,18 @@
 import currencyCodes from "currency-codes";
 import { IANAZone } from "luxon";
 import { z } from "zod";
-import { Id, requiredText, TimeOfDay } from "../../http/schemas.js";
+import {
+  Email,
+  Id,
+  Latitude,
+  Longitude,
+  optionalText,
+  requiredText,
+  TimeOfDay,
+} from "../../http/schemas.js";
 import { ImageUrl } from "../images/images.schemas.js";
+
+const MAX_HOUSE_GUIDE_SECTION_COUNT = 20;
 
 export const HostelName = requiredText(80);
 export const Timezone = z.string().refine((name) => IANAZone.isValidZone(name));
@@ -45,3 +55,31 @@ export const Hostel = z
     pmsConnected: z.boolean(),
   })
   .meta({ id: "Hostel" });
+
+export const HostelSettings = z
+  .object({ ...Hostel.shape, isCurrencyLocked: z.boolean() })
+  .meta({ id: "HostelSettings" });
+
+/** An absent field keeps its value. Null or blank text clears an optional one. */
+export const HostelChanges = z
+  .object({
+    name: HostelName,
+    timezone: Timezone,
+    currency: Currency,
+    lat: Latitude,
+    lng: Longitude,
+    coverImageUrl: ImageUrl.nullable(),
+    reviewUrl: optionalText(1000).pipe(z.httpUrl().nullish()),
+    address: optionalText(200),
+    phone: optionalText(40),
+    contactEmail: optionalText(254).pipe(Email.nullish()),
+    checkInTime: TimeOfDay,
+    checkOutTime: TimeOfDay,
+    wifiName: optionalText(64),
+    wifiPassword: optionalText(64),
+    houseGuideSections: z
+      .array(z.object({ title: requiredText(60), body: requiredText(2000) }))
+      .max(MAX_HOUSE_GUIDE_SECTION_COUNT),
+    terms: optionalText(10_000),
+  })
+  .partial();

@@ -17,7 +17,21 @@ export const Invite = z
     hostelId: Id,
     email: z.string(),
     role: StaffRole,
+    createdAt: Instant,
     expiresAt: Instant,
     acceptedAt: Instant.nullable(),
   })
   .meta({ id: "Invite" });
+
+export const TeamMemberParams = z.object({ id: Id, userId: Id });
+
+export const TeamMemberChange = z.object({ role: StaffRole });
+
+export const TeamMember = z
+  .object({
+    userId: Id,
+    displayName: z.string(),
+    email: z.string(),
+    role: StaffRole,
+  })
+  .meta({ id: "TeamMember" });

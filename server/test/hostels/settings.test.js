@@ -1,0 +1,84 @@
+import { beforeEach, expect, test } from "vitest";
+import { createHostel } from "../factories/hostels.js";
+import { createJpeg, uploadImage } from "../factories/images.js";
+import { createGuest } from "../factories/stays.js";
+import { connectSocket, listReceivedEvents } from "../support/sockets.js";
+import { server } from "../support/testServer.js";
+
+let hostel;
+
+beforeEach(async () => {
+  hostel = await createHostel(server, { phone: "+598 2000 0000" });
+});
+
+const patchHostel = (changes) =>
+  hostel.manager.patch(`/hostels/${hostel.id}`, changes);
+
+test("a guest reads the profile that the manager saved", async () => {
+  const guest = await createGuest(hostel);
+  const changes = {
+    name: "海辺のホステル",
+    lat: 35.0116,
+    lng: 135.7681,
+    timezone: "Asia/Tokyo",
+    currency: "JPY",
+    coverImageUrl: await uploadImage(hostel, await createJpeg()),
+    reviewUrl: "https://reviews.example/seaside",
+    houseGuideSections: [{ title: "Breakfast", body: "From 08:00." }],
+  };
+
+  await patchHostel(changes);
+
+  expect((await guest.get(`/hostels/${hostel.id}`)).body).toMatchObject(
+    changes,
+  );
+});
+
+test.each([[{ name: "Dune Hostel" }], [{}]])(
+  "the change %j keeps the other fields",
+  async (changes) => {
+    expect((await patchHostel(changes)).body.phone).toBe("+598 2000 0000");
+  },
+);
+
+test("blank text clears an optional field", async () => {
+  await patchHostel({ reviewUrl: "https://reviews.example/seaside" });
+
+  expect((await patchHostel({ reviewUrl: " " })).body.reviewUrl).toBeNull();
+});
+
+test.each([
+  ["name", " "],
+  ["timezone", "Mars/Olympus"],
+  ["currency", "DOLLAR"],
+  ["lat", 91],
+  ["checkInTime", "25:00"],
+  ["contactEmail", "reception"],
+  ["reviewUrl", "javascript:alert(1)"],
+])("%s=%j is refused with an error on that field", async (field, value) => {
+  const response = await patchHostel({ [field]: value });
+
+  expect(response.status).toBe(422);
+  expect(Object.keys(response.body.fields)).toEqual([field]);
+});
+
+test("another hostel's image cannot be the cover", async () => {
+  const coverImageUrl = await uploadImage(
+    await createHostel(server),
+    await createJpeg(),
+  );
+
+  expect((await patchHostel({ coverImageUrl })).body.code).toBe(
+    "IMAGE_NOT_FOUND",
+  );
+});
+
+test("a change makes the guests' apps refetch the hostel", async () => {
+  const socket = await connectSocket(server, await createGuest(hostel));
+
+  await patchHostel({ wifiName: "Seaside" });
+
+  expect(
+    await listReceivedEvents(server, socket, "cache:invalidate"),
+  ).toContainEqual({ tags: ["hostels", "me"] });
+});
