@@ -43,6 +43,14 @@ CREATE TABLE "activity_members" (
 	CONSTRAINT "activity_members_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_import_formats" (
+	"hostel_id" uuid NOT NULL,
+	"header_hash" text NOT NULL,
+	"mapping_overrides" jsonb NOT NULL,
+	"last_imported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "booking_import_formats_hostel_id_header_hash_pk" PRIMARY KEY("hostel_id","header_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "booking_notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"hostel_id" uuid NOT NULL,
@@ -213,6 +221,7 @@ CREATE TABLE "hostels" (
 	"wifi_password" text,
 	"house_guide_sections" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"terms" text,
+	"completed_setup_steps" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -527,6 +536,7 @@ ALTER TABLE "activities" ADD CONSTRAINT "activities_hostel_id_hostels_id_fk" FOR
 ALTER TABLE "activities" ADD CONSTRAINT "activities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_members" ADD CONSTRAINT "activity_members_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_members" ADD CONSTRAINT "activity_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_import_formats" ADD CONSTRAINT "booking_import_formats_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_notes" ADD CONSTRAINT "booking_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -682,7 +692,7 @@ CREATE UNIQUE INDEX "stays_booking_id_user_id_index" ON "stays" USING btree ("bo
 CREATE INDEX "stays_user_id_index" ON "stays" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "stays_hostel_id_index" ON "stays" USING btree ("hostel_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_email_hostel_id_index" ON "invites" USING btree ("email","hostel_id");--> statement-breakpoint
-CREATE INDEX "invites_hostel_id_index" ON "invites" USING btree ("hostel_id");--> statement-breakpoint
+CREATE INDEX "invites_hostel_id_created_at_id_index" ON "invites" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "memberships_hostel_id_index" ON "memberships" USING btree ("hostel_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_change_sequence_index" ON "messages" USING btree ("thread_id","change_sequence");--> statement-breakpoint

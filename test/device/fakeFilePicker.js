@@ -1,3 +1,8 @@
 export function createFakeFilePicker() {
-  return {};
+  return {
+    pickSpreadsheet: jest.fn(async () => ({
+      name: "march.csv",
+      file: "file content",
+    })),
+  };
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
+import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
 import { api } from "@api";
 import { spacing } from "@assets/scales";
@@ -10,7 +11,7 @@ import Screen from "@components/screen/Screen";
 import SearchBox from "@components/SearchBox";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import { useCurrentHostel } from "@hooks/useAccount";
+import { useStaffMembership } from "@hooks/useAccount";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
@@ -26,13 +27,14 @@ const FILTERS = [
 
 const BookingListScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const { hostelId, role } = useStaffMembership();
   const [selectedFilter, setSelectedFilter] = useState("arriving_today");
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
   // A search covers every booking.
   const filter = search ? "all" : selectedFilter;
   const bookingsQuery = usePagedQuery(api.endpoints.listBookingsPages, {
-    hostelId: useCurrentHostel().id,
+    hostelId,
     filter,
     search,
   });
@@ -47,12 +49,21 @@ const BookingListScreen = ({ navigation }) => {
     <Screen
       title={t("bookingList.title")}
       headerActions={
-        <IconButton
-          icon={Plus}
-          label={t("manualBooking.title")}
-          variant="primary"
-          onPress={openManualBooking}
-        />
+        <>
+          {role === "manager" && (
+            <IconButton
+              icon={FileUp}
+              label={t("bookingImport.title")}
+              onPress={() => navigation.navigate(routeNames.bookingImport)}
+            />
+          )}
+          <IconButton
+            icon={Plus}
+            label={t("manualBooking.title")}
+            variant="primary"
+            onPress={openManualBooking}
+          />
+        </>
       }
     >
       <View style={styles.search}>

@@ -1,0 +1,80 @@
+import { screen } from "@testing-library/react-native";
+import { buildStaffAccount } from "../../../../../test/builders/account";
+import { createErrorResponse } from "../../../../../test/fakeApiServer";
+import { renderApp } from "../../../../../test/renderApp";
+
+const PREVIEW = {
+  createdCount: 2,
+  updatedCount: 0,
+  unchangedCount: 0,
+  rowErrorCount: 0,
+  rowErrors: [],
+  dateOrder: null,
+  layout: {
+    sheetName: null,
+    rowCount: 2,
+    columns: ["Number", "Last name", "From", "To"].map((name) => ({
+      name,
+      sampleValue: "",
+    })),
+    columnMapping: {
+      reference: "Number",
+      surname: "Last name",
+      arrival: "From",
+      departure: "To",
+      status: null,
+    },
+  },
+};
+
+async function previewFile(response) {
+  const app = await renderApp({
+    account: buildStaffAccount("manager"),
+    responses: { "POST /bookings/import": response },
+  });
+  await app.user.press(await screen.findByRole("tab", { name: "Manage" }));
+  await app.user.press(screen.getByText("Bookings"));
+  await app.user.press(screen.getByRole("button", { name: "Import bookings" }));
+  await app.user.press(screen.getByRole("button", { name: "Choose a file" }));
+  return app;
+}
+
+test("a file past a limit shows that limit", async () => {
+  await previewFile(
+    createErrorResponse(413, {
+      code: "TOO_MANY_ROWS",
+      details: { maxRowCount: 50_000 },
+    }),
+  );
+
+  expect(
+    await screen.findByText(
+      "It has more than 50,000 rows. Export a shorter period.",
+    ),
+  ).toBeVisible();
+});
+
+test("a file without changes cannot be imported", async () => {
+  await previewFile({ ...PREVIEW, createdCount: 0, unchangedCount: 2 });
+
+  expect(
+    await screen.findByRole("button", { name: "Nothing to import" }),
+  ).toBeDisabled();
+});
+
+test("a failed import keeps the preview for a retry", async () => {
+  const { user, fakeApiServer } = await previewFile(PREVIEW);
+  const importButton = await screen.findByRole("button", {
+    name: "Import 2 bookings",
+  });
+  fakeApiServer.responses["POST /bookings/import"] = createErrorResponse(500, {
+    code: "INTERNAL_ERROR",
+  });
+
+  await user.press(importButton);
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeVisible();
+  expect(
+    screen.getByRole("button", { name: "Import 2 bookings" }),
+  ).toBeEnabled();
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import IconTile from "@components/IconTile";
+import ListRow from "@components/ListRow";
+import RowGroup from "@components/RowGroup";
+import Skeleton from "@components/states/Skeleton";
+import TextButton from "@components/TextButton";
+import { joinDetails } from "@utils/text";
+import ColumnMapping from "./ColumnMapping";
+import ImportCounts from "./ImportCounts";
+import PreviewError, { isFileError } from "./PreviewError";
+import RowErrorList from "./RowErrorList";
+
+const ImportPreview = ({ bookingImport }) => {
+  const { t } = useTranslation();
+  const { fileName, layout, preview, previewError, isPreviewing, isImporting } =
+    bookingImport;
+  const isBusy = isPreviewing || isImporting;
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={
+            <IconTile
+              icon={FileSpreadsheet}
+              tone={isFileError(previewError) ? "error" : "success"}
+            />
+          }
+          title={fileName}
+          subtitle={
+            layout &&
+            joinDetails([
+              layout.sheetName,
+              t("bookingImport.rowCount", { count: layout.rowCount }),
+            ])
+          }
+          trailing={
+            !isBusy && (
+              <TextButton
+                title={t("common.change")}
+                variant="small"
+                onPress={bookingImport.pickFile}
+              />
+            )
+          }
+        />
+      </RowGroup>
+
+      {isPreviewing && <Skeleton height={62} />}
+      {isPreviewing && !layout && <Skeleton height={260} />}
+      {!isPreviewing && preview && <ImportCounts result={preview} />}
+      {!isPreviewing && previewError && (
+        <PreviewError
+          error={previewError}
+          onSelectDateOrder={bookingImport.setDateOrder}
+          onRetry={bookingImport.retryPreview}
+        />
+      )}
+
+      {layout && (
+        <ColumnMapping bookingImport={bookingImport} isDisabled={isBusy} />
+      )}
+      {preview && (
+        <RowErrorList title={t("bookingImport.rowsToSkip")} result={preview} />
+      )}
+    </>
+  );
+};
+
+export default ImportPreview;

@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import AppText from "@components/AppText";
+import Button from "@components/Button";
+import Card from "@components/Card";
+import Column from "@components/Column";
+import Notice from "@components/Notice";
+import EmptyState from "@components/states/EmptyState";
+import ErrorState from "@components/states/ErrorState";
+import { formatFullDate } from "@utils/dates";
+import { getErrorMessage } from "@utils/errorMessages";
+
+const FILE_ERROR_STATUSES = [413, 422];
+
+/** Returns whether only another file can resolve `error`. */
+export function isFileError(error) {
+  return FILE_ERROR_STATUSES.includes(error?.status) && !error.details?.layout;
+}
+
+const DateOrderQuestion = ({
+  details: { value, rowNumber, datesByOrder },
+  onAnswer,
+}) => {
+  const { t } = useTranslation();
+
+  return (
+    <Card tone="info">
+      <Column gap="xs">
+        <AppText variant="heading">
+          {t("bookingImport.dateQuestion", { value })}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {t("bookingImport.dateQuestionMessage", { rowNumber })}
+        </AppText>
+      </Column>
+      {Object.entries(datesByOrder).map(([dateOrder, date]) => (
+        <Button
+          key={dateOrder}
+          title={formatFullDate(date)}
+          variant="secondary"
+          requiresConnection
+          onPress={() => onAnswer(dateOrder)}
+        />
+      ))}
+    </Card>
+  );
+};
+
+const PreviewError = ({ error, onSelectDateOrder, onRetry }) => {
+  const { t } = useTranslation();
+
+  if (error.code === "AMBIGUOUS_DATE_ORDER") {
+    return (
+      <DateOrderQuestion details={error.details} onAnswer={onSelectDateOrder} />
+    );
+  }
+  if (error.code === "COLUMNS_MISSING") {
+    return <Notice tone="warning" message={getErrorMessage(error)} />;
+  }
+  if (isFileError(error)) {
+    return (
+      <EmptyState
+        image="emptySearch"
+        title={t("bookingImport.fileErrorTitle")}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
+  return <ErrorState error={error} onRetry={onRetry} />;
+};
+
+export default PreviewError;

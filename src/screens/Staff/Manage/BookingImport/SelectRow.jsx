@@ -1,0 +1,78 @@
+import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { sizes, spacing } from "@assets/scales";
+import AppText from "@components/AppText";
+import Icon from "@components/Icon";
+import Row from "@components/Row";
+import Sheet from "@components/sheets/Sheet";
+import Touchable from "@components/Touchable";
+import { useSheet } from "@hooks/useSheet";
+import OptionList from "../OptionList";
+
+/** A label with its selected option, which opens the OptionList in a sheet. `isMissing` asks for a choice. */
+const SelectRow = ({
+  label,
+  description,
+  options,
+  value,
+  isMissing = false,
+  isDisabled,
+  onChange,
+}) => {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const valueText = isMissing
+    ? t("common.choose")
+    : options.find((option) => option.value === value).title;
+
+  function selectOption(selectedValue) {
+    sheet.close();
+    onChange(selectedValue);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${valueText}`}
+        disabled={isDisabled}
+        onPress={sheet.open}
+      >
+        <Row gap="sm" style={styles.row}>
+          <AppText color="textSecondary" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText
+            weight="medium"
+            color={isMissing ? "error" : "text"}
+            align="right"
+            numberOfLines={2}
+            style={styles.value}
+          >
+            {valueText}
+          </AppText>
+          <Icon icon={ChevronDown} size={16} color="textSecondary" />
+        </Row>
+      </Touchable>
+      <Sheet sheet={sheet} title={label}>
+        {Boolean(description) && (
+          <AppText color="textSecondary">{description}</AppText>
+        )}
+        <OptionList
+          label={label}
+          options={options}
+          value={value}
+          onChange={selectOption}
+        />
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  label: { maxWidth: "50%" },
+  value: { flex: 1 },
+});
+
+export default SelectRow;

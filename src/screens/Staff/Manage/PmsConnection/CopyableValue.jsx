@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import Copy from "lucide-react-native/icons/copy";
+import AppText from "@components/AppText";
+import Column from "@components/Column";
+import IconButton from "@components/IconButton";
+import Row from "@components/Row";
+import { useDevice } from "@hooks/useDevice";
+import { showSuccessToast } from "@utils/toasts";
+
+const CopyableValue = ({ label, value }) => {
+  const { t } = useTranslation();
+  const { clipboard } = useDevice();
+
+  function copyValue() {
+    clipboard.copyText(value);
+    showSuccessToast(t("common.copied"));
+  }
+
+  return (
+    <Row>
+      <Column isFlexible>
+        <AppText weight="medium">{label}</AppText>
+        <AppText variant="small" color="textSecondary" selectable>
+          {value}
+        </AppText>
+      </Column>
+      <IconButton
+        icon={Copy}
+        label={t("pmsConnection.copy", { label })}
+        onPress={copyValue}
+      />
+    </Row>
+  );
+};
+
+export default CopyableValue;

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import AppText from "@components/AppText";
+import Column from "@components/Column";
+import ProgressBar from "@components/ProgressBar";
+import Row from "@components/Row";
+
+const SetupProgress = ({ title, steps, trailing }) => {
+  const { t } = useTranslation();
+  const completedCount = steps.filter((step) => step.isCompleted).length;
+
+  return (
+    <Column gap="md">
+      <Row gap="xs">
+        <Column isFlexible>
+          <AppText variant="heading">{title}</AppText>
+        </Column>
+        <AppText variant="small" weight="medium">
+          {t("setup.progress", { completedCount, stepCount: steps.length })}
+        </AppText>
+        {trailing}
+      </Row>
+      <ProgressBar
+        fraction={completedCount / steps.length}
+        label={t("setup.progressLabel")}
+      />
+    </Column>
+  );
+};
+
+export default SetupProgress;
