@@ -1,54 +1,120 @@
 import { useTranslation } from "react-i18next";
-import { useGetStayQuery } from "@api";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import {
+  useGetStayQuery,
+  useGetStayTimelineQuery,
+  useListAlertsQuery,
+} from "@api";
+import IconButton from "@components/IconButton";
 import Notice from "@components/Notice";
 import PersonHeader from "@components/PersonHeader";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent from "@components/states/QueryContent";
+import { useCurrentHostel, useMe } from "@hooks/useAccount";
+import { useRefreshAll } from "@hooks/useRefreshAll";
+import ScoreBadge from "@screens/common/Feedback/ScoreBadge";
 import { formatStayRange } from "@utils/dates";
+import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
+import AlertButtons from "../Alerts/AlertButtons";
+import { getAlertStatusText } from "../Alerts/alertStatusText";
 import BookingStatusBadge from "../Bookings/BookingStatusBadge";
 import BookingStatusButton from "../Bookings/BookingStatusButton";
+import GuestActions from "./GuestActions";
 import GuestStayRows from "./GuestStayRows";
+import GuestTimeline from "./GuestTimeline";
 
 /** @param {{ stay: import("@api/generated/schema").Stay }} props */
-const GuestDetail = ({ stay }) => {
+const GuestDetail = ({ stay, alert, timelineQuery }) => {
   const { t } = useTranslation();
+  const userId = useMe().user.id;
   const { booking } = stay;
   const name = stay.displayName ?? t("common.deletedUser");
+  const latestScore = timelineQuery.currentData?.events.find(
+    (event) => event.score,
+  )?.score;
 
   return (
     <>
       <PersonHeader
         name={name}
         subtitle={joinDetails([booking.room, formatStayRange(booking)])}
-        trailing={<BookingStatusBadge status={booking.status} />}
+        trailing={
+          latestScore ? (
+            <ScoreBadge score={latestScore} />
+          ) : (
+            <BookingStatusBadge status={booking.status} />
+          )
+        }
       />
       {stay.accessStatus === "removed" && (
         <Notice tone="warning" message={t("guestDetail.removed")} />
       )}
+      {alert?.status === "claimed" && alert.claimedBy !== userId && (
+        <Notice message={getAlertStatusText(alert, { userId })} />
+      )}
+      <GuestActions stay={stay} />
+      <GuestTimeline stay={stay} timelineQuery={timelineQuery} />
       <GuestStayRows stay={stay} name={name} />
+      {/* An alert's buttons take this button's position in the footer. */}
+      {alert && <BookingStatusButton booking={booking} />}
     </>
   );
 };
 
-const GuestDetailScreen = ({ route }) => {
+const GuestFooter = ({ stay, alert }) =>
+  alert ? (
+    <AlertButtons alert={alert} stay={stay} />
+  ) : (
+    <BookingStatusButton booking={stay.booking} />
+  );
+
+const GuestDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const stayQuery = useGetStayQuery({ id: route.params.stayId });
+  const { stayId } = route.params;
+  const stayQuery = useGetStayQuery({ id: stayId });
+  const timelineQuery = useGetStayTimelineQuery({ id: stayId });
+  const alertsQuery = useListAlertsQuery({
+    hostelId: useCurrentHostel().id,
+    stayId,
+  });
+  const refreshAll = useRefreshAll();
+  const stay = stayQuery.currentData;
+  const alert = alertsQuery.currentData?.items[0];
+
+  const joinQrButton = stay && stay.booking.status !== "cancelled" && (
+    <IconButton
+      icon={QrCodeIcon}
+      label={t("booking.showJoinQr")}
+      onPress={() =>
+        navigation.navigate(routeNames.joinQr, {
+          bookingId: stay.bookingId,
+          reference: stay.booking.reference,
+        })
+      }
+    />
+  );
 
   return (
     <Screen
       title={t("guestDetail.title")}
+      headerActions={joinQrButton}
       footer={
-        stayQuery.currentData && (
-          <BookingStatusButton booking={stayQuery.currentData.booking} />
-        )
+        stay &&
+        !alertsQuery.isLoading && <GuestFooter stay={stay} alert={alert} />
       }
     >
-      <ScreenScrollView onRefresh={stayQuery.refetch}>
+      <ScreenScrollView onRefresh={refreshAll}>
         <QueryContent query={stayQuery} skeleton={<DetailSkeleton />}>
-          {(stay) => <GuestDetail stay={stay} />}
+          {() => (
+            <GuestDetail
+              stay={stay}
+              alert={alert}
+              timelineQuery={timelineQuery}
+            />
+          )}
         </QueryContent>
       </ScreenScrollView>
     </Screen>

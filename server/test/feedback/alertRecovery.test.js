@@ -1,0 +1,159 @@
+import { expect, test } from "vitest";
+import {
+  createAlert,
+  createFollowUpRequest,
+  createHostelWithAlert,
+  listAlerts,
+} from "../factories/feedback.js";
+import { createHostel } from "../factories/hostels.js";
+import { createGuest } from "../factories/stays.js";
+import { server } from "../support/testServer.js";
+
+async function createPendingFollowUp() {
+  const hostel = await createHostel(server, {
+    reviewUrl: "https://reviews.example/seaside",
+  });
+  const guest = await createGuest(hostel);
+  const alert = await createFollowUpRequest(hostel, guest);
+  return { hostel, guest, alert, path: `/alerts/${alert.id}/follow-up-score` };
+}
+
+test("one of two concurrent claims succeeds", async () => {
+  const { hostel, staff, path } = await createHostelWithAlert(server);
+
+  const responses = await Promise.all([
+    staff.post(`${path}/claim`),
+    hostel.manager.post(`${path}/claim`),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test("the second claimer is told who was first", async () => {
+  const { hostel, staff, path } = await createHostelWithAlert(server);
+  await staff.post(`${path}/claim`);
+
+  const { body } = await hostel.manager.post(`${path}/claim`);
+
+  expect(body).toMatchObject({
+    code: "ALERT_ALREADY_CLAIMED",
+    details: { claimerName: "Mia Torres" },
+  });
+});
+
+test("another hostel's manager cannot claim an alert", async () => {
+  const { path } = await createHostelWithAlert(server);
+  const { manager } = await createHostel(server);
+
+  expect((await manager.post(`${path}/claim`)).status).toBe(403);
+});
+
+test("a resolved alert leaves the unresolved list", async () => {
+  const { hostel, staff, path } = await createHostelWithAlert(server);
+
+  await staff.post(`${path}/resolve`, {});
+
+  expect(await listAlerts(hostel)).toEqual([]);
+});
+
+test("requesting a follow-up score prompts the guest", async () => {
+  const { guest, alert } = await createPendingFollowUp();
+
+  const { body } = await guest.get("/feedback-prompts", {
+    stayId: guest.stay.id,
+  });
+
+  expect(body.followUpAlertId).toBe(alert.id);
+});
+
+test("resolving twice notifies the guest once", async () => {
+  const { hostel, guest, alert } = await createPendingFollowUp();
+
+  await hostel.manager.post(`/alerts/${alert.id}/resolve`, {
+    requestFollowUpScore: true,
+  });
+
+  expect((await guest.get("/notifications")).body.items).toMatchObject([
+    { title: "Is it better now?" },
+  ]);
+});
+
+test("a follow-up score cannot be requested after the stay has ended", async () => {
+  const { staff, path } = await createHostelWithAlert(server);
+  await server.advanceTime({ days: 6 });
+
+  const { body } = await staff.post(`${path}/resolve`, {
+    requestFollowUpScore: true,
+  });
+
+  expect(body.code).toBe("STAY_NOT_ACTIVE");
+});
+
+test("a follow-up score of 4 offers the review site", async () => {
+  const { guest, path } = await createPendingFollowUp();
+
+  const { body } = await guest.post(path, { score: 4 });
+
+  expect(body.reviewUrl).toBe("https://reviews.example/seaside");
+});
+
+test("an unhappy follow-up score opens one new alert, also when retried", async () => {
+  const { hostel, guest, path } = await createPendingFollowUp();
+  const fields = { score: 1, comment: "Still cold." };
+
+  await guest.post(path, fields);
+  await guest.post(path, fields).expect(200);
+
+  expect(await listAlerts(hostel)).toMatchObject([
+    { status: "open", isRepeat: true, ...fields },
+  ]);
+});
+
+test("a follow-up score cannot be changed", async () => {
+  const { guest, path } = await createPendingFollowUp();
+  await guest.post(path, { score: 3 });
+
+  expect((await guest.post(path, { score: 5 })).body.code).toBe(
+    "FEEDBACK_ALREADY_SUBMITTED",
+  );
+});
+
+test("staff cannot send the guest's follow-up score", async () => {
+  const { hostel, path } = await createPendingFollowUp();
+
+  expect((await hostel.manager.post(path, { score: 5 })).status).toBe(404);
+});
+
+test("rejects a follow-up score that nobody requested", async () => {
+  const { guest, path } = await createHostelWithAlert(server);
+
+  expect(
+    (await guest.post(`${path}/follow-up-score`, { score: 5 })).status,
+  ).toBe(409);
+});
+
+test("deleting the guest's account erases their text and keeps their scores", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+  const alert = await createAlert(hostel, guest, {
+    answers: { staff: 4, improvement: "No hot water." },
+  });
+
+  await guest.delete("/me");
+
+  expect(
+    (await hostel.manager.get(`/feedback/${alert.responseId}`)).body.answers,
+  ).toEqual({ staff: 4 });
+  expect(await listAlerts(hostel)).toMatchObject([
+    { score: 2, comment: null, guestName: null },
+  ]);
+});
+
+test("deleting the claimer's account reopens the alert", async () => {
+  const { hostel, staff, path } = await createHostelWithAlert(server);
+  await staff.post(`${path}/claim`);
+
+  await staff.delete("/me");
+
+  expect(await listAlerts(hostel)).toMatchObject([{ status: "open" }]);
+});
