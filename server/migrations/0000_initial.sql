@@ -623,6 +623,7 @@ CREATE INDEX "activities_creator_id_index" ON "activities" USING btree ("creator
 CREATE INDEX "activity_members_user_id_index" ON "activity_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "booking_notes_booking_id_created_at_id_index" ON "booking_notes" USING btree ("booking_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_hostel_id_pms_booking_id_index" ON "bookings" USING btree ("hostel_id","pms_booking_id");--> statement-breakpoint
+CREATE INDEX "bookings_created_by_index" ON "bookings" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "bookings_reference_index" ON "bookings" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "bookings_channel_reference_index" ON "bookings" USING btree ("channel_reference");--> statement-breakpoint
 CREATE INDEX "bookings_hostel_id_arrival_id_index" ON "bookings" USING btree ("hostel_id","arrival","id");--> statement-breakpoint
@@ -631,6 +632,7 @@ CREATE INDEX "campaign_audience_members_campaign_id_index" ON "campaign_audience
 CREATE INDEX "campaigns_hostel_id_send_at_id_index" ON "campaigns" USING btree ("hostel_id","send_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_status_send_at_index" ON "campaigns" USING btree ("status","send_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_stay_id_index" ON "check_ins" USING btree ("stay_id");--> statement-breakpoint
+CREATE INDEX "check_ins_reviewed_by_index" ON "check_ins" USING btree ("reviewed_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" USING btree ("hostel_id","check_in_qr_code");--> statement-breakpoint
 CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USING btree ("hostel_id","status","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING btree ("stay_id","deal_id");--> statement-breakpoint
@@ -688,6 +690,7 @@ CREATE INDEX "requests_hostel_id_created_at_index" ON "requests" USING btree ("h
 CREATE INDEX "requests_stay_id_created_at_id_index" ON "requests" USING btree ("stay_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_claimed_by_index" ON "requests" USING btree ("claimed_by");--> statement-breakpoint
 CREATE INDEX "join_tokens_booking_id_index" ON "join_tokens" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "join_tokens_created_by_index" ON "join_tokens" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "stays_booking_id_user_id_index" ON "stays" USING btree ("booking_id","user_id");--> statement-breakpoint
 CREATE INDEX "stays_user_id_index" ON "stays" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "stays_hostel_id_index" ON "stays" USING btree ("hostel_id");--> statement-breakpoint

@@ -45,6 +45,7 @@ export const bookings = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.hostelId, table.pmsBookingId),
+    index().on(table.createdBy),
     index().on(table.reference),
     index().on(table.channelReference),
     index().on(table.hostelId, table.arrival, table.id),

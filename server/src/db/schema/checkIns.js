@@ -42,6 +42,7 @@ export const checkIns = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.stayId),
+    index().on(table.reviewedBy),
     uniqueIndex().on(table.hostelId, table.checkInQrCode),
     index().on(table.hostelId, table.status, table.updatedAt, table.id),
   ],

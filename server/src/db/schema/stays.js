@@ -30,5 +30,5 @@ export const joinTokens = pgTable(
     createdBy: foreignId(users).notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.bookingId)],
+  (table) => [index().on(table.bookingId), index().on(table.createdBy)],
 );
