@@ -1,5 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 import { addTagTypes as ALL_TAGS, api } from "@api";
+import { catchUpThread, receiveMessage } from "./threadThunks";
 
 /** Dispatched for every socket event, with `{ name, payload }`. */
 export const socketEventReceived = createAction("socket/eventReceived");
@@ -9,6 +10,9 @@ export const CACHE_UPDATES_BY_EVENT = {
   // Follows every connect and access change. Events from before it may have been missed.
   "access:update": () => api.util.invalidateTags(ALL_TAGS),
   "cache:invalidate": ({ tags }) => api.util.invalidateTags(tags),
+  "message:new": receiveMessage,
+  "message:hide": catchUpThread,
+  "thread:update": catchUpThread,
   "activity:update": () => api.util.invalidateTags(["activities"]),
   "alert:unhappy": () => api.util.invalidateTags(["alerts"]),
   "notification:new": () => api.util.invalidateTags(["notifications"]),

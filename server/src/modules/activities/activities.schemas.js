@@ -17,6 +17,7 @@ export const Activity = z
     threadId: Id,
     hostelId: Id,
     creatorId: Id,
+    isCreatedByStaff: z.boolean(),
     cardMessageId: Id.meta({
       description:
         "The message that announces the activity. A report names it.",

@@ -34,6 +34,7 @@ function selectActivities(db, { visibleUntil }) {
       threadId: activities.id,
       hostelId: activities.hostelId,
       creatorId: activities.creatorId,
+      isCreatedByStaff: messages.isFromStaff,
       cardMessageId: messages.id,
       title: activities.title,
       startsAt: activities.startsAt,

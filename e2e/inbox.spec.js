@@ -1,0 +1,194 @@
+import { createStaff } from "../server/test/factories/hostels.js";
+import { createJpeg } from "../server/test/factories/images.js";
+import {
+  createMessage,
+  listMessageTexts,
+} from "../server/test/factories/messages.js";
+import {
+  createReplyTemplate,
+  createRequest,
+} from "../server/test/factories/requests.js";
+import { createGuest } from "../server/test/factories/stays.js";
+import {
+  attachPhoto,
+  failNextSend,
+  openGuestChat,
+  sendChatMessage,
+  waitUntilPersisted,
+} from "./support/chatSteps.js";
+import { expect, test } from "./support/fixtures.js";
+import {
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  selectOption,
+  setOffline,
+} from "./support/phone.js";
+
+test("acceptance check 12: offline, Inbox shows cached messages, a disabled Send and the banner", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  await createMessage(hostel.manager, guest.stay.id, "Your bed is ready");
+  const page = await openApp(guest);
+  await waitUntilPersisted(page, "Your bed is ready");
+
+  // The guest is still on Home and has never opened Inbox.
+  await setOffline(page, true);
+  await openGuestChat(page);
+  await fillField(page, "Message reception", "Thank you");
+
+  await expect(getText(page, "Your bed is ready")).toBeVisible();
+  await expect(getButton(page, "Send")).toBeDisabled();
+  await expect(getText(page, /^Offline/)).toBeVisible();
+});
+
+test("a request's thread opens after an offline restart", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const request = await createRequest(guest);
+  const reply = await createMessage(hostel.manager, request.id, "On my way");
+  const page = await openApp(guest);
+  await waitUntilPersisted(page, reply.id);
+
+  await setOffline(page, true);
+  await page.reload();
+  await openTab(page, "Inbox");
+  await pressButton(page, /Reading light is broken/);
+
+  await expect(getButton(page, "On my way")).toBeVisible();
+});
+
+test("staff open the photo of a guest's new request", async ({
+  hostel,
+  openApp,
+}) => {
+  const guestPage = await openApp(await createGuest(hostel));
+  await openTab(guestPage, "Inbox");
+  await pressButton(guestPage, "New request");
+  await selectOption(guestPage, "Maintenance");
+  await fillField(guestPage, "What do you need?", "The tap is leaking");
+  await attachPhoto(guestPage, {
+    buttonName: "Gallery",
+    buffer: await createJpeg(),
+  });
+  await pressButton(guestPage, "Send request");
+
+  const staffPage = await openApp(await createStaff(hostel));
+  await pressButton(staffPage, "Open requests: 1");
+  await pressButton(staffPage, /The tap is leaking/);
+
+  await expect(
+    getButton(staffPage, "Open photo").locator("img"),
+  ).toHaveAttribute("src", /^data:image\/jpeg/);
+});
+
+test("the guest sees a request being claimed and resolved", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  await createRequest(guest);
+  const guestPage = await openApp(guest);
+  await openTab(guestPage, "Inbox");
+  const staffPage = await openApp(await createStaff(hostel));
+  await openTab(staffPage, "Inbox");
+
+  await pressButton(staffPage, "Claim: Ana Lopez");
+  await expect(getText(guestPage, "On it")).toBeVisible();
+
+  await pressButton(staffPage, /Reading light is broken/);
+  await pressButton(staffPage, "Resolve");
+  await expect(getText(guestPage, "Done")).toBeVisible();
+});
+
+test("a saved reply reaches the guest as unread, then shows as seen", async ({
+  hostel,
+  openApp,
+}) => {
+  await createReplyTemplate(hostel, "Your parcel is here");
+  const guestPage = await openApp(await createGuest(hostel));
+  const inboxTab = guestPage.getByRole("tab", { name: "Inbox" });
+  const staffPage = await openApp(await createStaff(hostel));
+  await openTab(staffPage, "Inbox");
+  await pressButton(staffPage, "Message a guest");
+  await pressButton(staffPage, /Ana Lopez/);
+
+  await pressButton(staffPage, "Saved replies");
+  await pressSheetButton(staffPage, "Your parcel is here");
+  await pressButton(staffPage, "Send");
+  await expect(inboxTab).toHaveText("Inbox1");
+
+  await openGuestChat(guestPage);
+  await expect(getText(staffPage, /^Seen \d\d:\d\d$/)).toBeVisible();
+  await openTab(guestPage, "Home");
+  await expect(inboxTab).toHaveText("Inbox");
+});
+
+test("a failed send survives a restart and goes out once on retry", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp(guest);
+  await openGuestChat(page);
+  await failNextSend(page);
+  await sendChatMessage(page, {
+    label: "Message reception",
+    text: "Is breakfast included?",
+  });
+  await waitUntilPersisted(page, "NETWORK_ERROR");
+  await page.reload();
+  await openGuestChat(page);
+
+  await pressButton(page, "Try again");
+
+  await expect
+    .poll(() => listMessageTexts(hostel.manager, guest.stay.id))
+    .toEqual(["Is breakfast included?"]);
+  await expect(getButton(page, "Is breakfast included?")).toHaveCount(1);
+  await expect(getText(page, "Not sent")).toBeHidden();
+});
+
+test("a note that staff add appears in the guest's Inbox", async ({
+  hostel,
+  openApp,
+}) => {
+  const guestPage = await openApp(await createGuest(hostel));
+  await openTab(guestPage, "Inbox");
+  await selectOption(guestPage, "Notes");
+  const staffPage = await openApp(await createStaff(hostel));
+  await pressButton(staffPage, /Ana Lopez/);
+  await pressButton(staffPage, /notes/i);
+
+  await pressButton(staffPage, "Add a note");
+  await fillField(staffPage, "Note", "Bottom bunk");
+  await pressSheetButton(staffPage, "Save");
+
+  await expect(getText(staffPage, "PMS not connected")).toBeVisible();
+  await expect(getText(guestPage, "Bottom bunk")).toBeVisible();
+});
+
+test("an open chat becomes read-only when access ends", async ({
+  server,
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  await createMessage(hostel.manager, guest.stay.id, "Safe travels");
+  const page = await openApp(guest);
+  await openGuestChat(page);
+
+  await server.setTime(guest.stay.accessEndsAt);
+
+  await expect(
+    getText(page, "This stay has ended, so the chat is read-only."),
+  ).toBeVisible();
+  await expect(getButton(page, "Safe travels")).toBeVisible();
+});

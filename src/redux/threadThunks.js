@@ -1,0 +1,85 @@
+import { chatApi, selectThreadHistory } from "@api/chatEndpoints";
+import {
+  applyNewMessage,
+  applyOlderPage,
+  trimHistory,
+} from "@api/threadHistory";
+import { outboxMessageRemoved } from "./slices/outboxSlice";
+
+const replaceHistory = (threadId, history) =>
+  chatApi.util.updateQueryData("getThreadHistory", { threadId }, () => history);
+
+/** Makes a subscribed thread fetch its changes. */
+export const catchUpThread = ({ threadId }) =>
+  chatApi.util.invalidateTags([{ type: "messages", id: threadId }]);
+
+/** Counts locally, because a refetch would cost one request per guest for every hostel message. */
+const incrementUnreadCount = (threadId) => (dispatch, getState) => {
+  for (const queryArguments of chatApi.util.selectCachedArgsForQuery(
+    getState(),
+    "getUnreadCounts",
+  )) {
+    dispatch(
+      chatApi.util.updateQueryData(
+        "getUnreadCounts",
+        queryArguments,
+        ({ threads }) => {
+          const thread = threads.find(({ id }) => id === threadId);
+          if (thread) {
+            thread.unreadCount += 1;
+          }
+        },
+      ),
+    );
+  }
+};
+
+/** Caches a message from the socket or from the response to a send. */
+export const receiveMessage = (message) => (dispatch, getState) => {
+  const { id, threadId, authorId, changeSequence } = message;
+  const history = selectThreadHistory(getState(), threadId);
+
+  if (history) {
+    dispatch(replaceHistory(threadId, applyNewMessage(history, message)));
+  }
+  // Without a history, a first load that is in progress may have missed this message.
+  if (!history || changeSequence > history.latestSequence + 1) {
+    dispatch(catchUpThread({ threadId }));
+  }
+
+  const isOwnMessage = authorId === getState().session.userId;
+  dispatch(
+    isOwnMessage ? outboxMessageRemoved(id) : incrementUnreadCount(threadId),
+  );
+};
+
+export const loadOlderMessages = (threadId) => async (dispatch, getState) => {
+  const cursor = selectThreadHistory(getState(), threadId).messages.at(
+    -1,
+  ).sequence;
+  const page = await dispatch(
+    chatApi.endpoints.listMessages.initiate(
+      { id: threadId, cursor },
+      { subscribe: false, forceRefetch: true },
+    ),
+  ).unwrap();
+
+  const history = selectThreadHistory(getState(), threadId);
+  if (!history?.hasOlderMessages) {
+    return;
+  }
+  // A change that arrived during the request may concern this page, or may have trimmed the history.
+  const isPageStale =
+    page.latestSequence < history.latestSequence ||
+    history.messages.at(-1).sequence !== cursor;
+  await dispatch(
+    isPageStale
+      ? loadOlderMessages(threadId)
+      : replaceHistory(threadId, applyOlderPage(history, page)),
+  );
+};
+
+export const discardOlderMessages = (threadId) =>
+  chatApi.util.updateQueryData("getThreadHistory", { threadId }, (history) =>
+    trimHistory(history),
+  );

@@ -1,0 +1,25 @@
+import { useWindowDimensions } from "react-native";
+import Plus from "lucide-react-native/icons/plus";
+import Button from "@components/Button";
+import IconButton from "@components/IconButton";
+
+const MIN_LABELLED_WIDTH = 360;
+
+/** The create button beside a tab's title. It drops its label where the title would not fit. */
+const HeaderCreateButton = ({ title, isCompact = false, onPress }) => {
+  const { width, fontScale } = useWindowDimensions();
+
+  if (isCompact || width / fontScale < MIN_LABELLED_WIDTH) {
+    return (
+      <IconButton
+        icon={Plus}
+        label={title}
+        variant="primary"
+        onPress={onPress}
+      />
+    );
+  }
+  return <Button title={title} icon={Plus} isSmall onPress={onPress} />;
+};
+
+export default HeaderCreateButton;

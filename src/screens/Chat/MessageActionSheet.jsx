@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import Copy from "lucide-react-native/icons/copy";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash from "lucide-react-native/icons/trash";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { useDevice } from "@hooks/useDevice";
+import { retryMessage } from "@redux/outboxThunks";
+import { outboxMessageRemoved } from "@redux/slices/outboxSlice";
+import { formatLocalDateTime } from "@utils/dates";
+import { getErrorMessage } from "@utils/errorMessages";
+import { useModerationActions } from "../Community/useModerationActions";
+import ActionMenuSheet from "./ActionMenuSheet";
+
+const MessageActionSheet = ({ message, isCommunity, onClose }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { clipboard } = useDevice();
+  const { timezone } = useCurrentHostel();
+  const moderationActions = useModerationActions(message);
+  const { id, text, createdAt, deliveryStatus, errorCode } = message;
+  const hasFailed = deliveryStatus === "failed";
+
+  const copyAction = {
+    title: t("common.copy"),
+    icon: Copy,
+    successText: t("common.copied"),
+    run: () => clipboard.copyText(text),
+  };
+  const failureActions = [
+    {
+      title: t("common.retry"),
+      icon: RotateCw,
+      run: () => dispatch(retryMessage(message)),
+    },
+    {
+      title: t("common.delete"),
+      icon: Trash,
+      isDestructive: true,
+      run: () => dispatch(outboxMessageRemoved(id)),
+    },
+  ];
+  const menu = {
+    title: hasFailed
+      ? t("chat.notSent")
+      : formatLocalDateTime(createdAt, timezone),
+    message: hasFailed ? getErrorMessage({ code: errorCode }) : text,
+    actions: [
+      ...(text ? [copyAction] : []),
+      ...(hasFailed ? failureActions : []),
+      ...(isCommunity && !deliveryStatus ? moderationActions : []),
+    ],
+  };
+
+  return (
+    menu.actions.length > 0 && <ActionMenuSheet menu={menu} onClose={onClose} />
+  );
+};
+
+export default MessageActionSheet;

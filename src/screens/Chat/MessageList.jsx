@@ -1,0 +1,127 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
+import { useDispatch } from "react-redux";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { radii, sizes, spacing } from "@assets/scales";
+import Button from "@components/Button";
+import Icon from "@components/Icon";
+import { useAsyncAction } from "@hooks/useAsyncAction";
+import { useIsOffline } from "@hooks/useIsOffline";
+import { createThemedStyles } from "@hooks/useTheme";
+import { loadOlderMessages } from "@redux/threadThunks";
+import MessageActionSheet from "./MessageActionSheet";
+import MessageRow from "./MessageRow";
+
+disableMaintenanceNotice();
+
+// Screen already avoids the keyboard, and App provides the keyboard context.
+const KEYBOARD_AVOIDANCE = { enabled: false };
+// Keeps the reading position when a message arrives, unless the list is at its newest message.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+const renderNothing = () => null;
+
+// Without `createdAt`, GiftedChat draws no day separators. Its own use the phone's time zone, not the hostel's.
+const convertToListItem = (row) => ({
+  _id: row.message.id,
+  user: { _id: row.message.authorId },
+  row,
+});
+
+const MessageList = ({
+  listRef,
+  threadId,
+  rows,
+  hasOlderMessages,
+  isCommunity,
+  intro,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const [selectedMessage, setSelectedMessage] = useState(null);
+  const olderPageLoad = useAsyncAction(() =>
+    dispatch(loadOlderMessages(threadId)),
+  );
+  const canLoadOlder = !useIsOffline() && hasOlderMessages;
+  const listItems = useMemo(() => rows.map(convertToListItem), [rows]);
+
+  const listStart = hasOlderMessages ? (
+    <Button
+      title={t("chat.loadOlder")}
+      variant="secondary"
+      isSmall
+      requiresConnection
+      isLoading={olderPageLoad.isPending}
+      onPress={olderPageLoad.runAction}
+      style={styles.loadButton}
+    />
+  ) : (
+    intro
+  );
+
+  return (
+    <>
+      <GiftedChat
+        messagesContainerRef={listRef}
+        messages={listItems}
+        renderMessage={({ currentMessage }) => (
+          <MessageRow
+            {...currentMessage.row}
+            isCommunity={isCommunity}
+            onSelect={setSelectedMessage}
+          />
+        )}
+        renderInputToolbar={renderNothing}
+        renderFooter={renderNothing}
+        isAlignedTop={Boolean(intro)}
+        isDayAnimationEnabled={false}
+        isScrollToBottomEnabled
+        scrollToBottomComponent={() => (
+          <View role="button" aria-label={t("chat.scrollToLatest")}>
+            <Icon icon={ChevronDown} />
+          </View>
+        )}
+        scrollToBottomContentStyle={styles.scrollButton}
+        disableKeyboardProvider
+        keyboardAvoidingViewProps={KEYBOARD_AVOIDANCE}
+        listProps={{
+          // The list is inverted, so its footer is at the top.
+          ListFooterComponent: (
+            <View style={styles.listStart}>{listStart}</View>
+          ),
+          contentContainerStyle: styles.content,
+          initialNumToRender: 20,
+          maintainVisibleContentPosition: SCROLL_ANCHOR,
+          onEndReached: canLoadOlder ? olderPageLoad.runAction : null,
+          onEndReachedThreshold: 0.5,
+        }}
+      />
+      {selectedMessage && (
+        <MessageActionSheet
+          message={selectedMessage}
+          isCommunity={isCommunity}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  listStart: { paddingTop: spacing.xs },
+  loadButton: { alignSelf: "center" },
+  scrollButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));
+
+export default MessageList;

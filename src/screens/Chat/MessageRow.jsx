@@ -1,0 +1,97 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/scales";
+import AppText from "@components/AppText";
+import Avatar from "@components/Avatar";
+import Column from "@components/Column";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { formatRelativeDate } from "@utils/dates";
+import ActivityMessageCard from "../Community/ActivityMessageCard";
+import DeliveryCaption from "./DeliveryCaption";
+import MessageBubble from "./MessageBubble";
+import MessageByline from "./MessageByline";
+
+const AVATAR_SIZE = 30;
+
+/** The props come from buildMessageRows. `onSelect(message)` opens the message's actions. */
+const MessageRow = ({
+  message,
+  isOwn,
+  separatorDate,
+  startsGroup,
+  endsGroup,
+  readAt,
+  isCommunity,
+  onSelect,
+}) => {
+  const { timezone } = useCurrentHostel();
+  const selectMessage = () => onSelect(message);
+
+  return (
+    <View>
+      {separatorDate && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={styles.separator}
+        >
+          {formatRelativeDate(separatorDate, timezone)}
+        </AppText>
+      )}
+      <Column
+        gap="xs"
+        style={[
+          isOwn ? styles.own : styles.received,
+          startsGroup ? styles.groupStart : styles.inGroup,
+        ]}
+      >
+        {!isOwn && startsGroup && (
+          <MessageByline message={message} isCommunity={isCommunity} />
+        )}
+        {message.activityId && message.status === "visible" ? (
+          <ActivityMessageCard
+            activityId={message.activityId}
+            onLongPress={selectMessage}
+          />
+        ) : (
+          <MessageBubble
+            message={message}
+            isOwn={isOwn}
+            hasTail={endsGroup}
+            onSelect={selectMessage}
+          />
+        )}
+        {isOwn && (
+          <DeliveryCaption
+            message={message}
+            readAt={readAt}
+            showsTime={endsGroup}
+          />
+        )}
+      </Column>
+      {!isOwn && endsGroup && (
+        <Avatar
+          name={message.authorName}
+          size={AVATAR_SIZE}
+          style={styles.avatar}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  separator: { paddingTop: spacing.lg },
+  own: { alignItems: "flex-end", paddingLeft: "18%" },
+  received: {
+    alignItems: "flex-start",
+    paddingLeft: AVATAR_SIZE + spacing.sm,
+    paddingRight: "10%",
+  },
+  groupStart: { paddingTop: spacing.md },
+  inGroup: { paddingTop: spacing.xs },
+  avatar: { position: "absolute", bottom: 0, left: 0 },
+});
+
+export default memo(MessageRow);

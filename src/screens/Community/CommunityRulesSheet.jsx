@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Flag from "lucide-react-native/icons/flag";
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useGetHostelQuery, useUpdateMeMutation } from "@api";
+import AppText from "@components/AppText";
+import Button from "@components/Button";
+import Column from "@components/Column";
+import IconTile from "@components/IconTile";
+import Notice from "@components/Notice";
+import Row from "@components/Row";
+import Sheet from "@components/sheets/Sheet";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { getErrorMessage } from "@utils/errorMessages";
+
+const RULE_ICONS = {
+  respect: HeartHandshake,
+  privacy: ShieldCheck,
+  spam: MegaphoneOff,
+  report: Flag,
+};
+
+/** With `onAccepted`, it asks the user to accept the rules and calls that afterwards. */
+const CommunityRulesSheet = ({ sheet, onAccepted }) => {
+  const { t } = useTranslation();
+  const [updateMe] = useUpdateMeMutation();
+  const [error, setError] = useState(null);
+  const email = useGetHostelQuery({ id: useCurrentHostel().id }).currentData
+    ?.contactEmail;
+
+  async function acceptRules() {
+    await updateMe({ body: { communityRulesAccepted: true } }).unwrap();
+    sheet.close();
+    onAccepted();
+  }
+
+  return (
+    <Sheet sheet={sheet} title={t("communityRules.title")}>
+      {Object.entries(RULE_ICONS).map(([rule, icon]) => (
+        <Row key={rule}>
+          <IconTile icon={icon} />
+          <Column isFlexible>
+            <AppText weight="medium">
+              {t(`communityRules.${rule}.title`)}
+            </AppText>
+            <AppText variant="small" color="textSecondary">
+              {t(`communityRules.${rule}.message`)}
+            </AppText>
+          </Column>
+        </Row>
+      ))}
+      <AppText variant="small" color="textSecondary" selectable>
+        {email
+          ? t("communityRules.contactEmail", { email })
+          : t("communityRules.contact")}
+      </AppText>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      {onAccepted && (
+        <Button
+          title={t("communityRules.accept")}
+          requiresConnection
+          onPress={acceptRules}
+          onError={setError}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default CommunityRulesSheet;

@@ -1,0 +1,5 @@
+export const REQUEST_STATUS_TONES = {
+  open: "warning",
+  claimed: "info",
+  resolved: "success",
+};

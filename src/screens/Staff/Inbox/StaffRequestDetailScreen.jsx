@@ -1,0 +1,85 @@
+import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import Check from "lucide-react-native/icons/check";
+import {
+  useGetRequestQuery,
+  useReleaseRequestMutation,
+  useResolveRequestMutation,
+} from "@api";
+import { sizes } from "@assets/scales";
+import Button from "@components/Button";
+import Row from "@components/Row";
+import Screen from "@components/screen/Screen";
+import { getVisibleData } from "@components/states/QueryContent";
+import RequestThread from "@screens/common/Inbox/RequestThread";
+import ClaimRequestButton from "./ClaimRequestButton";
+import GuestDetailButton from "./GuestDetailButton";
+import ReplyTemplateButton from "./ReplyTemplateButton";
+import RequestOwnerBadge from "./RequestOwnerBadge";
+
+const RequestActionBar = ({ request }) => {
+  const { t } = useTranslation();
+  const [releaseRequest] = useReleaseRequestMutation();
+  const [resolveRequest] = useResolveRequestMutation();
+  const { id, status } = request;
+
+  return (
+    <Row gap="sm" justify="space-between" style={styles.bar}>
+      <RequestOwnerBadge request={request} />
+      <Row gap="sm" style={styles.bar}>
+        {status === "claimed" && (
+          <Button
+            title={t("staffInbox.release")}
+            variant="secondary"
+            isSmall
+            requiresConnection
+            onPress={() => releaseRequest({ id }).unwrap()}
+          />
+        )}
+        {status === "open" && <ClaimRequestButton request={request} />}
+        {status !== "resolved" && (
+          <Button
+            title={t("staffInbox.resolve")}
+            icon={Check}
+            variant={status === "claimed" ? "primary" : "secondary"}
+            isSmall
+            requiresConnection
+            onPress={() => resolveRequest({ id }).unwrap()}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+};
+
+const StaffRequestDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { requestId } = route.params;
+  const requestQuery = useGetRequestQuery({ id: requestId });
+  const request = getVisibleData(requestQuery);
+
+  return (
+    <Screen
+      title={request?.guestName ?? t("request.title")}
+      headerActions={request && <GuestDetailButton stayId={request.stayId} />}
+    >
+      <RequestThread
+        query={requestQuery}
+        placeholder={t("staffInbox.placeholder")}
+        composerAccessory={<ReplyTemplateButton threadId={requestId} />}
+        renderStatus={() => <RequestActionBar request={request} />}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    flexWrap: "wrap",
+    rowGap: 0,
+  },
+});
+
+export default StaffRequestDetailScreen;

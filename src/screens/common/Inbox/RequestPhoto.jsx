@@ -1,0 +1,64 @@
+import { Image, StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useGetRequestPhotoUriQuery } from "@api/chatEndpoints";
+import { radii } from "@assets/scales";
+import Notice from "@components/Notice";
+import Sheet from "@components/sheets/Sheet";
+import Skeleton from "@components/states/Skeleton";
+import TextButton from "@components/TextButton";
+import Touchable from "@components/Touchable";
+import { useSheet } from "@hooks/useSheet";
+
+const THUMBNAIL_HEIGHT = 160;
+
+/** A private photo that opens in a sheet. */
+const RequestPhoto = ({ photoUrl }) => {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const photoQuery = useGetRequestPhotoUriQuery(photoUrl, {
+    refetchOnMountOrArgChange: false,
+    refetchOnFocus: false,
+  });
+  const uri = photoQuery.currentData;
+
+  if (!uri && photoQuery.isError) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={ImageOff}
+        message={t("request.photoFailed")}
+        action={
+          <TextButton title={t("common.retry")} onPress={photoQuery.refetch} />
+        }
+      />
+    );
+  }
+  if (!uri) {
+    return <Skeleton height={THUMBNAIL_HEIGHT} />;
+  }
+
+  return (
+    <>
+      <Touchable aria-label={t("request.openPhoto")} onPress={sheet.open}>
+        <Image source={{ uri }} style={styles.thumbnail} />
+      </Touchable>
+      <Sheet sheet={sheet} title={t("request.photo")}>
+        <Image
+          aria-label={t("request.photo")}
+          role="img"
+          source={{ uri }}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  thumbnail: { height: THUMBNAIL_HEIGHT, borderRadius: radii.input },
+  photo: { width: "100%", aspectRatio: 3 / 4 },
+});
+
+export default RequestPhoto;

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@assets/scales";
+import ScreenScrollView from "@components/screen/ScreenScrollView";
+import DetailSkeleton from "@components/states/DetailSkeleton";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import ChatView from "@screens/Chat/ChatView";
+import RequestSummaryCard from "./RequestSummaryCard";
+
+/** A request's thread under the bar that `renderStatus(request)` returns. Other props go to ChatView. */
+const RequestThread = ({ query, renderStatus, ...chatProps }) => {
+  const request = getVisibleData(query);
+
+  if (!request) {
+    return (
+      <ScreenScrollView>
+        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.status}>{renderStatus(request)}</View>
+      <ChatView
+        key={request.id}
+        threadId={request.threadId}
+        intro={<RequestSummaryCard request={request} />}
+        {...chatProps}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});
+
+export default RequestThread;
