@@ -4,6 +4,7 @@ import { getUserRoom } from "./rooms.js";
 import { authenticateSocket, createRoomSynchronizer } from "./socketAccess.js";
 
 const REFRESH_ACCESS_EVENT = "access:refresh";
+const EMIT_BATCH_EVENT = "batch:emit";
 const EXTEND_ACCESS_EVENT = "access:extend";
 // Clients send only the handshake. Every write goes over HTTP.
 const MAX_INBOUND_BYTES = 4096;
@@ -35,8 +36,15 @@ export async function createRealtime(context, roomResolvers) {
     );
   }
 
+  function emitLocalBatch(eventName, messages) {
+    messages.forEach(({ room, payload }) =>
+      io.local.to(room).emit(eventName, payload),
+    );
+  }
+
   io.use((socket, next) => authenticateSocket(context, socket, next));
   io.on(REFRESH_ACCESS_EVENT, refreshLocalAccess);
+  io.on(EMIT_BATCH_EVENT, emitLocalBatch);
   io.on(EXTEND_ACCESS_EVENT, extendLocalAccess);
   io.on("connection", (socket) => {
     const synchronizer = createRoomSynchronizer(context, socket, roomResolvers);
@@ -56,6 +64,12 @@ export async function createRealtime(context, roomResolvers) {
 
   return {
     emit,
+
+    /** Emits each `{ room, payload }` of `messages`, with one database round trip for all of them. */
+    emitBatch(eventName, messages) {
+      emitLocalBatch(eventName, messages);
+      io.serverSideEmit(EMIT_BATCH_EVENT, eventName, messages);
+    },
 
     /** Tells the apps in `rooms` to refetch the operations that carry one of `tags`. */
     invalidateTags(rooms, tags) {
