@@ -14,5 +14,8 @@ export const bookingNotes = pgTable(
     text: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.bookingId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.bookingId, table.createdAt, table.id),
+    index().on(table.authorId),
+  ],
 );

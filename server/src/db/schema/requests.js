@@ -42,6 +42,8 @@ export const requests = pgTable(
     index().on(table.hostelId, table.createdAt),
     index().on(table.stayId, table.createdAt, table.id),
     index().on(table.claimedBy),
+    index().on(table.resolvedBy),
+    index().on(table.photoId),
   ],
 );
 
