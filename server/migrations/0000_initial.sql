@@ -622,6 +622,7 @@ CREATE INDEX "activities_hostel_id_starts_at_id_index" ON "activities" USING btr
 CREATE INDEX "activities_creator_id_index" ON "activities" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "activity_members_user_id_index" ON "activity_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "booking_notes_booking_id_created_at_id_index" ON "booking_notes" USING btree ("booking_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "booking_notes_author_id_index" ON "booking_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_hostel_id_pms_booking_id_index" ON "bookings" USING btree ("hostel_id","pms_booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_created_by_index" ON "bookings" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "bookings_reference_index" ON "bookings" USING btree ("reference");--> statement-breakpoint
@@ -689,6 +690,8 @@ CREATE INDEX "requests_hostel_id_status_opened_at_id_index" ON "requests" USING 
 CREATE INDEX "requests_hostel_id_created_at_index" ON "requests" USING btree ("hostel_id","created_at");--> statement-breakpoint
 CREATE INDEX "requests_stay_id_created_at_id_index" ON "requests" USING btree ("stay_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_claimed_by_index" ON "requests" USING btree ("claimed_by");--> statement-breakpoint
+CREATE INDEX "requests_resolved_by_index" ON "requests" USING btree ("resolved_by");--> statement-breakpoint
+CREATE INDEX "requests_photo_id_index" ON "requests" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "join_tokens_booking_id_index" ON "join_tokens" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "join_tokens_created_by_index" ON "join_tokens" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "stays_booking_id_user_id_index" ON "stays" USING btree ("booking_id","user_id");--> statement-breakpoint
