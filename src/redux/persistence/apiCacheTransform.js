@@ -7,6 +7,8 @@ const MAX_CACHE_CHARACTERS = 500_000;
 function isPersistedQuery({ endpointName, data }) {
   return (
     data !== undefined &&
+    // A thread as staff see it holds other people's private messages.
+    !data.isStaffView &&
     PERSISTED_ENDPOINTS.includes(endpointName.replace(/Pages$/, ""))
   );
 }
