@@ -638,6 +638,7 @@ CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" 
 CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USING btree ("hostel_id","status","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING btree ("stay_id","deal_id");--> statement-breakpoint
 CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
+CREATE INDEX "deal_grants_granted_by_index" ON "deal_grants" USING btree ("granted_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "export_links_session_id_index" ON "export_links" USING btree ("session_id");--> statement-breakpoint

@@ -67,5 +67,6 @@ export const dealGrants = pgTable(
   (table) => [
     uniqueIndex().on(table.stayId, table.dealId),
     index().on(table.dealId),
+    index().on(table.grantedBy),
   ],
 );
