@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { spacing } from "@assets/scales";
@@ -20,13 +21,19 @@ const LegalNotice = () => {
         {t("legal.consent")}
       </AppText>
       <View style={styles.links}>
-        {legalLinks.map(({ name, title, url }) => (
-          <TextButton
-            key={name}
-            title={title}
-            variant="small"
-            onPress={() => links.openUrl(url)}
-          />
+        {legalLinks.map(({ name, title, url }, index) => (
+          <Fragment key={name}>
+            {index > 0 && (
+              <AppText variant="small" color="textSecondary">
+                {t("legal.and")}
+              </AppText>
+            )}
+            <TextButton
+              title={title}
+              variant="small"
+              onPress={() => links.openUrl(url)}
+            />
+          </Fragment>
         ))}
       </View>
     </View>
@@ -39,9 +46,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.xl,
+    alignItems: "center",
+    columnGap: spacing.xs,
     // Offsets the links' touch targets, so that they read as the next line.
-    marginTop: -spacing.sm,
+    marginTop: -spacing.md,
   },
 });
 

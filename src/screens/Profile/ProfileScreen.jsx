@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
+import uniqBy from "lodash/uniqBy";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import Bell from "lucide-react-native/icons/bell";
 import Languages from "lucide-react-native/icons/languages";
@@ -8,6 +9,7 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Shield from "lucide-react-native/icons/shield";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
 import Trash from "lucide-react-native/icons/trash";
+import { useListStayDealsQuery } from "@api";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import ListRow from "@components/ListRow";
@@ -30,6 +32,7 @@ const ProfileScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const { appInfo } = useDevice();
   const { user, stays } = useMe();
+  const dealCount = uniqBy(useListStayDealsQuery().data?.items, "id").length;
   const nameSheet = useSheet();
   const signOutSheet = useSheet();
   const activeStayCount = stays.filter(
@@ -70,6 +73,7 @@ const ProfileScreen = ({ navigation }) => {
           <ListRow
             icon={TicketPercent}
             title={t("profile.deals")}
+            value={dealCount}
             onPress={() => navigation.navigate(routeNames.dealList)}
           />
         </RowGroup>
