@@ -119,6 +119,22 @@ test("Privacy opens the hostel's contact address and the policy", async ({
     .toEqual(["mailto:desk@hostel.example", "https://topbunk.example/privacy"]);
 });
 
+test("Profile opens Orders, Deals and Notifications without a stay", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(server));
+  await pressButton(page, "Profile");
+
+  for (const title of ["Orders", "Deals", "Notifications"]) {
+    await pressButton(page, title);
+    await expect(
+      page.getByRole("heading", { name: title }).first(),
+    ).toBeVisible();
+    await pressButton(page, "Back");
+  }
+});
+
 test("a guest deletes their account", async ({ hostel, openApp }) => {
   const guest = await createGuest(hostel);
   const page = await openApp(guest);

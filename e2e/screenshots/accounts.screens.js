@@ -1,3 +1,4 @@
+import { createDeal } from "../../server/test/factories/extras.js";
 import { createHostel } from "../../server/test/factories/hostels.js";
 import { createGuest } from "../../server/test/factories/stays.js";
 import { createUser } from "../../server/test/factories/users.js";
@@ -29,6 +30,11 @@ test("privacy and deletion", async ({ server, openApp, capture, t }) => {
     contactEmail: "hello@harbourhouse.example",
   });
   const guest = await createGuest(hostel, { email: EMAIL });
+  const blockedGuest = await createGuest(hostel, {
+    displayName: "Max Hartmann",
+  });
+  await guest.put(`/me/blocks/${blockedGuest.id}`);
+  await createDeal(hostel);
   const page = await openApp(guest);
   await pressButton(page, t("profile.title"));
   await capture(page, "account-profile");

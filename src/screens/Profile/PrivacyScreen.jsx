@@ -5,6 +5,7 @@ import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import SectionHeader from "@components/SectionHeader";
+import BlockedUserList from "@screens/Community/BlockedUserList";
 import ExplanationRow from "./ExplanationRow";
 import PrivacyLinks from "./PrivacyLinks";
 
@@ -19,6 +20,9 @@ const PrivacyScreen = () => {
           <ExplanationRow icon={Users} textKey="privacy.guests" />
           <ExplanationRow icon={ConciergeBell} textKey="privacy.staff" />
         </RowGroup>
+
+        <SectionHeader title={t("privacy.blockedUsers")} />
+        <BlockedUserList />
 
         <PrivacyLinks />
       </ScreenScrollView>
