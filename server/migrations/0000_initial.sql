@@ -632,6 +632,7 @@ CREATE INDEX "bookings_hostel_id_departure_index" ON "bookings" USING btree ("ho
 CREATE INDEX "campaign_audience_members_campaign_id_index" ON "campaign_audience_members" USING btree ("campaign_id");--> statement-breakpoint
 CREATE INDEX "campaigns_hostel_id_send_at_id_index" ON "campaigns" USING btree ("hostel_id","send_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_status_send_at_index" ON "campaigns" USING btree ("status","send_at");--> statement-breakpoint
+CREATE INDEX "campaigns_created_by_index" ON "campaigns" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_stay_id_index" ON "check_ins" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "check_ins_reviewed_by_index" ON "check_ins" USING btree ("reviewed_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_hostel_id_check_in_qr_code_index" ON "check_ins" USING btree ("hostel_id","check_in_qr_code");--> statement-breakpoint

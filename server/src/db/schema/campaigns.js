@@ -48,6 +48,7 @@ export const campaigns = pgTable(
   (table) => [
     index().on(table.hostelId, table.sendAt, table.id),
     index().on(table.status, table.sendAt),
+    index().on(table.createdBy),
   ],
 );
 
