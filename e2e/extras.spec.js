@@ -214,3 +214,28 @@ test("a receipt opens offline after a restart", async ({
 
   await expect(getText(page, "Reception knows you're coming.")).toBeVisible();
 });
+
+test("a sold-out offer opens the staff chat with a question", async ({
+  server,
+  hostel,
+  openApp,
+}) => {
+  const offer = await createOffer(hostel, {
+    kind: "late_checkout",
+    title: "Sleep in",
+    dailyCapacity: 1,
+  });
+  await createPaidOrder(server, {
+    guest: await createGuest(hostel),
+    offer,
+    serviceDate: "2030-03-17",
+  });
+  const page = await openApp(await createGuest(hostel));
+  await openOffer(page, "Sleep in");
+
+  await pressButton(page, "Ask at reception");
+
+  await expect(page.getByRole("textbox")).toHaveValue(
+    "Hi! Is there any way to still book Sleep in?",
+  );
+});

@@ -48,8 +48,9 @@ test("an order that the server refuses shows the reason", async () => {
     "GET /order-quote": buildOrderQuote(),
     "POST /orders": createErrorResponse(409, { code: "CAPACITY_EXCEEDED" }),
   });
+  await screen.findByText("Pick a day");
 
-  await user.press(await screen.findByRole("button", { name: "Continue" }));
+  await user.press(screen.getByRole("button", { name: "Continue" }));
 
   expect(
     await screen.findByText(/There aren't enough places left/),

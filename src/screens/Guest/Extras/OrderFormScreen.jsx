@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Column from "@components/Column";
@@ -10,8 +11,11 @@ import SectionHeader from "@components/SectionHeader";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import Stepper from "@components/Stepper";
+import { useCurrentHostel } from "@hooks/useAccount";
+import { useIsOffline } from "@hooks/useIsOffline";
 import DayPicker from "@screens/common/extras/DayPicker";
 import OfferOverview from "@screens/common/extras/OfferOverview";
+import PriceBar from "@screens/common/extras/PriceBar";
 import { formatMoney } from "@utils/money";
 import OrderFormFooter from "./OrderFormFooter";
 import { useOrderForm } from "./useOrderForm";
@@ -81,27 +85,49 @@ const OrderFields = ({
   );
 };
 
+/** The footer until the quote has loaded. */
+const UnitPriceBar = ({ offer }) => {
+  const { t } = useTranslation();
+  const { currency } = useCurrentHostel();
+
+  return (
+    <PriceBar
+      subtotalMinor={offer.priceMinor}
+      currency={currency}
+      action={{ title: t("common.continue"), isDisabled: true }}
+    />
+  );
+};
+
+const OrderFieldsSkeleton = () => (
+  <Column gap="md">
+    <Skeleton width="35%" height={22} />
+    <Skeleton height={78} />
+    <Skeleton height={44} />
+  </Column>
+);
+
 const OrderFormScreen = ({ offer }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const orderForm = useOrderForm(offer);
   const { quoteQuery, quote } = orderForm;
-
-  const skeleton = (
-    <Column gap="md">
-      <Skeleton width="35%" height={22} />
-      <Skeleton height={78} />
-      <Skeleton height={44} />
-    </Column>
+  const footer = quote ? (
+    <OrderFormFooter offer={offer} orderForm={orderForm} />
+  ) : (
+    <UnitPriceBar offer={offer} />
   );
 
   return (
-    <Screen
-      hasHero
-      footer={quote && <OrderFormFooter offer={offer} orderForm={orderForm} />}
-    >
+    <Screen hasHero footer={footer}>
       <OfferOverview offer={offer} onRefresh={quoteQuery.refetch}>
-        <QueryContent query={quoteQuery} skeleton={skeleton}>
-          {() => <OrderFields offer={offer} orderForm={orderForm} />}
-        </QueryContent>
+        {isOffline && !quote ? (
+          <Notice tone="neutral" icon={WifiOff} message={t("offer.offline")} />
+        ) : (
+          <QueryContent query={quoteQuery} skeleton={<OrderFieldsSkeleton />}>
+            {() => <OrderFields offer={offer} orderForm={orderForm} />}
+          </QueryContent>
+        )}
       </OfferOverview>
     </Screen>
   );

@@ -65,6 +65,7 @@ const LimitFields = ({ offers }) => {
         placeholder={t("content.noLimit")}
         {...getIntegerInputProps(MAX_QUANTITY)}
       />
+      <SwitchField name="isSingleUse" label={t("dealEditor.singleUse")} />
     </>
   );
 };
@@ -137,9 +138,6 @@ const DealFields = ({ today }) => {
       />
       {!forFutureBooking && <LimitFields offers={offers} />}
       <RowGroup>
-        {!forFutureBooking && (
-          <SwitchField name="isSingleUse" label={t("dealEditor.singleUse")} />
-        )}
         <SwitchField
           name="active"
           label={t("content.active")}

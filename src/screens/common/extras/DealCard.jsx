@@ -5,6 +5,7 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import Row from "@components/Row";
 import { createThemedStyles } from "@hooks/useTheme";
+import { formatFullDate } from "@utils/dates";
 import { formatDealTerms } from "./dealText";
 
 /** `trailing` ends the deal's row, and `children` follow below it. Other props go to the Card. */
@@ -28,6 +29,9 @@ const DealCard = ({ deal, trailing, children, ...cardProps }) => {
           <AppText weight="medium">{deal.title}</AppText>
           <AppText variant="small" color="textSecondary">
             {formatDealTerms(deal)}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {t("deal.validUntil", { date: formatFullDate(deal.validUntil) })}
           </AppText>
         </Column>
         {trailing}

@@ -1,5 +1,4 @@
 import { t } from "i18next";
-import { formatFullDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
 function formatDealScope({ forFutureBooking, offerTitle }) {
@@ -9,13 +8,12 @@ function formatDealScope({ forFutureBooking, offerTitle }) {
   return offerTitle ?? t("deal.forAnyOffer");
 }
 
-/** "Rooftop breakfast · Up to 2 · One use · Until 3 May 2030" */
+/** "Rooftop breakfast · Up to 2 · One use" */
 export function formatDealTerms(deal) {
   return joinDetails([
     formatDealScope(deal),
     deal.maxQuantity &&
       t("deal.maxQuantity", { maxQuantity: deal.maxQuantity }),
     deal.isSingleUse && t("deal.singleUse"),
-    t("deal.validUntil", { date: formatFullDate(deal.validUntil) }),
   ]);
 }
