@@ -25,9 +25,9 @@ const EditableFields = z.object({
 export const TipInput = EditableFields.extend({
   id: Id.optional(),
   hostelId: Id,
-}).meta({ id: "TipInput" });
+});
 
-export const TipChanges = EditableFields.partial().meta({ id: "TipChanges" });
+export const TipChanges = EditableFields.partial();
 
 export const Tip = z
   .object({
