@@ -1,6 +1,6 @@
 import storageKeys from "@utils/storageKeys";
 import { writePersistedState } from "../../test/persistedState";
-import { clearStorage, secureStorage, storage } from "./device/storage";
+import { removeAppData, secureStorage, storage } from "./device/storage";
 
 /** Replaces the tab's app data with the session in the URL's `token` and `userId` parameters, if any. */
 export function applySessionFromUrl() {
@@ -11,7 +11,7 @@ export function applySessionFromUrl() {
     return;
   }
 
-  clearStorage();
+  removeAppData();
   writePersistedState(secureStorage, storageKeys.session, { token, userId });
   writePersistedState(storage, storageKeys.preferences, {
     hasCompletedOnboarding: true,

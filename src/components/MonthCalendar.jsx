@@ -1,119 +1,131 @@
+import { useState } from "react";
+import { View } from "react-native";
 import { useTranslation } from "react-i18next";
-import { Calendar } from "react-native-calendars";
+import times from "lodash/times";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { radii, sizes } from "@assets/scales";
 import { createThemedStyles } from "@hooks/useTheme";
-import { formatFullDate } from "@utils/dates";
+import { addDays, formatFullDate } from "@utils/dates";
 import moment from "@utils/moment";
 import AppText from "./AppText";
-import Column from "./Column";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Touchable from "./Touchable";
 
-const CALENDAR_THEME = {
-  calendarBackground: "transparent",
-  weekVerticalMargin: 1,
-};
-// Sunday is 0.
+// From Monday. Sunday is 0.
 const WEEKDAY_INDEXES = [1, 2, 3, 4, 5, 6, 0];
+// The weekday names and six weeks. A fixed height keeps the arrows in one position from month to month.
+const MAX_ROW_COUNT = 7;
 
-const MonthHeader = ({ month, addMonth }) => {
-  const { t } = useTranslation();
-
-  return (
-    <Column gap="sm">
-      <Row justify="space-between">
-        <IconButton
-          icon={ChevronLeft}
-          label={t("time.previousMonth")}
-          variant="plain"
-          onPress={() => addMonth(-1)}
-        />
-        <AppText variant="heading">
-          {moment.utc(month.getTime()).format("MMMM YYYY")}
-        </AppText>
-        <IconButton
-          icon={ChevronRight}
-          label={t("time.nextMonth")}
-          variant="plain"
-          onPress={() => addMonth(1)}
-        />
-      </Row>
-      <Row gap="xs" aria-hidden>
-        {WEEKDAY_INDEXES.map((weekdayIndex) => (
-          <Column key={weekdayIndex} isFlexible>
-            <AppText
-              variant="small"
-              weight="medium"
-              color="textSecondary"
-              align="center"
-              allowFontScaling={false}
-            >
-              {moment.weekdaysMin(weekdayIndex)}
-            </AppText>
-          </Column>
-        ))}
-      </Row>
-    </Column>
-  );
-};
-
-const DayButton = ({ date, state, marking, onPress }) => {
+const DayButton = ({ date, dayNumber, isSelected, isDisabled, onSelect }) => {
   const styles = useStyles();
-  const isSelected = Boolean(marking?.selected);
-  const isDisabled = state === "disabled";
 
   return (
     <Touchable
       role="radio"
-      aria-label={formatFullDate(date.dateString)}
+      aria-label={formatFullDate(date)}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={() => onPress(date)}
-      style={[
-        styles.day,
-        isSelected && styles.selectedDay,
-        isDisabled && styles.disabledDay,
-      ]}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isDisabled && styles.disabledCell]}
     >
-      <AppText
-        color={isSelected ? "onPrimary" : "text"}
-        maxFontSizeMultiplier={1.4}
-      >
-        {date.day}
-      </AppText>
+      <View style={[styles.day, isSelected && styles.selectedDay]}>
+        <AppText
+          color={isSelected ? "onPrimary" : "text"}
+          maxFontSizeMultiplier={1.4}
+        >
+          {dayNumber}
+        </AppText>
+      </View>
     </Touchable>
   );
 };
 
 /** `value`, `minDate` and `maxDate` are calendar dates. */
-const MonthCalendar = ({ value, minDate, maxDate, onChange }) => (
-  <Calendar
-    initialDate={value || minDate}
-    minDate={minDate}
-    maxDate={maxDate}
-    firstDay={WEEKDAY_INDEXES[0]}
-    hideExtraDays
-    markedDates={{ [value]: { selected: true } }}
-    theme={CALENDAR_THEME}
-    customHeader={MonthHeader}
-    dayComponent={DayButton}
-    onDayPress={({ dateString }) => onChange(dateString)}
-  />
-);
+const MonthCalendar = ({ value, minDate, maxDate, onChange }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [month, setMonth] = useState(() =>
+    moment.utc(value || minDate).startOf("month"),
+  );
+  const dates = times(month.daysInMonth(), (index) => addDays(month, index));
+
+  const addMonths = (monthCount) =>
+    setMonth(month.clone().add(monthCount, "months"));
+
+  return (
+    <View>
+      <Row justify="space-between">
+        <IconButton
+          icon={ChevronLeft}
+          label={t("time.previousMonth")}
+          variant="plain"
+          onPress={() => addMonths(-1)}
+        />
+        <AppText variant="heading">{month.format("MMMM YYYY")}</AppText>
+        <IconButton
+          icon={ChevronRight}
+          label={t("time.nextMonth")}
+          variant="plain"
+          onPress={() => addMonths(1)}
+        />
+      </Row>
+
+      <View style={styles.grid}>
+        {WEEKDAY_INDEXES.map((weekdayIndex) => (
+          <View key={weekdayIndex} aria-hidden style={styles.cell}>
+            <AppText
+              variant="small"
+              weight="medium"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+            >
+              {moment.weekdaysMin(weekdayIndex)}
+            </AppText>
+          </View>
+        ))}
+        {times(WEEKDAY_INDEXES.indexOf(month.day()), (index) => (
+          <View key={index} style={styles.cell} />
+        ))}
+        {dates.map((date, index) => (
+          <DayButton
+            key={date}
+            date={date}
+            dayNumber={index + 1}
+            isSelected={date === value}
+            isDisabled={date < minDate || date > maxDate}
+            onSelect={onChange}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
 
 const useStyles = createThemedStyles((colors) => ({
-  day: {
-    width: sizes.touchTarget,
+  grid: {
+    height: MAX_ROW_COUNT * sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+  },
+  cell: {
+    width: "14.28%",
     height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  day: {
+    width: 40,
+    height: 40,
+    overflow: "hidden",
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
   },
   selectedDay: { backgroundColor: colors.primary },
-  disabledDay: { opacity: 0.3 },
+  disabledCell: { opacity: 0.3 },
 }));
 
 export default MonthCalendar;

@@ -13,7 +13,7 @@ export const storage = createTabStorage(PREFIXES.storage);
 export const secureStorage = createTabStorage(PREFIXES.secureStorage);
 
 /** Removes the app's data and keeps the stand-ins' own settings. */
-export function clearStorage() {
+export function removeAppData() {
   const appKeys = Object.keys(sessionStorage).filter((key) =>
     Object.values(PREFIXES).some((prefix) => key.startsWith(prefix)),
   );
