@@ -65,6 +65,22 @@ test("a request's thread opens after an offline restart", async ({
   await expect(getButton(page, "On my way")).toBeVisible();
 });
 
+test("the Inbox tab counts a message that arrived while the app was closed", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp(guest);
+  await waitUntilPersisted(page, "getUnreadCounts");
+  const appUrl = page.url();
+  await page.goto("about:blank");
+
+  await createMessage(hostel.manager, guest.stay.id);
+  await page.goto(appUrl);
+
+  await expect(page.getByRole("tab", { name: "Inbox" })).toHaveText("Inbox1");
+});
+
 test("staff open the photo of a guest's new request", async ({
   hostel,
   openApp,

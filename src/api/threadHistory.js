@@ -10,6 +10,7 @@ const RETAINED_MESSAGE_COUNT = 200;
  * @property {boolean} hasOlderMessages
  * @property {number} latestSequence Every change up to this sequence has been applied.
  * @property {string} visibilityKey
+ * @property {boolean} isStaffView
  * @property {string | null} postRestriction
  * @property {{ lastReadSequence: number, readAt: string } | null} recipientReceipt
  */

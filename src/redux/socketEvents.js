@@ -1,6 +1,10 @@
 import { createAction } from "@reduxjs/toolkit";
 import { addTagTypes as ALL_TAGS, api } from "@api";
-import { catchUpThread, receiveMessage } from "./threadThunks";
+import {
+  catchUpThread,
+  receiveMessage,
+  receiveMessageHide,
+} from "./threadThunks";
 
 /** Dispatched for every socket event, with `{ name, payload }`. */
 export const socketEventReceived = createAction("socket/eventReceived");
@@ -11,7 +15,7 @@ export const CACHE_UPDATES_BY_EVENT = {
   "access:update": () => api.util.invalidateTags(ALL_TAGS),
   "cache:invalidate": ({ tags }) => api.util.invalidateTags(tags),
   "message:new": receiveMessage,
-  "message:hide": catchUpThread,
+  "message:hide": receiveMessageHide,
   "thread:update": catchUpThread,
   "activity:update": () => api.util.invalidateTags(["activities"]),
   "alert:unhappy": () => api.util.invalidateTags(["alerts"]),

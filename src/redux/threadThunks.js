@@ -4,6 +4,7 @@ import {
   applyOlderPage,
   trimHistory,
 } from "@api/threadHistory";
+import { isCommunityThread } from "@utils/threadKinds";
 import { outboxMessageRemoved } from "./slices/outboxSlice";
 
 const replaceHistory = (threadId, history) =>
@@ -13,7 +14,10 @@ const replaceHistory = (threadId, history) =>
 export const catchUpThread = ({ threadId }) =>
   chatApi.util.invalidateTags([{ type: "messages", id: threadId }]);
 
-/** Counts locally, because a refetch would cost one request per guest for every hostel message. */
+/**
+ * Counts a community message locally, because a refetch would cost one request per guest.
+ * For a private thread the server invalidates the counts.
+ */
 const incrementUnreadCount = (threadId) => (dispatch, getState) => {
   for (const queryArguments of chatApi.util.selectCachedArgsForQuery(
     getState(),
@@ -25,7 +29,7 @@ const incrementUnreadCount = (threadId) => (dispatch, getState) => {
         queryArguments,
         ({ threads }) => {
           const thread = threads.find(({ id }) => id === threadId);
-          if (thread) {
+          if (thread && isCommunityThread(thread)) {
             thread.unreadCount += 1;
           }
         },
@@ -52,6 +56,14 @@ export const receiveMessage = (message) => (dispatch, getState) => {
     isOwnMessage ? outboxMessageRemoved(id) : incrementUnreadCount(threadId),
   );
 };
+
+/** The hidden message may have been unread. */
+export const receiveMessageHide =
+  ({ threadId }) =>
+  (dispatch) => {
+    dispatch(catchUpThread({ threadId }));
+    dispatch(chatApi.util.invalidateTags(["unreadCounts"]));
+  };
 
 export const loadOlderMessages = (threadId) => async (dispatch, getState) => {
   const cursor = selectThreadHistory(getState(), threadId).messages.at(

@@ -25,6 +25,7 @@ export function buildMessagePage(items, fields) {
       ...items.map(({ changeSequence }) => changeSequence),
     ),
     visibilityKey: "key-1",
+    isStaffView: false,
     postRestriction: null,
     recipientReceipt: null,
     ...fields,

@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
 import sumBy from "lodash/sumBy";
-import { useGetUnreadCountsQuery } from "@api";
+import { api } from "@api";
 import { useActiveStay, useCurrentHostel, useMode } from "@hooks/useAccount";
 
 const selectOpenThreadId = (state) => state.notifications.openThreadId;
@@ -11,15 +11,17 @@ function useUnreadCountArguments() {
   return { hostelId, stayId: useMode() === "guest" ? stay?.id : undefined };
 }
 
+/** Keeps the counts current. useUnreadCount only reads them, so a list row that mounts starts no request. */
+export function useUnreadCountSubscription() {
+  api.endpoints.getUnreadCounts.useQuerySubscription(useUnreadCountArguments());
+}
+
 /** Sums the unread messages of the threads that pass `isCounted`, except the thread on screen. */
 export function useUnreadCount(isCounted) {
   const queryArguments = useUnreadCountArguments();
   const openThreadId = useSelector(selectOpenThreadId);
-  // A tab badge keeps this query current, so a list row that mounts starts no request.
-  const { currentData } = useGetUnreadCountsQuery(queryArguments, {
-    skip: !queryArguments.hostelId,
-    refetchOnMountOrArgChange: false,
-  });
+  const { currentData } =
+    api.endpoints.getUnreadCounts.useQueryState(queryArguments);
 
   const threads = currentData?.threads.filter(
     (thread) => thread.id !== openThreadId && isCounted(thread),

@@ -12,7 +12,9 @@ const CARD_HEIGHT = 114;
 /** The card that announces an activity in the hostel chat. */
 const ActivityMessageCard = ({ activityId, onLongPress }) => {
   const { t } = useTranslation();
-  const activityQuery = useActivityQuery(activityId);
+  const activityQuery = useActivityQuery(activityId, {
+    refetchOnMountOrArgChange: false,
+  });
   const activity = getVisibleData(activityQuery);
 
   if (activity) {

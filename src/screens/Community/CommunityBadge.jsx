@@ -1,8 +1,6 @@
 import CountBadge from "@components/CountBadge";
+import { isCommunityThread } from "@utils/threadKinds";
 import { useUnreadCount } from "../Chat/useUnreadCount";
-
-const isCommunityThread = ({ kind }) =>
-  kind === "hostel" || kind === "activity";
 
 const CommunityBadge = () => (
   <CountBadge count={useUnreadCount(isCommunityThread)} />

@@ -1,14 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
+import { api } from "@api";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
 import ChatView from "../Chat/ChatView";
 import HeaderCreateButton from "../Chat/HeaderCreateButton";
 import SegmentBar from "../Chat/SegmentBar";
 import { useSegment } from "../Chat/useSegment";
-import { useUnreadCount } from "../Chat/useUnreadCount";
+import {
+  useUnreadCount,
+  useUnreadCountSubscription,
+} from "../Chat/useUnreadCount";
 import ActivityList from "./ActivityList";
 import CommunityPresence from "./CommunityPresence";
 import { useCanParticipate } from "./useCommunityAccess";
@@ -22,6 +27,9 @@ const CommunityScreen = ({ moderationButton }) => {
   const [segment, setSegment] = useSegment("chat");
   const chatUnreadCount = useUnreadCount(({ kind }) => kind === "hostel");
   const activityUnreadCount = useUnreadCount(({ kind }) => kind === "activity");
+  useUnreadCountSubscription();
+  // The activity cards in the chat read this list.
+  usePagedQuery(api.endpoints.listActivitiesPages, { hostelId: hostel.id });
 
   const headerActions = canParticipate && (
     <>

@@ -108,8 +108,8 @@ export async function createActivity(
       threadId: hostelId,
       activityId: id,
     });
-    announceActivityUpdate(context, tx, { id, hostelId });
     runAfterCommit(tx, () => emitNewMessage(context, { thread, message }));
+    announceActivityUpdate(context, tx, { id, hostelId });
   });
 
   await context.realtime.extendAccess([userId]);

@@ -111,6 +111,7 @@ export async function listMessages(
     nextCursor: rows.length > limit ? String(items.at(-1)[cursorField]) : null,
     latestSequence,
     visibilityKey: getVisibilityKey(access),
+    isStaffView: access.isStaff,
     postRestriction: access.postRestriction,
     recipientReceipt,
   };

@@ -39,11 +39,14 @@ export const Message = z
 export const MessagePage = createPageSchema(Message)
   .extend({
     latestSequence: Sequence,
-    visibilityKey: z
-      .string()
+    visibilityKey: z.string().meta({
+      description:
+        "When it changes, discard the cached messages and load them again.",
+    }),
+    isStaffView: z
+      .boolean()
       .meta({
-        description:
-          "When it changes, discard the cached messages and load them again.",
+        description: "True for staff. The app does not persist such a page.",
       }),
     postRestriction: z.enum(POST_RESTRICTIONS).nullable(),
     recipientReceipt: z

@@ -1,7 +1,8 @@
 import CountBadge from "@components/CountBadge";
 import { useUnreadCount } from "@screens/Chat/useUnreadCount";
+import { isCommunityThread } from "@utils/threadKinds";
 
-const isInboxThread = ({ kind }) => kind === "staff" || kind === "request";
+const isInboxThread = (thread) => !isCommunityThread(thread);
 
 const InboxBadge = () => <CountBadge count={useUnreadCount(isInboxThread)} />;
 

@@ -2,6 +2,7 @@ import { api } from "@api";
 import { chatApi } from "@api/chatEndpoints";
 import { useActiveStay } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import { useUnreadCountSubscription } from "@screens/Chat/useUnreadCount";
 
 const PREFETCHED_REQUEST_COUNT = 10;
 
@@ -39,6 +40,7 @@ const InboxPrefetch = () => {
     usePagedQuery(api.endpoints.listRequestsPages, { stayId }).currentData
       ?.items ?? [];
   usePagedQuery(api.endpoints.listBookingNotesPages, { id: bookingId });
+  useUnreadCountSubscription();
 
   return (
     <>

@@ -1,0 +1,4 @@
+/** The other kinds, staff and request, are private to a stay. */
+export function isCommunityThread({ kind }) {
+  return kind === "hostel" || kind === "activity";
+}
