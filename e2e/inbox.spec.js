@@ -180,7 +180,7 @@ test("a note that staff add appears in the guest's Inbox", async ({
   await openTab(guestPage, "Inbox");
   await selectOption(guestPage, "Notes");
   const staffPage = await openApp(await createStaff(hostel));
-  await pressButton(staffPage, /Ana Lopez/);
+  await pressButton(staffPage, /Lopez/);
   await pressButton(staffPage, /notes/i);
 
   await pressButton(staffPage, "Add a note");

@@ -165,3 +165,18 @@ test("empty chat states", async ({ server, openApp, capture, t }) => {
   await openTab(staffPage, t("inbox.title"));
   await capture(staffPage, "empty-staff-inbox");
 });
+
+test("chat loading and error", async ({ server, openApp, capture, t }) => {
+  const { manager } = await createHostel(server);
+  const page = await openApp(manager);
+  await page.route("**/threads/*/messages", () => {});
+  await openTab(page, t("community.title"));
+  await getButton(page, t("chat.send")).waitFor();
+  await capture(page, "community-loading", { isLoading: true });
+
+  await setOffline(page, true);
+  await page.reload();
+  await openTab(page, t("community.title"));
+  await getText(page, t("states.offlineTitle")).waitFor();
+  await capture(page, "community-error");
+});

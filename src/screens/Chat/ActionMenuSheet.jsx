@@ -1,6 +1,9 @@
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
+import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
+import Button from "@components/Button";
+import Column from "@components/Column";
 import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
 import RowGroup from "@components/RowGroup";
@@ -22,11 +25,12 @@ import { showSuccessToast } from "@utils/toasts";
  * @property {boolean} [isDestructive]
  * @property {() => unknown} [run] The sheet closes when it resolves, and shows the error when it rejects.
  * @property {string} [successText]
+ * @property {{ title: string, message: string }} [confirmation] Asked before `run`. Implies `isDestructive`.
  * @property {ActionMenu} [submenu]
  */
 
 const ActionRow = ({
-  action: { title, icon, isDestructive },
+  action: { title, icon, isDestructive, confirmation },
   onPress,
   onError,
 }) => {
@@ -37,7 +41,7 @@ const ActionRow = ({
     <ListRow
       title={title}
       icon={icon}
-      color={isDestructive ? "error" : "text"}
+      color={isDestructive || confirmation ? "error" : "text"}
       trailing={
         isPending && (
           <ActivityIndicator aria-hidden color={colors.textSecondary} />
@@ -49,11 +53,13 @@ const ActionRow = ({
   );
 };
 
-/** A submenu replaces the content of the same sheet, because iOS cannot open a modal while another closes. */
+/** A submenu or confirmation replaces the sheet's content, because iOS cannot open a modal while another closes. */
 const ActionMenuSheet = ({ menu, onClose }) => {
-  const [submenu, setSubmenu] = useState(null);
+  const { t } = useTranslation();
+  const [selectedAction, setSelectedAction] = useState({});
   const [error, setError] = useState(null);
-  const { title, message, actions } = submenu ?? menu;
+  const { confirmation, submenu } = selectedAction;
+  const { title, message, actions } = confirmation ?? submenu ?? menu;
 
   async function performAction({ run, successText }) {
     await run();
@@ -63,28 +69,49 @@ const ActionMenuSheet = ({ menu, onClose }) => {
     }
   }
 
+  const selectAction = (action) =>
+    action.confirmation || action.submenu
+      ? setSelectedAction(action)
+      : performAction(action);
+
   return (
     <Sheet sheet={{ isOpen: true, close: onClose }} title={title}>
       {Boolean(message) && (
-        <AppText color="textSecondary" numberOfLines={6}>
+        <AppText
+          color="textSecondary"
+          numberOfLines={confirmation ? undefined : 4}
+        >
           {message}
         </AppText>
       )}
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <RowGroup>
-        {actions.map((action) => (
-          <ActionRow
-            key={action.title}
-            action={action}
-            onPress={() =>
-              action.submenu
-                ? setSubmenu(action.submenu)
-                : performAction(action)
-            }
+      {confirmation ? (
+        <Column gap="sm">
+          <Button
+            title={selectedAction.title}
+            variant="destructive"
+            requiresConnection
+            onPress={() => performAction(selectedAction)}
             onError={setError}
           />
-        ))}
-      </RowGroup>
+          <Button
+            title={t("common.back")}
+            variant="secondary"
+            onPress={() => setSelectedAction({})}
+          />
+        </Column>
+      ) : (
+        <RowGroup>
+          {actions.map((action) => (
+            <ActionRow
+              key={action.title}
+              action={action}
+              onPress={() => selectAction(action)}
+              onError={setError}
+            />
+          ))}
+        </RowGroup>
+      )}
     </Sheet>
   );
 };

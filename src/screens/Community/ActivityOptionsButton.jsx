@@ -6,7 +6,7 @@ import { useMe } from "@hooks/useAccount";
 import ActionMenuButton from "../Chat/ActionMenuButton";
 import { isActivityOpen } from "./activityStatus";
 import { useCanParticipate } from "./useCommunityAccess";
-import { addConfirmation, useModerationActions } from "./useModerationActions";
+import { useModerationActions } from "./useModerationActions";
 
 /** Moderation acts on the message that announced the activity. */
 function getCardMessage({
@@ -35,29 +35,25 @@ function useMemberAction({ id, title, creatorId }) {
   const [leaveActivity] = useLeaveActivityMutation();
 
   if (creatorId === user.id) {
-    return addConfirmation(
-      {
-        title: t("activity.cancel"),
-        icon: CalendarX,
-        run: () => cancelActivity({ id }).unwrap(),
-      },
-      {
+    return {
+      title: t("activity.cancel"),
+      icon: CalendarX,
+      run: () => cancelActivity({ id }).unwrap(),
+      confirmation: {
         title: t("activity.cancelTitle", { title }),
         message: t("activity.cancelMessage"),
       },
-    );
+    };
   }
-  return addConfirmation(
-    {
-      title: t("activity.leave"),
-      icon: LogOut,
-      run: () => leaveActivity({ id }).unwrap(),
-    },
-    {
+  return {
+    title: t("activity.leave"),
+    icon: LogOut,
+    run: () => leaveActivity({ id }).unwrap(),
+    confirmation: {
       title: t("activity.leaveTitle", { title }),
       message: t("activity.leaveMessage"),
     },
-  );
+  };
 }
 
 const ActivityOptionsButton = ({ activity }) => {

@@ -17,17 +17,6 @@ import { useCurrentHostel, useMe, useMode } from "@hooks/useAccount";
 
 const REPORT_REASONS = ["harassment", "inappropriate", "spam", "other"];
 
-/** Returns a destructive action that first shows `confirmation`, a `{ title, message }`. */
-export function addConfirmation(action, confirmation) {
-  const { title, icon } = action;
-  return {
-    title,
-    icon,
-    isDestructive: true,
-    submenu: { ...confirmation, actions: [{ ...action, isDestructive: true }] },
-  };
-}
-
 function useGuestActions({ id, authorId, authorName: name, isFromStaff }) {
   const { t } = useTranslation();
   const [reportMessage] = useReportMessageMutation();
@@ -47,18 +36,16 @@ function useGuestActions({ id, authorId, authorName: name, isFromStaff }) {
       actions: reasonActions,
     },
   };
-  const blockAction = addConfirmation(
-    {
-      title: t("moderation.block", { name }),
-      icon: Ban,
-      successText: t("moderation.blocked", { name }),
-      run: () => blockUser({ id: authorId }).unwrap(),
-    },
-    {
+  const blockAction = {
+    title: t("moderation.block", { name }),
+    icon: Ban,
+    successText: t("moderation.blocked", { name }),
+    run: () => blockUser({ id: authorId }).unwrap(),
+    confirmation: {
       title: t("moderation.blockTitle", { name }),
       message: t("moderation.blockMessage"),
     },
-  );
+  };
 
   return isFromStaff ? [reportAction] : [reportAction, blockAction];
 }
@@ -90,30 +77,26 @@ function useStaffActions({
     successText: t("moderation.restored"),
     run: () => restoreMessage({ id }).unwrap(),
   };
-  const removeAction = addConfirmation(
-    {
-      title: t("moderation.removeActivity"),
-      icon: Trash,
-      successText: t("moderation.activityRemoved"),
-      run: () => removeActivity({ id: activityId }).unwrap(),
-    },
-    {
+  const removeAction = {
+    title: t("moderation.removeActivity"),
+    icon: Trash,
+    successText: t("moderation.activityRemoved"),
+    run: () => removeActivity({ id: activityId }).unwrap(),
+    confirmation: {
       title: t("moderation.removeActivityTitle", { name }),
       message: t("moderation.removeActivityMessage"),
     },
-  );
-  const muteAction = addConfirmation(
-    {
-      title: t("moderation.mute", { name }),
-      icon: VolumeX,
-      successText: t("moderation.muted", { name }),
-      run: () => muteUser({ id: hostelId, userId: authorId }).unwrap(),
-    },
-    {
+  };
+  const muteAction = {
+    title: t("moderation.mute", { name }),
+    icon: VolumeX,
+    successText: t("moderation.muted", { name }),
+    run: () => muteUser({ id: hostelId, userId: authorId }).unwrap(),
+    confirmation: {
       title: t("moderation.muteTitle", { name }),
       message: t("moderation.muteMessage"),
     },
-  );
+  };
 
   const actionsByStatus = activityId
     ? { visible: [removeAction], hidden: [] }
