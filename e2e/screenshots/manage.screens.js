@@ -160,3 +160,15 @@ test("booking import", async ({ hostel, openApp, capture, t }) => {
   await getText(page, t("bookingImport.resultMessage")).waitFor();
   await capture(page, "import-result");
 });
+
+test("printable poster", async ({ server, hostel, page, locale, capture }) => {
+  const posterUrl = `${server.url}/hostels/${hostel.id}/poster?locale=${locale.split("-")[0]}`;
+  await page.goto(posterUrl);
+  await capture(page, "manage-poster-page");
+
+  await hostel.manager.patch(`/hostels/${hostel.id}`, {
+    name: "海辺のホステル Backpackers & Surf House Montevideo Ciudad Vieja Хостел",
+  });
+  await page.goto(posterUrl);
+  await capture(page, "manage-poster-page-long-name");
+});

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
+import { createOffer, createPendingOrder } from "../factories/extras.js";
 import { createHostel } from "../factories/hostels.js";
 import { createJpeg, uploadImage } from "../factories/images.js";
 import { createGuest } from "../factories/stays.js";
@@ -81,4 +82,26 @@ test("a change makes the guests' apps refetch the hostel", async () => {
   expect(
     await listReceivedEvents(server, socket, "cache:invalidate"),
   ).toContainEqual({ tags: ["hostels", "me"] });
+});
+
+test("the currency cannot change after the first order", async () => {
+  await createPendingOrder(
+    await createGuest(hostel),
+    await createOffer(hostel),
+  );
+
+  expect((await patchHostel({ currency: "EUR" })).body.code).toBe(
+    "CURRENCY_LOCKED",
+  );
+});
+
+test("a profile that repeats the locked currency is saved", async () => {
+  await createPendingOrder(
+    await createGuest(hostel),
+    await createOffer(hostel),
+  );
+
+  const { body } = await patchHostel({ name: "Dune Hostel", currency: "USD" });
+
+  expect(body).toMatchObject({ name: "Dune Hostel", isCurrencyLocked: true });
 });
