@@ -119,6 +119,10 @@ export function parseBookingRow(cells, readDate) {
 
 /** Merges the rows of one reference, as in an export with one row per bed. A cancelled bed does not count. */
 export function mergeBookingRows(rows) {
+  if (rows.length === 1) {
+    return rows[0];
+  }
+
   const activeRows = rows.filter(({ status }) => status !== "cancelled");
   const countedRows = activeRows.length > 0 ? activeRows : rows;
   const listValues = (field) =>

@@ -79,12 +79,11 @@ function isStatusOutdated(booking, row) {
 }
 
 function mergeRow(booking, row) {
-  const merged = Object.fromEntries(
-    SOURCE_FIELDS.map((field) => [
-      field,
-      row[field] === undefined ? (booking[field] ?? null) : row[field],
-    ]),
-  );
+  const merged = {};
+  for (const field of SOURCE_FIELDS) {
+    merged[field] =
+      row[field] === undefined ? (booking[field] ?? null) : row[field];
+  }
 
   if (isStatusOutdated(booking, row)) {
     merged.status = booking.status;
@@ -94,10 +93,8 @@ function mergeRow(booking, row) {
     merged.reference = booking.reference;
     merged.channelReference = booking.channelReference;
   }
-  return {
-    ...merged,
-    searchName: foldName(`${merged.firstName ?? ""} ${merged.surname}`),
-  };
+  merged.searchName = foldName(`${merged.firstName ?? ""} ${merged.surname}`);
+  return merged;
 }
 
 /**
