@@ -14,7 +14,7 @@ import CampaignPreferenceCard from "./CampaignPreferenceCard";
 import NotificationPreview from "./NotificationPreview";
 
 const EXAMPLE_NAMES = {
-  guest: ["checkIn", "reply"],
+  guest: ["checkIn", "reply", "activity"],
   staff: ["alert", "newCheckIn", "request"],
 };
 
@@ -26,6 +26,7 @@ const NotificationPermissionScreen = ({ navigation }) => {
   const examples = EXAMPLE_NAMES[mode].map((name) => ({
     title: t(`notificationPermission.examples.${name}.title`),
     body: t(`notificationPermission.examples.${name}.body`),
+    time: t("notificationPermission.exampleTime"),
   }));
 
   async function requestPermission() {
