@@ -21,5 +21,5 @@ export async function openLocalMap(page) {
 export async function openManagedTipList(page) {
   await openTab(page, "Manage");
   await pressButton(page, /^Content/);
-  await pressButton(page, /^(Local tips|Tips)/);
+  await pressButton(page, /^Local tips/);
 }

@@ -1,0 +1,143 @@
+import { createHostel } from "../../server/test/factories/hostels.js";
+import { createGuest } from "../../server/test/factories/stays.js";
+import { createTip } from "../../server/test/factories/tips.js";
+import { waitForIdleMap } from "../support/localSteps.js";
+import {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  selectOption,
+  setOffline,
+} from "../support/phone.js";
+import { test } from "./fixtures.js";
+
+const LONG_TITLE =
+  "Miradouro de São Pedro de Alcântara & Elevador da Glória bar";
+
+async function openManagedTipList(page, t) {
+  await openTab(page, t("manage.title"));
+  await getText(page, t("manage.sections.content")).click();
+  await getText(page, t("content.tips.title")).click();
+}
+
+test("tips", async ({ demo, openApp, capture, t }) => {
+  const page = await openApp(demo.guests.tom);
+  await openTab(page, t("local.title"));
+  await capture(page, "local-list");
+  await pressButton(page, /Getting around/);
+  await capture(page, "local-tip-no-position");
+  await pressButton(page, t("common.back"));
+  await pressButton(page, /Plaza Independencia/);
+  await waitForIdleMap(page);
+  await capture(page, "local-tip");
+  await pressButton(page, t("map.showOnMap"));
+  await getButton(page, t("map.yourHostel")).waitFor();
+  await waitForIdleMap(page);
+  await capture(page, "local-map");
+  await setOffline(page, true);
+  await pressButton(page, t("map.showHostel"));
+  await waitForIdleMap(page);
+  await capture(page, "local-map-hostel-offline");
+});
+
+test("house guide", async ({ demo, openApp, capture, t }) => {
+  const page = await openApp(demo.guests.tom, {
+    deviceSettings: { isLocationPermissionDenied: true },
+  });
+  await pressButton(page, t("home.wifi"));
+  await capture(page, "local-wifi");
+  await pressSheetButton(page, t("common.close"));
+  await pressButton(page, t("home.houseGuide"));
+  await waitForIdleMap(page);
+  await capture(page, "local-house-guide");
+  await pressButton(page, t("common.back"));
+  await openTab(page, t("local.title"));
+  await selectOption(page, t("local.map"));
+  await waitForIdleMap(page);
+  await capture(page, "local-map-denied");
+});
+
+test("a new hostel outside the bundled map", async ({
+  server,
+  openApp,
+  capture,
+  t,
+}) => {
+  const hostel = await createHostel(server, {
+    lat: 38.7107,
+    lng: -9.1396,
+    wifiName: "Guests",
+  });
+  const page = await openApp(await createGuest(hostel));
+  await pressButton(page, t("home.wifi"));
+  await capture(page, "local-wifi-locked");
+  await pressSheetButton(page, t("common.close"));
+  await openTab(page, t("local.title"));
+  await capture(page, "local-empty");
+
+  const tip = await createTip(hostel, {
+    title: LONG_TITLE,
+    lat: 38.7125,
+    lng: -9.1375,
+  });
+  await getText(page, LONG_TITLE).waitFor();
+  await selectOption(page, t("tip.categories.food"));
+  await capture(page, "local-empty-category");
+  await selectOption(page, t("local.map"));
+  await waitForIdleMap(page);
+  await selectOption(page, t("tip.categories.sights"));
+  await capture(page, "local-map-no-streets");
+  await getText(page, LONG_TITLE).click();
+  await hostel.manager.delete(`/tips/${tip.id}`);
+  await getText(page, t("tip.deletedTitle")).waitFor();
+  await capture(page, "local-tip-deleted");
+});
+
+test("loading and error", async ({ hostel, openApp, capture, t }) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp();
+  await page.route("**/tips?*", (route) => route.fulfill({ status: 500 }));
+  await page.goto(
+    `${page.url()}?${new URLSearchParams({ token: guest.token, userId: guest.id })}`,
+  );
+  await pressButton(page, t("home.wifi"));
+  await capture(page, "local-wifi-missing");
+  await pressSheetButton(page, t("common.close"));
+  await openTab(page, t("local.title"));
+  await getButton(page, t("common.retry")).waitFor();
+  await capture(page, "local-error");
+  await page.route("**/tips?*", () => {});
+  await pressButton(page, t("common.retry"));
+  await capture(page, "local-loading", { isLoading: true });
+});
+
+test("tip editor", async ({ demo, openApp, capture, t }) => {
+  const page = await openApp(demo.hostel.manager);
+  await openManagedTipList(page, t);
+  await capture(page, "local-managed-list");
+  await pressButton(page, /Corner coffee bar/);
+  await capture(page, "local-editor");
+  await getText(
+    page,
+    t("tipEditor.positionDescription"),
+  ).scrollIntoViewIfNeeded();
+  await waitForIdleMap(page);
+  await capture(page, "local-editor-position");
+  await pressButton(page, t("positionField.movePin"));
+  await waitForIdleMap(page.getByRole("dialog"));
+  await capture(page, "local-editor-picker");
+  await pressSheetButton(page, t("common.close"));
+  await pressButton(page, t("tipEditor.delete"));
+  await capture(page, "local-editor-delete");
+});
+
+test("first tip", async ({ hostel, openApp, capture, t }) => {
+  const page = await openApp(hostel.manager);
+  await openManagedTipList(page, t);
+  await capture(page, "local-managed-empty");
+  await pressButton(page, t("managedTips.addFirst"));
+  await pressButton(page, t("tipEditor.publish"));
+  await capture(page, "local-editor-errors");
+});
