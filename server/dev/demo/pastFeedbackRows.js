@@ -49,7 +49,11 @@ function getOverallScore(guest) {
   if (fraction < 0.11 - 0.07 * guest.progress) {
     return 2;
   }
-  return clamp(Math.round(3 + 1.1 * guest.progress + 2 * fraction), 3, 5);
+  return clamp(
+    Math.round(3.05 + 1.5 * guest.progress ** 3 + 2 * fraction),
+    3,
+    5,
+  );
 }
 
 function getAnswer(guest, { question, overallScore }) {
@@ -95,7 +99,7 @@ export function buildResponse(guest, forms) {
   };
 }
 
-/** Returns a resolved alert. Three in four end with a good follow-up score. */
+/** Returns a resolved alert. Four in five end with a good follow-up score. */
 export function buildAlert(response, { staff, index }) {
   return {
     hostelId: response.hostelId,
@@ -109,7 +113,7 @@ export function buildAlert(response, { staff, index }) {
     resolvedBy: staff.id,
     resolvedAt: addDuration(response.createdAt, { minutes: 25 }),
     isFollowUpRequested: true,
-    followUpScore: [5, 4, 5, 3][index % 4],
+    followUpScore: [5, 4, 3, 5, 4][index % 5],
     followUpAt: addDuration(response.createdAt, { minutes: 55 }),
   };
 }

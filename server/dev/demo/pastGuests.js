@@ -95,12 +95,12 @@ export function listPastGuests({ hostelId, now, today }) {
       arrival: addDays(today, days - 2),
       departure: addDays(today, days),
       arrivedAt: addDuration(now, { days: days - 2, hours: -1 }),
-      respondedAt: addDuration(now, { days, hours: -2 }),
     };
     return times(GUESTS_PER_DAY, (offset) =>
       buildPastGuest({
         ...dates,
         hostelId,
+        respondedAt: addDuration(now, { days, minutes: 47 * offset - 220 }),
         index: dayIndex * GUESTS_PER_DAY + offset,
       }),
     );

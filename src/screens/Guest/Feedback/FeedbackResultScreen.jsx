@@ -1,9 +1,11 @@
+import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useRecordReviewOpenMutation } from "@api";
+import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
@@ -116,20 +118,26 @@ const FeedbackResultScreen = ({ route: { params: result } }) => {
     <Screen footer={<ResultButtons result={result} />}>
       <ScreenScrollView>
         <Illustration name={result.unhappy ? "emptyChat" : "allDone"} />
-        <PageIntro
-          align="center"
-          title={t(
-            result.unhappy ? "feedbackResult.sorry" : "feedbackResult.thanks",
-            { name },
-          )}
-          message={t(`feedbackResult.messages.${getOutcome(result)}`, {
-            hostelName,
-          })}
-        />
+        <View style={styles.intro}>
+          <PageIntro
+            align="center"
+            title={t(
+              result.unhappy ? "feedbackResult.sorry" : "feedbackResult.thanks",
+              { name },
+            )}
+            message={t(`feedbackResult.messages.${getOutcome(result)}`, {
+              hostelName,
+            })}
+          />
+        </View>
         <RatingCard result={result} />
       </ScreenScrollView>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  intro: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+});
 
 export default FeedbackResultScreen;

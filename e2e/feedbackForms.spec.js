@@ -1,0 +1,69 @@
+import { getActiveForm } from "../server/test/factories/feedback.js";
+import { createGuest } from "../server/test/factories/stays.js";
+import { expect, test } from "./support/fixtures.js";
+import {
+  fillField,
+  getButton,
+  getField,
+  openTab,
+  pressButton,
+  pressSheetButton,
+} from "./support/phone.js";
+
+async function openFormList(openApp, hostel) {
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Manage");
+  await pressButton(page, /^Content/);
+  await pressButton(page, /^Feedback forms/);
+  return page;
+}
+
+test("a guest gets the form that a manager created", async ({
+  hostel,
+  openApp,
+}) => {
+  const managerPage = await openFormList(openApp, hostel);
+  await pressButton(managerPage, "New form");
+  await pressButton(managerPage, "Add a question");
+  await pressSheetButton(managerPage, /^Text/);
+  await fillField(managerPage, "Question 1", "How was breakfast?");
+  await pressButton(managerPage, "Save form");
+
+  const guestPage = await openApp(await createGuest(hostel));
+  await pressButton(guestPage, /^Give feedback/);
+
+  await expect(getField(guestPage, "How was breakfast?")).toBeVisible();
+});
+
+test("a manager reorders and removes questions", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openFormList(openApp, hostel);
+  await pressButton(page, /^Mid-stay form/);
+
+  await pressButton(page, "Move question 3 up");
+  await pressButton(page, "Remove question 1");
+  await pressButton(page, "Save form");
+
+  await expect(getButton(page, "New form")).toBeVisible();
+  const { questions } = await getActiveForm(hostel.manager, {
+    hostelId: hostel.id,
+  });
+  expect(questions.map(({ id }) => id)).toEqual([
+    "atmosphere",
+    "staff",
+    "improvement",
+  ]);
+});
+
+test("a manager deletes a form", async ({ hostel, openApp }) => {
+  const page = await openFormList(openApp, hostel);
+  await pressButton(page, /^Mid-stay form/);
+
+  await pressButton(page, "Delete form");
+  await pressSheetButton(page, "Delete form");
+
+  await expect(getButton(page, /^Check-out form/)).toBeVisible();
+  await expect(getButton(page, /^Mid-stay form/)).toHaveCount(0);
+});
