@@ -7,6 +7,7 @@ import {
 import { createDeal } from "../server/test/factories/extras.js";
 import { createHostel, createStaff } from "../server/test/factories/hostels.js";
 import { createGuest } from "../server/test/factories/stays.js";
+import { sendChatMessage } from "./support/chatSteps.js";
 import { expect, test } from "./support/fixtures.js";
 import {
   fillField,
@@ -146,6 +147,24 @@ test("a deal sent from the guest screen appears on the timeline", async ({
   await pressSheetButton(page, /^Send/);
 
   await expect(getText(page, "You sent “Sorry about that”")).toBeVisible();
+});
+
+test("a message sent from the guest screen appears on the timeline", async ({
+  server,
+  openApp,
+}) => {
+  const { staff } = await createHostelWithAlert(server);
+  const page = await openApp(staff);
+  await pressButton(page, "I'll handle it");
+
+  await pressButton(page, "Message");
+  await sendChatMessage(page, {
+    label: "Write a message",
+    text: "The boiler is fixed.",
+  });
+  await pressButton(page, "Back");
+
+  await expect(getText(page, "You: The boiler is fixed.")).toBeVisible();
 });
 
 test("a good follow-up score leads to the share button", async ({
