@@ -86,7 +86,7 @@ test("team", async ({ demo: { hostel, staff }, openApp, capture, t }) => {
   await getText(page, "bruno@example.com").waitFor();
   await capture(page, "manage-team");
 
-  await pressRow(page, "Mia Torres");
+  await getText(page, staff.email).click();
   await capture(page, "manage-team-role");
   await pressSheetButton(page, t("common.close"));
   await pressButton(page, t("team.leave.label"));
