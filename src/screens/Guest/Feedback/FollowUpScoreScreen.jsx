@@ -9,13 +9,14 @@ import ScoreFormScreen from "./ScoreFormScreen";
 
 const FollowUpScoreScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { alertId, initialScore } = route.params;
   const promptsQuery = useListFeedbackPromptsQuery({
     stayId: useActiveStay().id,
   });
   const [submitFollowUpScore] = useSubmitFollowUpScoreMutation();
+  // An old notification can name an alert that the guest has already answered.
+  const alertId = promptsQuery.currentData?.followUpAlertId;
 
-  if (!promptsQuery.currentData?.followUpAlertId) {
+  if (!alertId) {
     return <FeedbackUnavailableScreen query={promptsQuery} />;
   }
   return (
@@ -25,7 +26,7 @@ const FollowUpScoreScreen = ({ route }) => {
         { id: "comment", type: "text", label: t("followUpScore.comment") },
       ]}
       draftKey={`followUpScore:${alertId}`}
-      initialScore={initialScore}
+      initialScore={route.params.initialScore}
       onSubmit={({ overallScore, answers }) =>
         submitFollowUpScore({
           id: alertId,

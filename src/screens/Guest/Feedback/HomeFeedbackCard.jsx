@@ -44,10 +44,7 @@ const HomeFeedbackCard = () => {
         title={t("followUpScore.title")}
         message={t("followUpScore.homeMessage")}
         onScorePress={(initialScore) =>
-          navigation.navigate(routeNames.followUpScore, {
-            alertId: prompts.followUpAlertId,
-            initialScore,
-          })
+          navigation.navigate(routeNames.followUpScore, { initialScore })
         }
       />
     );
