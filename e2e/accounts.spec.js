@@ -126,10 +126,14 @@ test("Profile opens Orders, Deals and Notifications without a stay", async ({
   const page = await openApp(await createUser(server));
   await pressButton(page, "Profile");
 
-  for (const title of ["Orders", "Deals", "Notifications"]) {
-    await pressButton(page, title);
+  for (const [rowTitle, expectedHeading] of [
+    ["Orders", "Orders"],
+    ["Deals", "Deals"],
+    ["Notifications", "Notification settings"],
+  ]) {
+    await pressButton(page, rowTitle);
     await expect(
-      page.getByRole("heading", { name: title }).first(),
+      page.getByRole("heading", { name: expectedHeading }).first(),
     ).toBeVisible();
     await pressButton(page, "Back");
   }
