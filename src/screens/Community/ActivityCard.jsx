@@ -124,7 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.infoBackground,
   },
   footer: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
-  memberCount: { flexGrow: 1 },
+  memberCount: { flexGrow: 1, flexBasis: 52 },
 }));
 
 export default ActivityCard;

@@ -36,9 +36,15 @@ const GuestRequestCard = ({ request, nowMs }) => {
       <Row style={styles.summary}>
         <IconTile icon={REQUEST_CATEGORY_ICONS[category]} />
         <Column isFlexible>
-          <AppText weight="medium" numberOfLines={2}>
-            {text}
-          </AppText>
+          <Row gap="sm" style={styles.summary}>
+            <AppText weight="medium" numberOfLines={2} style={styles.text}>
+              {text}
+            </AppText>
+            <Badge
+              tone={REQUEST_STATUS_TONES[status]}
+              label={t(`request.status.${status}`)}
+            />
+          </Row>
           <AppText variant="small" color="textSecondary">
             {joinDetails([
               t(`request.categories.${category}`),
@@ -46,10 +52,6 @@ const GuestRequestCard = ({ request, nowMs }) => {
             ])}
           </AppText>
         </Column>
-        <Badge
-          tone={REQUEST_STATUS_TONES[status]}
-          label={t(`request.status.${status}`)}
-        />
       </Row>
       {showsLastMessage && (
         <Row gap="sm" style={styles.lastMessage}>
@@ -69,6 +71,7 @@ const GuestRequestCard = ({ request, nowMs }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   summary: { alignItems: "flex-start" },
+  text: { flex: 1 },
   lastMessage: {
     padding: 10,
     borderRadius: radii.input,
