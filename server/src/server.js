@@ -1,7 +1,7 @@
 import { once } from "node:events";
-import http from "node:http";
 import { createApp } from "./app.js";
 import { createDb, createPool } from "./db/pool.js";
+import { createHttpServer } from "./http/httpServer.js";
 import { createRateLimiter } from "./http/rateLimiter.js";
 import { startJobRunner } from "./jobs/jobRunner.js";
 import { createKeyring } from "./keyring.js";
@@ -38,7 +38,7 @@ export async function startServer({ createPushSender, ...dependencies }) {
   const jobRunner =
     config.jobConcurrency > 0 ? await startJobRunner(context, jobs) : null;
 
-  const httpServer = http.createServer(createApp(context));
+  const httpServer = createHttpServer(createApp(context));
   realtime.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), "listening");
 
