@@ -32,6 +32,9 @@
         ><input data-setting="isLocationPermissionDenied" type="checkbox" />
         Deny location</label
       >
+      <label
+        ><input data-setting="isLargeText" type="checkbox" /> 200% text</label
+      >
       <div class="grid">
         <button id="restart">Restart the app</button>
         <button id="reinstall">Reinstall the app</button>

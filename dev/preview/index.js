@@ -1,9 +1,11 @@
 import { AppRegistry } from "react-native";
 import App from "../../App";
 import { createBrowserDevice } from "./device";
+import { applyLargeTextSetting } from "./largeText";
 import { applySessionFromUrl } from "./sessionFromUrl";
 
 applySessionFromUrl();
+applyLargeTextSetting();
 const device = createBrowserDevice();
 
 // The preview server forwards API requests, so the API shares the page's origin.

@@ -11,6 +11,8 @@ import {
 } from "../support/fixtures.js";
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, "../..");
+// The other projects have the roles and colours of the first.
+const AXE_PROJECTS = ["light-390", "dark-430"];
 const SERIOUS_IMPACTS = ["serious", "critical"];
 // A phone has no tab key, and its modals have no name. The dropdown library's modal cannot be given one.
 const BROWSER_ONLY_RULES = [
@@ -89,9 +91,11 @@ export const test = baseTest.extend({
           [...document.images].every((image) => image.complete),
       );
 
-      expect
-        .soft(await listSeriousViolations(page), `axe on ${name}`)
-        .toEqual([]);
+      if (AXE_PROJECTS.includes(testInfo.project.name)) {
+        expect
+          .soft(await listSeriousViolations(page), `axe on ${name}`)
+          .toEqual([]);
+      }
       await page.screenshot({
         path: path.join(
           PROJECT_DIRECTORY,

@@ -10,6 +10,10 @@ export default defineConfig({
   projects: [
     { name: "light-390" },
     {
+      name: "large-text-390",
+      use: { projectDeviceSettings: { isLargeText: true } },
+    },
+    {
       name: "dark-430",
       use: { colorScheme: "dark", viewport: { width: 430, height: 932 } },
     },

@@ -37,6 +37,9 @@ export async function startServerWithPreview() {
 }
 
 export const test = baseTest.extend({
+  // Stand-in settings for every page of a project.
+  projectDeviceSettings: [{}, { option: true }],
+
   // One server and database per worker. A worker runs one test at a time, so a test may move the clock.
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
@@ -62,7 +65,7 @@ export const test = baseTest.extend({
    * `options` holds `deviceSettings` for the stand-ins, and browser context options.
    * An uncaught error on any such page fails the test.
    */
-  openApp: async ({ browser, server }, provide) => {
+  openApp: async ({ browser, server, projectDeviceSettings }, provide) => {
     const contexts = [];
     const pageErrors = [];
 
@@ -74,7 +77,10 @@ export const test = baseTest.extend({
         });
         contexts.push(context);
         await context.clock.setSystemTime(server.clock.now());
-        await context.addInitScript(prepareWindow, deviceSettings);
+        await context.addInitScript(prepareWindow, {
+          ...projectDeviceSettings,
+          ...deviceSettings,
+        });
 
         const page = await context.newPage();
         page.on("pageerror", (error) => pageErrors.push(error.stack));

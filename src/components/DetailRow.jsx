@@ -2,19 +2,18 @@ import { StyleSheet } from "react-native";
 import AppText from "./AppText";
 import Row from "./Row";
 
-/** A label with its `value`, or with `children` such as a Badge. */
+/** A label with its `value`, or with `children` such as a Badge. A value that does not fit moves below the label. */
 const DetailRow = ({ label, value, valueColor, children }) => (
-  <Row justify="space-between">
-    <AppText color="textSecondary" style={styles.label}>
+  <Row justify="space-between" style={styles.row}>
+    <AppText color="textSecondary" style={styles.text}>
       {label}
     </AppText>
     {children ?? (
       <AppText
         weight="medium"
         color={valueColor}
-        align="right"
         selectable
-        style={styles.value}
+        style={styles.text}
       >
         {value}
       </AppText>
@@ -23,8 +22,8 @@ const DetailRow = ({ label, value, valueColor, children }) => (
 );
 
 const styles = StyleSheet.create({
-  label: { maxWidth: "65%" },
-  value: { flex: 1 },
+  row: { flexWrap: "wrap", rowGap: 0 },
+  text: { flexShrink: 1 },
 });
 
 export default DetailRow;

@@ -1,3 +1,4 @@
+import ActionRow from "./ActionRow";
 import AppText from "./AppText";
 import Avatar from "./Avatar";
 import Column from "./Column";
@@ -7,14 +8,15 @@ const PersonHeader = ({ name, subtitle, trailing }) => (
   <Row>
     <Avatar name={name} size={60} />
     <Column isFlexible>
-      <AppText variant="title" numberOfLines={3}>
-        {name}
-      </AppText>
-      <AppText variant="small" color="textSecondary" numberOfLines={2}>
-        {subtitle}
-      </AppText>
+      <ActionRow action={trailing}>
+        <AppText variant="title" numberOfLines={3}>
+          {name}
+        </AppText>
+        <AppText variant="small" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      </ActionRow>
     </Column>
-    {trailing}
   </Row>
 );
 
