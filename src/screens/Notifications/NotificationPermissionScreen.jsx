@@ -57,8 +57,8 @@ const NotificationPermissionScreen = ({ navigation }) => {
             hostelName: hostel.name,
           })}
         />
-        <NotificationPreview notifications={examples} style={styles.examples} />
         {mode === "guest" && <CampaignPreferenceCard />}
+        <NotificationPreview notifications={examples} style={styles.examples} />
       </ScreenScrollView>
     </Screen>
   );
