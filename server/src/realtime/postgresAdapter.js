@@ -46,5 +46,10 @@ export async function attachPostgresAdapter(io, { config, logger }) {
     }),
   );
   await once(listenerEvents, "connect");
-  return () => publisherPool.end();
+
+  return async () => {
+    // `end` discards queued queries. This one completes after every event that was queued before it.
+    await publisherPool.query("select 1").catch(logError);
+    await publisherPool.end();
+  };
 }

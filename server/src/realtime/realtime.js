@@ -1,4 +1,5 @@
 import { Server } from "socket.io";
+import { startPeerMonitor } from "./peerMonitor.js";
 import { attachPostgresAdapter } from "./postgresAdapter.js";
 import { getUserRoom } from "./rooms.js";
 import { authenticateSocket, createRoomSynchronizer } from "./socketAccess.js";
@@ -54,6 +55,12 @@ export async function createRealtime(context, roomResolvers) {
     synchronizer.joinRooms();
   });
 
+  // A process that dies between a commit and its emit loses that event, which can be an access change.
+  const stopPeerMonitor = startPeerMonitor(io, () => {
+    context.logger.warn("Peer process timed out");
+    synchronizersBySocketId.forEach(({ replaceRooms }) => replaceRooms());
+  });
+
   /** `rooms` is one room or a list. A socket in several of them receives the event once. */
   function emit(rooms, eventName, payload, { excludedRooms = [] } = {}) {
     // Socket.IO broadcasts to every socket when the room list is empty.
@@ -96,6 +103,7 @@ export async function createRealtime(context, roomResolvers) {
 
     /** Closes every socket and the attached HTTP server, and waits for requests in progress. */
     async close() {
+      stopPeerMonitor();
       await io.close();
       await closePublisher();
     },
