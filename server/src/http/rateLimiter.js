@@ -13,6 +13,18 @@ const LOCKED_COUNT = 1_000_000;
  * @property {string} [errorCode]
  */
 
+function createRateLimitError(limit, remainingWindowMs) {
+  const retryAfterSeconds = Math.min(
+    Math.ceil(remainingWindowMs / 1000),
+    limit.lockSeconds ?? limit.windowSeconds,
+  );
+  return new RateLimitError(
+    limit.errorCode ?? "RATE_LIMITED",
+    `limit=${limit.name} reached maxCount=${limit.maxCount}`,
+    retryAfterSeconds,
+  );
+}
+
 /** Counts in PostgreSQL through `pool`, so its methods must not be called inside a transaction. */
 export function createRateLimiter({ pool, keyring }) {
   const limitersByName = new Map();
@@ -48,15 +60,15 @@ export function createRateLimiter({ pool, keyring }) {
     }
 
     await refund(limit, key);
-    const retryAfterSeconds = Math.min(
-      Math.ceil(msBeforeNext / 1000),
-      limit.lockSeconds ?? limit.windowSeconds,
-    );
-    throw new RateLimitError(
-      limit.errorCode ?? "RATE_LIMITED",
-      `limit=${limit.name} reached maxCount=${limit.maxCount}`,
-      retryAfterSeconds,
-    );
+    throw createRateLimitError(limit, msBeforeNext);
+  }
+
+  /** Throws when `consume` would, and counts nothing. */
+  async function assertBelowLimit(limit, key) {
+    const counter = await getLimiter(limit).get(keyring.hash(key));
+    if (counter && counter.consumedPoints >= limit.maxCount) {
+      throw createRateLimitError(limit, counter.msBeforeNext);
+    }
   }
 
   /** Makes `consume` throw for `limit.lockSeconds`. A new window starts afterwards. */
@@ -68,5 +80,5 @@ export function createRateLimiter({ pool, keyring }) {
     );
   }
 
-  return { consume, refund, lock };
+  return { consume, assertBelowLimit, refund, lock };
 }

@@ -33,8 +33,10 @@ export async function sendSignInCode(
   { email, locale, ipAddress, messageKey = "auth.codeEmail" },
 ) {
   const { db, clock, keyring, rateLimiter } = context;
-  await rateLimiter.consume(CODES_PER_IP, ipAddress);
+  // A request that one limit refuses must not count toward the other.
+  await rateLimiter.assertBelowLimit(CODES_PER_IP, ipAddress);
   await rateLimiter.consume(CODES_PER_EMAIL, email);
+  await rateLimiter.consume(CODES_PER_IP, ipAddress);
 
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const row = {

@@ -112,31 +112,45 @@ function assertSingleHostel(matchingBookings) {
   }
 }
 
-export async function findBookingByReference(
+/** Only a failure counts, so a group can join at once. Past a limit, a match gets the same error as a failure. */
+async function applySharedLimits(
+  { rateLimiter },
+  { reference, ipAddress, isFailure },
+) {
+  const applyLimit = isFailure
+    ? rateLimiter.consume
+    : rateLimiter.assertBelowLimit;
+  await applyLimit(FAILURES_PER_REFERENCE, reference);
+  await applyLimit(FAILURES_PER_IP, ipAddress);
+}
+
+/** Returns at least one booking. One agency number can cover several bookings of a hostel. */
+export async function listBookingsByReference(
   context,
   { userId, ipAddress, reference, surname, hostelId },
 ) {
   const { rateLimiter } = context;
 
-  // Each attempt counts as a failure before the lookup, so parallel requests cannot exceed a limit.
+  // Each attempt counts as a failure before the lookup, so parallel requests cannot exceed the limit.
   const remainingAttemptCount = await rateLimiter.consume(
     FAILURES_PER_USER,
     userId,
   );
-  try {
-    await rateLimiter.consume(FAILURES_PER_REFERENCE, reference);
-    await rateLimiter.consume(FAILURES_PER_IP, ipAddress);
-  } catch (error) {
-    await rateLimiter.refund(FAILURES_PER_USER, userId);
-    throw error;
-  }
-
   const matchingBookings = await listMatchingBookings(context, {
     reference,
     surname,
     hostelId,
   });
-  if (matchingBookings.length === 0) {
+  const isFailure = matchingBookings.length === 0;
+
+  try {
+    await applySharedLimits(context, { reference, ipAddress, isFailure });
+  } catch (error) {
+    await rateLimiter.refund(FAILURES_PER_USER, userId);
+    throw error;
+  }
+
+  if (isFailure) {
     if (remainingAttemptCount === 0) {
       await rateLimiter.lock(FAILURES_PER_USER, userId);
     }
@@ -147,11 +161,7 @@ export async function findBookingByReference(
     );
   }
 
-  await Promise.all([
-    rateLimiter.refund(FAILURES_PER_USER, userId),
-    rateLimiter.refund(FAILURES_PER_REFERENCE, reference),
-    rateLimiter.refund(FAILURES_PER_IP, ipAddress),
-  ]);
+  await rateLimiter.refund(FAILURES_PER_USER, userId);
   assertSingleHostel(matchingBookings);
-  return matchingBookings[0];
+  return matchingBookings;
 }

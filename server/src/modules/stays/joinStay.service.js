@@ -1,7 +1,11 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { bookings } from "../../db/schema/bookings.js";
 import { stays } from "../../db/schema/stays.js";
-import { runAfterCommit, runTransaction } from "../../db/transaction.js";
+import {
+  acquireAdvisoryLock,
+  runAfterCommit,
+  runTransaction,
+} from "../../db/transaction.js";
 import { ConflictError, ForbiddenError } from "../../http/errors.js";
 import { getStaffRoom, getUserRoom } from "../../realtime/rooms.js";
 import { listBookingUserIds } from "../access/access.service.js";
@@ -9,7 +13,7 @@ import { notifyUsers } from "../notifications/notifications.service.js";
 import { createThread } from "../threads/threads.service.js";
 import {
   findBookingByJoinToken,
-  findBookingByReference,
+  listBookingsByReference,
 } from "./bookingLookup.js";
 import { loadStay } from "./stays.service.js";
 
@@ -64,22 +68,44 @@ async function announceJoin(context, tx, { user, booking, companionUserIds }) {
   });
 }
 
-async function addGuestToBooking(
-  context,
-  tx,
-  { user, bookingId, isApprovedByStaff },
-) {
-  // Without the lock, two guests could both see one free guest slot and both join.
-  const [booking] = await tx
-    .select()
-    .from(bookings)
-    .where(eq(bookings.id, bookingId))
-    .for("no key update");
-
-  const [existingStay] = await tx
+/** Prefers a stay that staff have not removed. */
+async function findExistingStay(tx, { userId, bookingIds }) {
+  const userStays = await tx
     .select()
     .from(stays)
-    .where(and(eq(stays.bookingId, bookingId), eq(stays.userId, user.id)));
+    .where(and(inArray(stays.bookingId, bookingIds), eq(stays.userId, userId)));
+  return userStays.find((stay) => !stay.removedAt) ?? userStays[0];
+}
+
+/** Returns the first `booking` that is below its guest count, with its `companionUserIds`. */
+async function getAvailableBooking(tx, bookingIds) {
+  for (const bookingId of bookingIds) {
+    const [booking] = await tx
+      .select()
+      .from(bookings)
+      .where(eq(bookings.id, bookingId));
+    const companionUserIds = await listBookingUserIds(tx, [bookingId]);
+    if (companionUserIds.length < (booking.guestCount ?? Infinity)) {
+      return { booking, companionUserIds };
+    }
+  }
+  throw new ConflictError(
+    "BOOKING_FULL",
+    `bookingIds=${bookingIds} reached their guestCount`,
+  );
+}
+
+async function addGuestToBooking(context, tx, { user, matchingBookings }) {
+  const [{ hostelId, isApprovedByStaff }] = matchingBookings;
+  const bookingIds = matchingBookings.map(({ id }) => id);
+
+  // Without the lock, two guests could both see one free guest slot and both join.
+  await acquireAdvisoryLock(tx, `stays:${hostelId}`);
+
+  const existingStay = await findExistingStay(tx, {
+    userId: user.id,
+    bookingIds,
+  });
   if (existingStay && !existingStay.removedAt) {
     return existingStay;
   }
@@ -90,43 +116,32 @@ async function addGuestToBooking(
     );
   }
 
-  const companionUserIds = await listBookingUserIds(tx, [bookingId]);
-  if (
-    booking.guestCount !== null &&
-    companionUserIds.length >= booking.guestCount
-  ) {
-    throw new ConflictError(
-      "BOOKING_FULL",
-      `bookingId=${bookingId} reached guestCount=${booking.guestCount}`,
-    );
-  }
-
+  const { booking, companionUserIds } = await getAvailableBooking(
+    tx,
+    bookingIds,
+  );
   await announceJoin(context, tx, { user, booking, companionUserIds });
   if (existingStay) {
     return restoreStay(tx, existingStay.id);
   }
   return insertStay(context, tx, {
     userId: user.id,
-    hostelId: booking.hostelId,
-    bookingId,
+    hostelId,
+    bookingId: booking.id,
   });
 }
 
 /** Joining a booking again returns the existing stay. */
 export async function joinStay(context, { caller, joinToken, ...lookup }) {
-  const booking = joinToken
-    ? await findBookingByJoinToken(context, joinToken)
-    : await findBookingByReference(context, {
+  const matchingBookings = joinToken
+    ? [await findBookingByJoinToken(context, joinToken)]
+    : await listBookingsByReference(context, {
         userId: caller.userId,
         ...lookup,
       });
 
   const stay = await runTransaction(context.db, (tx) =>
-    addGuestToBooking(context, tx, {
-      user: caller.user,
-      bookingId: booking.id,
-      isApprovedByStaff: booking.isApprovedByStaff,
-    }),
+    addGuestToBooking(context, tx, { user: caller.user, matchingBookings }),
   );
   return loadStay(context, stay.id);
 }
