@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+import { pick } from "lodash-es";
 import { checkIns } from "../../db/schema/checkIns.js";
 import { stays } from "../../db/schema/stays.js";
 import { runTransaction } from "../../db/transaction.js";
@@ -15,6 +16,16 @@ const MESSAGE_KEYS = {
   confirmed: "arrival.checkInConfirmed",
   rejected: "arrival.checkInRejected",
 };
+
+const PMS_CHECK_IN_FIELDS = [
+  "fullName",
+  "birthDate",
+  "nationality",
+  "docType",
+  "docNumber",
+  "arrivalTime",
+  "termsAccepted",
+];
 
 async function generateUnusedQrCode(tx, hostelId) {
   const code = generateCheckInQrCode();
@@ -67,17 +78,7 @@ async function recordDecision(context, tx, { caller, checkIn, decision }) {
 export function confirmCheckIn(context, { caller, checkInId }) {
   return runTransaction(context.db, async (tx) => {
     const checkIn = await loadCheckIn(context, tx, checkInId);
-    const {
-      hostelId,
-      stayId,
-      fullName,
-      birthDate,
-      nationality,
-      docType,
-      docNumber,
-      arrivalTime,
-      termsAccepted,
-    } = checkIn;
+    const { hostelId, stayId } = checkIn;
     assertStaffAccess(caller, hostelId);
 
     const checkInQrCode = await generateUnusedQrCode(tx, hostelId);
@@ -86,22 +87,16 @@ export function confirmCheckIn(context, { caller, checkInId }) {
       checkIn,
       decision: { status: "confirmed", checkInQrCode },
     });
+
+    // A rejection and a new submission may have committed since the first read.
+    const confirmedCheckIn = await loadCheckIn(context, tx, checkInId);
     await enqueuePmsEvent(context, tx, {
       hostelId,
       stayId,
       bookingId: checkIn.booking.id,
       eventType: "checkin.confirmed",
       sourceId: checkInId,
-      data: {
-        checkInId,
-        fullName,
-        birthDate,
-        nationality,
-        docType,
-        docNumber,
-        arrivalTime,
-        termsAccepted,
-      },
+      data: { checkInId, ...pick(confirmedCheckIn, PMS_CHECK_IN_FIELDS) },
     });
     await grantCheckInDeals(context, tx, { stayId });
     return loadCheckIn(context, tx, checkInId);

@@ -82,7 +82,13 @@ export function submitCheckIn(context, { caller, id, stayId, ...form }) {
         ownerCondition: eq(checkIns.stayId, stayId),
       })
     ) {
-      return loadCheckIn(context, tx, id);
+      const checkIn = await loadCheckIn(context, tx, id);
+      // A phone that never got the first response sends its correction under the same id.
+      const isCorrection =
+        checkIn.status === "rejected" && !isMatch(checkIn, form);
+      if (!isCorrection) {
+        return checkIn;
+      }
     }
 
     const savedRow = await saveSubmission(context, tx, { id, stay, form });

@@ -82,6 +82,8 @@ export async function loadCheckIn({ keyring }, tx, checkInId) {
     ...checkIn,
     birthDate,
     docNumber: keyring.decrypt(encryptedDocNumber),
+    checkInQrCode:
+      checkIn.booking.status === "cancelled" ? null : checkIn.checkInQrCode,
     ageOnArrival: countFullYears(birthDate, checkIn.booking.arrival),
     matchesBookingSurname: containsBookingSurname(
       { surname: checkIn.booking.surname, fullName: bookingFullName },

@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import { equalsAny } from "../../db/conditions.js";
 import { isRepeatedCreate } from "../../db/idempotency.js";
+import { hostels } from "../../db/schema/hostels.js";
 import { orders } from "../../db/schema/orders.js";
 import { runTransaction } from "../../db/transaction.js";
 import { ConflictError } from "../../http/errors.js";
@@ -98,7 +99,12 @@ export async function getOrderQuote(
 
 async function insertOrder({ clock }, tx, { input, offer, deal }) {
   const { id, stayId, quantity, serviceDate } = input;
-  const { currency } = await getHostelSummary({ db: tx }, offer);
+  // This lock waits for a currency change that has not committed yet.
+  const [{ currency }] = await tx
+    .select({ currency: hostels.currency })
+    .from(hostels)
+    .where(eq(hostels.id, offer.hostelId))
+    .for("key share");
 
   const [order] = await tx
     .insert(orders)

@@ -1,8 +1,10 @@
 import { and, eq } from "drizzle-orm";
+import { getLocalDate } from "../../calendar.js";
 import { deals } from "../../db/schema/deals.js";
 import { orders } from "../../db/schema/orders.js";
 import { runTransaction } from "../../db/transaction.js";
 import { FieldError } from "../../http/errors.js";
+import { getServiceDateRange } from "../offers/offers.rules.js";
 import { getRemainingCapacity } from "../orders/orderEligibility.service.js";
 import { lockOrder } from "../orders/orders.service.js";
 import {
@@ -32,13 +34,23 @@ async function isSingleUseDealSpent(tx, { stayId, dealId }) {
   return paidOrders.length > 0;
 }
 
-/** An event can arrive after the reservation expired, so the order is checked again. */
+/** An event can arrive after the reservation expired or the booking changed, so the order is checked again. */
 async function canSettleOrder(context, tx, order) {
-  const { accessStatus } = await loadStay({ ...context, db: tx }, order.stayId);
+  const { accessStatus, booking, hostel } = await loadStay(
+    { ...context, db: tx },
+    order.stayId,
+  );
+  const { firstDate, lastDate } = getServiceDateRange({
+    kind: order.offerKind,
+    stay: booking,
+    today: getLocalDate(context.clock.now(), hostel.timezone),
+  });
 
   return (
     order.status === "pending" &&
     accessStatus === "active" &&
+    order.serviceDate >= firstDate &&
+    order.serviceDate <= lastDate &&
     order.quantity <= (await getRemainingCapacity(context, tx, order)) &&
     !(await isSingleUseDealSpent(tx, order))
   );
