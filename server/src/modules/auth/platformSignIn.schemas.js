@@ -4,7 +4,8 @@ import { DEFAULT_LOCALE } from "../../i18n.js";
 import { Locale } from "../users/users.schemas.js";
 import { Session } from "./auth.schemas.js";
 
-const OauthParameter = requiredText(2048);
+// Printable ASCII, as in RFC 6749. Other characters would make the relay's Location header too long.
+const OauthParameter = requiredText(2048).regex(/^[ -~]*$/);
 
 export const SignInProvider = z.enum(["apple", "google"]);
 

@@ -15,7 +15,11 @@ import { ImageUrl } from "../images/images.schemas.js";
 const MAX_HOUSE_GUIDE_SECTION_COUNT = 20;
 
 export const HostelName = requiredText(80);
-export const Timezone = z.string().refine((name) => IANAZone.isValidZone(name));
+// Area/Location or UTC only. PostgreSQL reads "IST" as Israel and Luxon as India.
+export const Timezone = z
+  .string()
+  .regex(/^UTC$|\//)
+  .refine((name) => IANAZone.isValidZone(name));
 export const Currency = z
   .string()
   .toUpperCase()
