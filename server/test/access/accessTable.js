@@ -147,6 +147,7 @@ const HOSTEL = {
   updateHostel: MANAGER,
   getSetupChecklist: MANAGER,
   completeSetupStep: MANAGER,
+  skipSetupStep: MANAGER,
   uploadImage: MANAGER,
   getImage: PUBLIC,
 

@@ -26,7 +26,8 @@ export const hostels = pgTable("hostels", {
   // [{ title, body }]
   houseGuideSections: jsonb().notNull().default([]),
   terms: text(),
-  // Set-up steps that a manager completed or skipped. The other steps follow from the hostel's data.
+  // Set-up steps that a manager completed. The other steps follow from the hostel's data.
   completedSetupSteps: text().array().notNull().default([]),
+  skippedSetupSteps: text().array().notNull().default([]),
   createdAt: instant().notNull(),
 });

@@ -65,21 +65,25 @@ export async function updateHostel(context, { caller, hostelId, changes }) {
   return getHostelSettings(context, { caller, hostelId });
 }
 
-export async function completeSetupStep(
-  { db },
-  { caller, hostelId, stepName },
-) {
+/** `field` names the hostel's list of completed or of skipped steps. */
+async function appendSetupStep({ db }, { caller, hostelId, stepName, field }) {
   assertManagerAccess(caller, hostelId);
 
   await db
     .update(hostels)
-    .set({
-      completedSetupSteps: sql`array_append(${hostels.completedSetupSteps}, ${stepName})`,
-    })
+    .set({ [field]: sql`array_append(${hostels[field]}, ${stepName})` })
     .where(
       and(
         eq(hostels.id, hostelId),
-        not(arrayContains(hostels.completedSetupSteps, [stepName])),
+        not(arrayContains(hostels[field], [stepName])),
       ),
     );
+}
+
+export function completeSetupStep(context, input) {
+  return appendSetupStep(context, { ...input, field: "completedSetupSteps" });
+}
+
+export function skipSetupStep(context, input) {
+  return appendSetupStep(context, { ...input, field: "skippedSetupSteps" });
 }

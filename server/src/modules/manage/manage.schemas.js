@@ -14,7 +14,13 @@ export const SetupStepParams = z.object({ id: Id, stepName: SetupStepName });
 
 export const SetupChecklist = z
   .object({
-    steps: z.array(z.object({ name: SetupStepName, isCompleted: z.boolean() })),
+    steps: z.array(
+      z.object({
+        name: SetupStepName,
+        isCompleted: z.boolean(),
+        isSkipped: z.boolean(),
+      }),
+    ),
   })
   .meta({ id: "SetupChecklist" });
 

@@ -32,10 +32,11 @@ export async function getSetupChecklist({ db }, { caller, hostelId }) {
     reviewUrl: Boolean(hostel.reviewUrl),
     poster: false,
   };
-  const steps = SetupStepName.options.map((name) => ({
-    name,
-    isCompleted:
-      hasDataByStep[name] || hostel.completedSetupSteps.includes(name),
-  }));
+  const steps = SetupStepName.options.map((name) => {
+    const isCompleted =
+      hasDataByStep[name] || hostel.completedSetupSteps.includes(name);
+    const isSkipped = !isCompleted && hostel.skippedSetupSteps.includes(name);
+    return { name, isCompleted, isSkipped };
+  });
   return { steps };
 }

@@ -39,6 +39,9 @@ export const hostelRequests = {
   completeSetupStep: ({ hostelId }) => ({
     params: { id: hostelId, stepName: "poster" },
   }),
+  skipSetupStep: ({ hostelId }) => ({
+    params: { id: hostelId, stepName: "team" },
+  }),
 
   uploadImage: async ({ hostelId }) => ({
     body: { hostelId },
