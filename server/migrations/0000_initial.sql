@@ -145,6 +145,7 @@ CREATE TABLE "deals" (
 	"max_quantity" integer,
 	"is_single_use" boolean DEFAULT false NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
 );
@@ -186,6 +187,7 @@ CREATE TABLE "feedback_forms" (
 	"trigger" "feedback_trigger" NOT NULL,
 	"questions" jsonb NOT NULL,
 	"active" boolean NOT NULL,
+	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -222,6 +224,7 @@ CREATE TABLE "hostels" (
 	"house_guide_sections" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"terms" text,
 	"completed_setup_steps" text[] DEFAULT '{}' NOT NULL,
+	"skipped_setup_steps" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -310,6 +313,7 @@ CREATE TABLE "offers" (
 	"daily_capacity" integer,
 	"active" boolean DEFAULT true NOT NULL,
 	"featured" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
 );
@@ -556,6 +560,7 @@ ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_stay_id_stays_id_fk" FOREI
 ALTER TABLE "deal_grants" ADD CONSTRAINT "deal_grants_granted_by_users_id_fk" FOREIGN KEY ("granted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "export_links" ADD CONSTRAINT "export_links_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "export_links" ADD CONSTRAINT "export_links_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -564,6 +569,7 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_response_id_feedback_responses_id_fk
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_forms" ADD CONSTRAINT "feedback_forms_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_forms" ADD CONSTRAINT "feedback_forms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_responses" ADD CONSTRAINT "feedback_responses_form_id_feedback_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."feedback_forms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -583,6 +589,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_f
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -640,6 +647,7 @@ CREATE INDEX "check_ins_hostel_id_status_updated_at_id_index" ON "check_ins" USI
 CREATE UNIQUE INDEX "deal_grants_stay_id_deal_id_index" ON "deal_grants" USING btree ("stay_id","deal_id");--> statement-breakpoint
 CREATE INDEX "deal_grants_deal_id_index" ON "deal_grants" USING btree ("deal_id");--> statement-breakpoint
 CREATE INDEX "deal_grants_granted_by_index" ON "deal_grants" USING btree ("granted_by");--> statement-breakpoint
+CREATE INDEX "deals_created_by_index" ON "deals" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_hostel_id_code_index" ON "deals" USING btree ("hostel_id","code") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "deals_hostel_id_created_at_id_index" ON "deals" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "export_links_session_id_index" ON "export_links" USING btree ("session_id");--> statement-breakpoint
@@ -652,6 +660,7 @@ CREATE INDEX "alerts_claimed_by_index" ON "alerts" USING btree ("claimed_by");--
 CREATE INDEX "alerts_resolved_by_index" ON "alerts" USING btree ("resolved_by");--> statement-breakpoint
 CREATE INDEX "alerts_staff_email_due_at_index" ON "alerts" USING btree ("staff_email_due_at") WHERE staff_email_due_at is not null;--> statement-breakpoint
 CREATE INDEX "alerts_manager_email_due_at_index" ON "alerts" USING btree ("manager_email_due_at") WHERE manager_email_due_at is not null;--> statement-breakpoint
+CREATE INDEX "feedback_forms_created_by_index" ON "feedback_forms" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "feedback_forms_hostel_id_trigger_created_at_id_index" ON "feedback_forms" USING btree ("hostel_id","trigger","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "feedback_forms_hostel_id_trigger_index" ON "feedback_forms" USING btree ("hostel_id","trigger") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "feedback_responses_stay_id_form_id_index" ON "feedback_responses" USING btree ("stay_id","form_id");--> statement-breakpoint
@@ -672,6 +681,7 @@ CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("c
 CREATE UNIQUE INDEX "push_deliveries_notification_id_session_id_index" ON "push_deliveries" USING btree ("notification_id","session_id");--> statement-breakpoint
 CREATE INDEX "push_deliveries_session_id_acknowledged_at_index" ON "push_deliveries" USING btree ("session_id","acknowledged_at");--> statement-breakpoint
 CREATE INDEX "push_deliveries_broadcast_id_status_index" ON "push_deliveries" USING btree ("broadcast_id","status");--> statement-breakpoint
+CREATE INDEX "offers_created_by_index" ON "offers" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "offers_hostel_id_created_at_id_index" ON "offers" USING btree ("hostel_id","created_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "orders_offer_id_service_date_index" ON "orders" USING btree ("offer_id","service_date");--> statement-breakpoint
 CREATE INDEX "orders_stay_id_number_index" ON "orders" USING btree ("stay_id","number");--> statement-breakpoint

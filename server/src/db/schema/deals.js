@@ -40,11 +40,13 @@ export const deals = pgTable(
     // One order per stay.
     isSingleUse: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
+    createdBy: foreignId(users, "set null"),
     createdAt: instant().notNull(),
     // The row remains for the orders and grants that refer to it.
     deletedAt: instant(),
   },
   (table) => [
+    index().on(table.createdBy),
     uniqueIndex()
       .on(table.hostelId, table.code)
       .where(sql`deleted_at is null`),

@@ -33,9 +33,12 @@ export const feedbackForms = pgTable(
     // [{ id, type, label }]: the questions that follow the overall rating.
     questions: jsonb().notNull(),
     active: boolean().notNull(),
+    // Null for the forms that a new hostel starts with.
+    createdBy: foreignId(users, "set null"),
     createdAt: instant().notNull(),
   },
   (table) => [
+    index().on(table.createdBy),
     index().on(table.hostelId, table.trigger, table.createdAt, table.id),
     uniqueIndex()
       .on(table.hostelId, table.trigger)

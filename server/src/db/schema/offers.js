@@ -9,6 +9,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { foreignId, instant, primaryId } from "../columns.js";
 import { hostels } from "./hostels.js";
+import { users } from "./users.js";
 
 export const offerKind = pgEnum("offer_kind", [
   "tour",
@@ -30,11 +31,13 @@ export const offers = pgTable(
     dailyCapacity: integer(),
     active: boolean().notNull().default(true),
     featured: boolean().notNull().default(false),
+    createdBy: foreignId(users, "set null"),
     createdAt: instant().notNull(),
     // The row remains for the orders that refer to it.
     deletedAt: instant(),
   },
   (table) => [
+    index().on(table.createdBy),
     index()
       .on(table.hostelId, table.createdAt, table.id)
       .where(sql`deleted_at is null`),

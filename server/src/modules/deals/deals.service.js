@@ -100,7 +100,10 @@ export function createDeal(context, { caller, ...input }) {
   assertManagerAccess(caller, hostelId);
 
   return runTransaction(context.db, async (tx) => {
-    const ownerCondition = eq(deals.hostelId, hostelId);
+    const ownerCondition = and(
+      eq(deals.hostelId, hostelId),
+      eq(deals.createdBy, caller.userId),
+    );
     if (await isRepeatedCreate(tx, { table: deals, id, ownerCondition })) {
       return loadDeal(tx, id);
     }
@@ -119,7 +122,11 @@ export function createDeal(context, { caller, ...input }) {
 
     const [deal] = await tx
       .insert(deals)
-      .values({ ...input, createdAt: context.clock.now() })
+      .values({
+        ...input,
+        createdBy: caller.userId,
+        createdAt: context.clock.now(),
+      })
       .returning({ id: deals.id });
     announceDealChange(context, tx, hostelId);
     return loadDeal(tx, deal.id);

@@ -17,9 +17,18 @@ import {
 
 const MAX_FORM_COUNT = 20;
 
+const formFields = {
+  id: feedbackForms.id,
+  hostelId: feedbackForms.hostelId,
+  trigger: feedbackForms.trigger,
+  questions: feedbackForms.questions,
+  active: feedbackForms.active,
+  createdAt: feedbackForms.createdAt,
+};
+
 async function loadForm(tx, formId) {
   const [form] = await tx
-    .select()
+    .select(formFields)
     .from(feedbackForms)
     .where(eq(feedbackForms.id, formId));
   if (!form) {
@@ -63,7 +72,7 @@ export function listFeedbackForms({ db }, { caller, hostelId, cursor, limit }) {
     ? undefined
     : eq(feedbackForms.active, true);
 
-  return selectPage(db.select().from(feedbackForms), {
+  return selectPage(db.select(formFields).from(feedbackForms), {
     where: and(eq(feedbackForms.hostelId, hostelId), isVisible),
     sortBy: {
       trigger: feedbackForms.trigger,
@@ -84,7 +93,10 @@ export function createFeedbackForm(context, { caller, ...fields }) {
       await isRepeatedCreate(tx, {
         table: feedbackForms,
         id,
-        ownerCondition: isHostelForm,
+        ownerCondition: and(
+          isHostelForm,
+          eq(feedbackForms.createdBy, caller.userId),
+        ),
       })
     ) {
       return loadForm(tx, id);
@@ -104,8 +116,12 @@ export function createFeedbackForm(context, { caller, ...fields }) {
     }
     const [form] = await tx
       .insert(feedbackForms)
-      .values({ ...fields, createdAt: context.clock.now() })
-      .returning();
+      .values({
+        ...fields,
+        createdBy: caller.userId,
+        createdAt: context.clock.now(),
+      })
+      .returning(formFields);
     return form;
   });
 }

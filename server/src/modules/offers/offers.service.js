@@ -68,7 +68,10 @@ export async function createOffer(context, { caller, ...input }) {
   await assertContentImageExists(context.db, input);
 
   const offer = await runTransaction(context.db, async (tx) => {
-    const ownerCondition = eq(offers.hostelId, hostelId);
+    const ownerCondition = and(
+      eq(offers.hostelId, hostelId),
+      eq(offers.createdBy, caller.userId),
+    );
     if (await isRepeatedCreate(tx, { table: offers, id, ownerCondition })) {
       return loadOffer(tx, id);
     }
@@ -76,7 +79,11 @@ export async function createOffer(context, { caller, ...input }) {
     await assertBelowOfferLimit(tx, hostelId);
     const [insertedOffer] = await tx
       .insert(offers)
-      .values({ ...input, createdAt: context.clock.now() })
+      .values({
+        ...input,
+        createdBy: caller.userId,
+        createdAt: context.clock.now(),
+      })
       .returning(offerFields);
     return insertedOffer;
   });
