@@ -1,11 +1,12 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useStore } from "react-redux";
 import cloneDeep from "lodash/cloneDeep";
 import { draftsSlice, secureDraftsSlice } from "@redux/slices/draftsSlice";
+import { pickChangedFields } from "@utils/changedFields";
 
 /**
- * react-hook-form that starts from the draft under `draftKey` and stores every edit there until `clearDraft`.
+ * react-hook-form that starts from the draft under `draftKey` and stores the edited fields there until `clearDraft`.
  * `isDraftSecure` keeps the draft in secure storage. Most forms use useApiForm, which builds on this.
  */
 export function useDraftForm({
@@ -24,6 +25,8 @@ export function useDraftForm({
     },
   });
   const { watch } = form;
+  // A draft without the untouched fields cannot revert a later change to them.
+  const [initialValues] = useState(defaultValues);
 
   useEffect(() => {
     const { unsubscribe } = watch((values, { name }) => {
@@ -31,12 +34,15 @@ export function useDraftForm({
       if (draftKey && name) {
         // The store freezes what it receives, and react-hook-form mutates its own values.
         store.dispatch(
-          actions.draftSaved({ key: draftKey, values: cloneDeep(values) }),
+          actions.draftSaved({
+            key: draftKey,
+            values: cloneDeep(pickChangedFields(values, initialValues)),
+          }),
         );
       }
     });
     return unsubscribe;
-  }, [actions, draftKey, store, watch]);
+  }, [actions, draftKey, initialValues, store, watch]);
 
   return {
     ...form,
