@@ -21,6 +21,7 @@ const removeSpaces = (text) => text.replaceAll(" ", "");
 /**
  * Starts the gateway side of the payment contract. `payments` and `refunds` record the accepted requests.
  * `isDown` makes it answer 503. While `sendsEvents` is false, only `sendEvent` delivers an event.
+ * It awaits `beforeResponse()`, when set, before it accepts a request.
  */
 export async function startFakePaymentGateway({ apiUrl }) {
   const secret = `whsec_${randomBytes(24).toString("base64")}`;
@@ -60,8 +61,9 @@ export async function startFakePaymentGateway({ apiUrl }) {
 
   const acceptSignedRequest = [
     express.raw({ type: "application/json" }),
-    (request, response, next) => {
+    async (request, response, next) => {
       request.body = verifyWebhook(request, secret);
+      await fake.beforeResponse?.();
       return fake.isDown ? response.sendStatus(503) : next();
     },
   ];

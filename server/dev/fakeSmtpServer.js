@@ -4,7 +4,10 @@ import { promisify } from "node:util";
 import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
-/** Starts a loopback SMTP server that records each message in `emails`. Set `isDown` to reject messages. */
+/**
+ * Starts a loopback SMTP server that records each message in `emails`. Set `isDown` to reject messages.
+ * It awaits `beforeResponse()`, when set, before it accepts a message.
+ */
 export async function startFakeSmtpServer() {
   const fake = { emails: [], isDown: false };
 
@@ -12,6 +15,7 @@ export async function startFakeSmtpServer() {
     const { subject, text, html } = await PostalMime.parse(
       await buffer(stream),
     );
+    await fake.beforeResponse?.();
     if (fake.isDown) {
       throw new Error("The fake SMTP server has isDown=true");
     }
@@ -31,6 +35,8 @@ export async function startFakeSmtpServer() {
       receiveEmail(stream, session).then(() => callback(), callback),
   });
   await once(smtpServer.listen(0, "127.0.0.1"), "listening");
+  // A killed client resets its connection, which smtp-server emits as an error.
+  smtpServer.on("error", () => {});
 
   return Object.assign(fake, {
     url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,

@@ -1,4 +1,5 @@
 import { Logger, parseCronItems, run } from "graphile-worker";
+import { releaseExpiredJobLocks } from "./jobQueue.js";
 
 export const EVERY_MINUTE = "* * * * *";
 export const EVERY_HOUR = "0 * * * *";
@@ -47,7 +48,15 @@ export function createRunnerOptions(context, jobs) {
   };
 }
 
-export function startJobRunner(context, jobs) {
+export function startJobRunner(context, moduleJobs) {
+  const jobs = [
+    ...moduleJobs,
+    {
+      name: "releaseExpiredJobLocks",
+      cron: EVERY_MINUTE,
+      handle: releaseExpiredJobLocks,
+    },
+  ];
   const cronItems = jobs
     .filter((job) => job.cron)
     .map((job) => ({

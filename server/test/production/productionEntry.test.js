@@ -109,3 +109,22 @@ test("hostel:create names an invalid option", async () => {
     stderr: expect.stringContaining("Option --timezone is missing or invalid"),
   });
 });
+
+test("start-up on an unmigrated database names the command to run", async () => {
+  const databaseName = `topbunk_test_${randomUUID().slice(0, 8)}`;
+  onTestFinished(() => dropDatabase(databaseName));
+  const environment = {
+    DATABASE_URL: await createDatabase(databaseName),
+    PUBLIC_URL: "http://127.0.0.1",
+    APP_SECRET: "a-test-secret-of-at-least-32-characters",
+    SMTP_URL: "smtp://127.0.0.1",
+    MAIL_FROM: "hello@example.com",
+  };
+
+  const startUp = runProductionScript("src/main.js", { environment });
+
+  await expect(startUp).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Run "npm run db:migrate".'),
+  });
+});

@@ -7,6 +7,7 @@ import { postSignedJson } from "../../src/adapters/signedRequest.js";
 /**
  * Starts the PMS side of the webhook contract. Each hostel connects to its own account:
  * `events` holds what it accepted, `attempts` every webhook-id it saw, and `isDown` makes it answer 503.
+ * It awaits the account's `beforeResponse()`, when set, after it has stored an event.
  */
 export async function startFakePms() {
   const accountsByHostelId = new Map();
@@ -15,7 +16,7 @@ export async function startFakePms() {
   app.post(
     "/:hostelId",
     express.raw({ type: "application/json" }),
-    (request, response) => {
+    async (request, response) => {
       const account = accountsByHostelId.get(request.params.hostelId);
       const webhookId = request.headers["webhook-id"];
       account.attempts.push(webhookId);
@@ -29,6 +30,7 @@ export async function startFakePms() {
           webhookId,
           ...new Webhook(account.secret).verify(request.body, request.headers),
         });
+        await account.beforeResponse?.();
         response.sendStatus(204);
       } catch {
         response.sendStatus(401);
