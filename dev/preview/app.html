@@ -43,6 +43,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

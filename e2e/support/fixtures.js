@@ -10,6 +10,11 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Runs in the page before the app: applies stand-in settings and records the URLs that the app opens. */
 function prepareWindow(deviceSettings) {
+  // The script also runs in the checkout frame, which has no storage.
+  if (window !== window.top) {
+    return;
+  }
+
   Object.entries(deviceSettings).forEach(([key, value]) =>
     sessionStorage.setItem(key, value),
   );

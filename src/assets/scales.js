@@ -12,8 +12,8 @@ export const sizes = {
 };
 
 export const typeScale = {
-  display: { fontSize: 28, lineHeight: 34, weight: "bold" },
-  title: { fontSize: 22, lineHeight: 28, weight: "bold" },
+  display: { fontSize: 28, lineHeight: 34, weight: "bold", maxScale: 1.5 },
+  title: { fontSize: 22, lineHeight: 28, weight: "bold", maxScale: 1.7 },
   heading: { fontSize: 17, lineHeight: 22, weight: "bold" },
   body: { fontSize: 15, lineHeight: 21, weight: "regular" },
   small: { fontSize: 13, lineHeight: 18, weight: "regular" },

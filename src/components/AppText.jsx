@@ -13,7 +13,7 @@ const AppText = ({
   ...textProps
 }) => {
   const { colors } = useTheme();
-  const { weight: defaultWeight, ...size } = typeScale[variant];
+  const { weight: defaultWeight, maxScale = 2, ...size } = typeScale[variant];
   const textStyle = {
     ...size,
     fontFamily: fonts[weight ?? defaultWeight],
@@ -22,7 +22,11 @@ const AppText = ({
   };
 
   return (
-    <Text maxFontSizeMultiplier={2} style={[textStyle, style]} {...textProps} />
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[textStyle, style]}
+      {...textProps}
+    />
   );
 };
 

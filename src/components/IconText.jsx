@@ -4,10 +4,16 @@ import Icon from "./Icon";
 import Row from "./Row";
 
 /** Small secondary text after an icon. */
-const IconText = ({ icon, text, color = "textSecondary", justify }) => (
+const IconText = ({
+  icon,
+  text,
+  color = "textSecondary",
+  justify,
+  ...textProps
+}) => (
   <Row gap="sm" justify={justify}>
     <Icon icon={icon} size={15} color={color} />
-    <AppText variant="small" color={color} style={styles.text}>
+    <AppText variant="small" color={color} style={styles.text} {...textProps}>
       {text}
     </AppText>
   </Row>

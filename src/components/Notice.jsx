@@ -6,9 +6,9 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { tones } from "@assets/colors";
 import { spacing } from "@assets/scales";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import ActionRow from "./ActionRow";
 import AppText from "./AppText";
 import Card from "./Card";
-import Column from "./Column";
 import Icon from "./Icon";
 
 const DEFAULT_ICONS = {
@@ -38,21 +38,21 @@ const Notice = ({
       style={[styles.notice, action && styles.withAction]}
     >
       <Icon icon={icon} color={color} />
-      <Column isFlexible>
+      <ActionRow action={action} style={styles.content}>
         {Boolean(title) && (
           <AppText weight="bold" color={color}>
             {title}
           </AppText>
         )}
         {Boolean(message) && <AppText color={color}>{message}</AppText>}
-      </Column>
-      {action}
+      </ActionRow>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", padding: spacing.md },
+  content: { flex: 1 },
   withAction: { alignItems: "center" },
 });
 

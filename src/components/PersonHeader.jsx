@@ -4,7 +4,7 @@ import Avatar from "./Avatar";
 import Column from "./Column";
 import Row from "./Row";
 
-const PersonHeader = ({ name, subtitle, trailing }) => (
+const PersonHeader = ({ name, subtitle, subtitleLineCount = 2, trailing }) => (
   <Row>
     <Avatar name={name} size={60} />
     <Column isFlexible>
@@ -12,7 +12,11 @@ const PersonHeader = ({ name, subtitle, trailing }) => (
         <AppText variant="title" numberOfLines={3}>
           {name}
         </AppText>
-        <AppText variant="small" color="textSecondary" numberOfLines={2}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          numberOfLines={subtitleLineCount}
+        >
           {subtitle}
         </AppText>
       </ActionRow>

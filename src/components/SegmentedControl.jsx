@@ -29,6 +29,7 @@ const Segment = ({ option, isSelected, onPress }) => {
           weight="medium"
           color={color}
           align="center"
+          maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
           {option.label}

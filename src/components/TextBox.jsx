@@ -28,8 +28,20 @@ export const useInputBoxStyles = createThemedStyles((colors) => ({
   multilineInput: { minHeight: 96, maxHeight: 160, textAlignVertical: "top" },
 }));
 
-/** A styled TextInput. In a form, use TextField. */
-const TextBox = ({ isInvalid = false, leading, trailing, ...inputProps }) => {
+const WRAPPING_PROPS = {
+  multiline: true,
+  submitBehavior: "blurAndSubmit",
+  enterKeyHint: "done",
+};
+
+/** A styled TextInput. In a form, use TextField. `isWrapping` wraps one long line, and the box grows with it. */
+const TextBox = ({
+  isInvalid = false,
+  isWrapping = false,
+  leading,
+  trailing,
+  ...inputProps
+}) => {
   const styles = useInputBoxStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -55,6 +67,7 @@ const TextBox = ({ isInvalid = false, leading, trailing, ...inputProps }) => {
           styles.input,
           inputProps.multiline && styles.multilineInput,
         ]}
+        {...(isWrapping && WRAPPING_PROPS)}
         {...inputProps}
       />
       {trailing}

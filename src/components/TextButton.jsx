@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { sizes } from "@assets/scales";
 import { useAsyncAction } from "@hooks/useAsyncAction";
+import { useIsOffline } from "@hooks/useIsOffline";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -9,22 +10,25 @@ const TextButton = ({
   onPress,
   variant = "body",
   color = "info",
+  requiresConnection = false,
   accessibilityLabel,
   style,
 }) => {
   const { runAction, isPending } = useAsyncAction(() => onPress());
+  const isOffline = useIsOffline();
+  const isDisabled = isPending || (requiresConnection && isOffline);
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      disabled={isPending}
+      disabled={isDisabled}
       onPress={runAction}
       style={[styles.touchTarget, style]}
     >
       <AppText
         variant={variant}
         weight="medium"
-        color={isPending ? "textSecondary" : color}
+        color={isDisabled ? "textSecondary" : color}
         align="center"
       >
         {title}

@@ -34,7 +34,7 @@ const TabBarItem = ({
         color="onAccent"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {t(labelKey)}
       </AppText>
@@ -55,12 +55,12 @@ const TabBar = ({ state, navigation, insets, tabsByName }) => {
         { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
       ]}
     >
-      {state.routes.map(({ key, name }, index) => (
+      {state.routes.map(({ key, name, params }, index) => (
         <TabBarItem
           key={key}
           tab={tabsByName[name]}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => navigation.navigate(name, params)}
         />
       ))}
     </View>

@@ -21,6 +21,7 @@ const OfflineBanner = ({ topInset }) => {
         text={t("common.offlineBanner")}
         color="white"
         justify="center"
+        maxFontSizeMultiplier={1.4}
       />
     </Column>
   );

@@ -94,7 +94,7 @@ const CheckInQrScreen = ({ stay: { checkIn, booking } }) => {
               subtitle={t("checkInQr.booking", {
                 reference: booking.reference,
               })}
-              trailing={
+              badge={
                 <Badge
                   tone="success"
                   icon={Check}

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useNavigation } from "@react-navigation/native";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
-import Column from "@components/Column";
-import Row from "@components/Row";
 import { secureDraftsSlice } from "@redux/slices/draftsSlice";
 import { formatStayDate, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
@@ -45,27 +44,26 @@ const StayStatus = ({ stay }) => {
   );
   const status = getStatus(stay, hasDraft);
 
+  const button = status in BUTTON_VARIANTS && (
+    <Button
+      title={t(`stayStatus.${status}.action`)}
+      variant={BUTTON_VARIANTS[status]}
+      isSmall
+      onPress={() => navigation.navigate(routeNames.checkIn)}
+    />
+  );
+
   return (
-    <Row>
-      <Column isFlexible>
-        <AppText weight="medium" color={TITLE_COLORS[status]}>
-          {t(`stayStatus.${status}.title`, {
-            date: formatStayDate(stay.checkInOpensOn),
-          })}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {t(`stayStatus.${status}.message`)}
-        </AppText>
-      </Column>
-      {status in BUTTON_VARIANTS && (
-        <Button
-          title={t(`stayStatus.${status}.action`)}
-          variant={BUTTON_VARIANTS[status]}
-          isSmall
-          onPress={() => navigation.navigate(routeNames.checkIn)}
-        />
-      )}
-    </Row>
+    <ActionRow action={button}>
+      <AppText weight="medium" color={TITLE_COLORS[status]}>
+        {t(`stayStatus.${status}.title`, {
+          date: formatStayDate(stay.checkInOpensOn),
+        })}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {t(`stayStatus.${status}.message`)}
+      </AppText>
+    </ActionRow>
   );
 };
 

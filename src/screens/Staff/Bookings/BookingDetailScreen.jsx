@@ -38,7 +38,7 @@ const GuestList = ({ guests }) => {
           key={stayId}
           leading={<Avatar name={displayName} />}
           title={displayName}
-          trailing={<CheckInStatusBadge status={checkInStatus} />}
+          badge={<CheckInStatusBadge status={checkInStatus} />}
           onPress={() =>
             navigation.navigate(routeNames.guestDetail, { stayId })
           }

@@ -54,7 +54,7 @@ const BookingRow = ({ booking, isArrivingToday = false }) => {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={joinDetails(details)}
-      trailing={<ProgressBadge booking={booking} />}
+      badge={<ProgressBadge booking={booking} />}
       onPress={() =>
         navigation.navigate(routeNames.bookingDetail, { bookingId: booking.id })
       }

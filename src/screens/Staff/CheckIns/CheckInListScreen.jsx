@@ -25,7 +25,7 @@ const CheckInRow = ({ checkIn, onPress }) => {
   const nowMs = useCurrentTime();
   const { fullName, arrivalTime, booking, pmsSync, updatedAt } = checkIn;
   const statusProps = pmsSync
-    ? { trailing: <PmsSyncBadge status={pmsSync} /> }
+    ? { badge: <PmsSyncBadge status={pmsSync} /> }
     : { value: formatTimeAgo(updatedAt, nowMs) };
 
   return (
