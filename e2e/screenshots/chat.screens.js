@@ -1,6 +1,13 @@
 import fs from "node:fs";
 import path from "node:path";
+import { createActivity } from "../../server/test/factories/activities.js";
 import { createHostel } from "../../server/test/factories/hostels.js";
+import {
+  createCommunityGuest,
+  createMessage,
+  reportMessage,
+} from "../../server/test/factories/messages.js";
+import { createRequest } from "../../server/test/factories/requests.js";
 import { createGuest } from "../../server/test/factories/stays.js";
 import {
   attachPhoto,
@@ -23,6 +30,8 @@ const PHOTO_PATH = path.join(
   import.meta.dirname,
   "../../src/assets/images/source/default-hostel-cover.jpg",
 );
+const LONG_NAME =
+  "Maria de los Ángeles Fernández de Córdoba y Villavicencio Jr";
 
 test("guest inbox", async ({ demo, openApp, capture, t }) => {
   const page = await openApp(demo.guests.tom);
@@ -150,6 +159,8 @@ test("empty chat states", async ({ server, openApp, capture, t }) => {
   await capture(page, "empty-inbox-requests");
   await selectOption(page, t("inbox.chat"));
   await capture(page, "empty-inbox-chat");
+  await selectOption(page, t("inbox.notes"));
+  await capture(page, "empty-inbox-notes");
 
   await openTab(page, t("community.title"));
   await fillField(page, t("community.placeholder"), "Hi all");
@@ -160,10 +171,65 @@ test("empty chat states", async ({ server, openApp, capture, t }) => {
   await capture(page, "empty-activities");
   await pressButton(page, t("community.planFirst"));
   await capture(page, "community-new-activity");
+});
+
+test("empty staff lists", async ({ hostel, openApp, capture, t }) => {
+  const page = await openApp(hostel.manager);
+  await openTab(page, t("inbox.title"));
+  await capture(page, "empty-staff-inbox");
+  await selectOption(page, t("staffInbox.chats"));
+  await capture(page, "empty-staff-chats");
+
+  await openTab(page, t("community.title"));
+  await pressButton(page, t("reportList.title"));
+  await capture(page, "empty-reports");
+  await pressButton(page, t("mutedGuestList.title"));
+  await capture(page, "empty-muted-guests");
+});
+
+test("closed activity", async ({ hostel, openApp, capture, t }) => {
+  const guest = await createCommunityGuest(hostel);
+  await createActivity(guest);
+  const page = await openApp(guest);
+  await openTab(page, t("community.title"));
+  await pressButton(page, /Sunset hike/);
+  await pressButton(page, t("chat.options"));
+  await pressSheetButton(page, t("activity.cancel"));
+  await capture(page, "community-activity-cancel");
+  await pressSheetButton(page, t("activity.cancel"));
+  await getText(page, t("activity.closedNotice.cancelled")).waitFor();
+  await capture(page, "community-activity-cancelled");
+});
+
+test("a 60-character name", async ({ hostel, openApp, capture, t }) => {
+  const author = await createCommunityGuest(hostel, { displayName: LONG_NAME });
+  const reader = await createCommunityGuest(hostel);
+  await createRequest(author);
+  await createMessage(author, author.stay.staffThreadId);
+  await createActivity(author, {
+    title: "Sunrise hike to the old lighthouse, then breakfast at the port",
+    meetingPoint: "The bus stop opposite the bakery on the main square",
+  });
+  const message = await createMessage(author, hostel.id, "Who is in?");
+  await reportMessage(reader, message.id);
+
+  const page = await openApp(reader);
+  await openTab(page, t("community.title"));
+  await getButton(page, t("activity.join")).waitFor();
+  await capture(page, "long-name-chat");
+  await pressButton(page, /Sunrise hike/);
+  await capture(page, "long-name-activity");
 
   const staffPage = await openApp(hostel.manager);
   await openTab(staffPage, t("inbox.title"));
-  await capture(staffPage, "empty-staff-inbox");
+  await capture(staffPage, "long-name-requests");
+  await selectOption(staffPage, t("staffInbox.chats"));
+  await pressButton(staffPage, new RegExp(LONG_NAME));
+  await capture(staffPage, "long-name-staff-chat");
+  await pressButton(staffPage, t("common.back"));
+  await openTab(staffPage, t("community.title"));
+  await pressButton(staffPage, t("reportList.title"));
+  await capture(staffPage, "long-name-report");
 });
 
 test("chat loading and error", async ({ server, openApp, capture, t }) => {

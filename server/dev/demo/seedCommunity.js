@@ -3,7 +3,11 @@ import {
   createActivity,
   joinActivity,
 } from "../../test/factories/activities.js";
-import { createMessage, reportMessage } from "../../test/factories/messages.js";
+import {
+  createMessage,
+  markRead,
+  reportMessage,
+} from "../../test/factories/messages.js";
 import { getResponseBody } from "../../test/factories/users.js";
 
 /** Returns the next instant at which the hostel's clocks show `time`. */
@@ -99,7 +103,14 @@ export async function seedCommunity(demo) {
     hike.id,
   );
   await postChatMessage(18, priya, "I can bring a speaker", hike.id);
-  await postChatMessage(10, tom, "Went yesterday, the view is unreal");
+  const lastReadMessage = await postChatMessage(
+    10,
+    tom,
+    "Went yesterday, the view is unreal",
+  );
+  for (const user of [hostel.manager, staff, ...Object.values(guests)]) {
+    await markRead(user, lastReadMessage);
+  }
   await postChatMessage(
     5,
     mateus,

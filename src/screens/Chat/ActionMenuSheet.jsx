@@ -1,17 +1,14 @@
 import { useState } from "react";
-import { ActivityIndicator } from "react-native";
 import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Column from "@components/Column";
-import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
 import RowGroup from "@components/RowGroup";
 import Sheet from "@components/sheets/Sheet";
-import { useAsyncAction } from "@hooks/useAsyncAction";
-import { useTheme } from "@hooks/useTheme";
 import { getErrorMessage } from "@utils/errorMessages";
 import { showSuccessToast } from "@utils/toasts";
+import ActionMenuItem from "./ActionMenuItem";
 
 /**
  * @typedef {object} ActionMenu
@@ -23,35 +20,12 @@ import { showSuccessToast } from "@utils/toasts";
  * @property {string} title
  * @property {object} [icon]
  * @property {boolean} [isDestructive]
+ * @property {boolean} [isAvailableOffline] Any other action is disabled without a connection.
  * @property {() => unknown} [run] The sheet closes when it resolves, and shows the error when it rejects.
  * @property {string} [successText]
  * @property {{ title: string, message: string }} [confirmation] Asked before `run`. Implies `isDestructive`.
  * @property {ActionMenu} [submenu]
  */
-
-const ActionRow = ({
-  action: { title, icon, isDestructive, confirmation },
-  onPress,
-  onError,
-}) => {
-  const { colors } = useTheme();
-  const { runAction, isPending } = useAsyncAction(onPress, onError);
-
-  return (
-    <ListRow
-      title={title}
-      icon={icon}
-      color={isDestructive || confirmation ? "error" : "text"}
-      trailing={
-        isPending && (
-          <ActivityIndicator aria-hidden color={colors.textSecondary} />
-        )
-      }
-      aria-busy={isPending}
-      onPress={runAction}
-    />
-  );
-};
 
 /** A submenu or confirmation replaces the sheet's content, because iOS cannot open a modal while another closes. */
 const ActionMenuSheet = ({ menu, onClose }) => {
@@ -103,7 +77,7 @@ const ActionMenuSheet = ({ menu, onClose }) => {
       ) : (
         <RowGroup>
           {actions.map((action) => (
-            <ActionRow
+            <ActionMenuItem
               key={action.title}
               action={action}
               onPress={() => selectAction(action)}

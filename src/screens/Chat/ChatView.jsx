@@ -33,6 +33,8 @@ const ChatView = ({
   const historyQuery = useGetThreadHistoryQuery({ threadId });
   const history = getVisibleData(historyQuery);
   const rows = useMessageRows(threadId, history);
+  const postRestriction = history?.postRestriction;
+  const hasLoadFailed = !history && historyQuery.isError;
 
   useSuppressThreadNotifications(threadId);
   useMarkThreadRead(threadId, history?.latestSequence);
@@ -65,9 +67,8 @@ const ChatView = ({
           </QueryContent>
         </ScreenScrollView>
       )}
-      {history?.postRestriction ? (
-        <ReadOnlyNotice postRestriction={history.postRestriction} />
-      ) : (
+      {postRestriction && <ReadOnlyNotice postRestriction={postRestriction} />}
+      {!postRestriction && !hasLoadFailed && (
         <MessageComposer
           threadId={threadId}
           placeholder={placeholder}

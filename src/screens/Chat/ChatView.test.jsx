@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildGuestAccount } from "../../../test/builders/account";
 import {
   buildMessage,
@@ -9,6 +9,9 @@ import { renderApp } from "../../../test/renderApp";
 
 const LIST_OPERATION = "GET /threads/stay-1/messages";
 const SEND_OPERATION = "POST /threads/stay-1/messages";
+const FAILING_SEND = {
+  [SEND_OPERATION]: createErrorResponse(500, { code: "INTERNAL_ERROR" }),
+};
 
 async function openChat(responses) {
   const app = await renderApp({
@@ -77,9 +80,7 @@ test("a second message shows at once and waits for the first one's response", as
 });
 
 test("a retry repeats the failed message's id", async () => {
-  const { user, fakeApiServer } = await openChat({
-    [SEND_OPERATION]: createErrorResponse(500, { code: "INTERNAL_ERROR" }),
-  });
+  const { user, fakeApiServer } = await openChat(FAILING_SEND);
   await sendText(user, "Hello");
 
   await user.press(await screen.findByRole("button", { name: "Try again" }));
@@ -89,6 +90,34 @@ test("a retry repeats the failed message's id", async () => {
   );
   const [firstAttempt, retry] = fakeApiServer.listRequests(SEND_OPERATION);
   expect(retry.body.id).toBe(firstAttempt.body.id);
+});
+
+test("a failed message has no retry once the thread is read-only", async () => {
+  const { user, fakeApiServer } = await openChat(FAILING_SEND);
+  await sendText(user, "Hello");
+  await screen.findByRole("button", { name: "Try again" });
+  fakeApiServer.responses[LIST_OPERATION] = buildMessagePage([], {
+    postRestriction: "STAY_NOT_ACTIVE",
+  });
+
+  fakeApiServer.io.emit("access:update");
+
+  await screen.findByText("This stay has ended, so the chat is read-only.");
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});
+
+test("a failed message's menu offers no enabled retry offline", async () => {
+  const { user, device } = await openChat(FAILING_SEND);
+  await sendText(user, "Hello");
+  await screen.findByText("Not sent");
+  act(() => device.connectivity.disconnectListener());
+
+  await user.press(screen.getByText("Hello"));
+
+  await screen.findByRole("button", { name: "Delete", disabled: false });
+  expect(
+    screen.queryByRole("button", { name: "Try again", disabled: false }),
+  ).toBeNull();
 });
 
 test("a gap in the socket's sequences is fetched", async () => {

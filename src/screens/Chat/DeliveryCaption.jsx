@@ -11,7 +11,7 @@ import { retryMessage } from "@redux/outboxThunks";
 import { formatLocalTime } from "@utils/dates";
 
 /** The line under the user's own message: a retry, "Sending", "Seen" or the time. */
-const DeliveryCaption = ({ message, readAt, showsTime }) => {
+const DeliveryCaption = ({ message, readAt, canRetry, showsTime }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { timezone } = useCurrentHostel();
@@ -22,13 +22,15 @@ const DeliveryCaption = ({ message, readAt, showsTime }) => {
         <View role="alert">
           <IconText icon={CircleAlert} text={t("chat.notSent")} color="error" />
         </View>
-        <Button
-          title={t("common.retry")}
-          variant="secondary"
-          isSmall
-          requiresConnection
-          onPress={() => dispatch(retryMessage(message))}
-        />
+        {canRetry && (
+          <Button
+            title={t("common.retry")}
+            variant="secondary"
+            isSmall
+            requiresConnection
+            onPress={() => dispatch(retryMessage(message))}
+          />
+        )}
       </Row>
     );
   }
@@ -48,6 +50,6 @@ const DeliveryCaption = ({ message, readAt, showsTime }) => {
   );
 };
 
-const styles = StyleSheet.create({ failure: { flexWrap: "wrap" } });
+const styles = StyleSheet.create({ failure: { flexWrap: "wrap", rowGap: 0 } });
 
 export default DeliveryCaption;

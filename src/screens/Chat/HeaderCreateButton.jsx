@@ -1,15 +1,13 @@
-import { useWindowDimensions } from "react-native";
 import Plus from "lucide-react-native/icons/plus";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
-
-const MIN_LABELLED_WIDTH = 360;
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 
 /** The create button beside a tab's title. It drops its label where the title would not fit. */
 const HeaderCreateButton = ({ title, isCompact = false, onPress }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
 
-  if (isCompact || width / fontScale < MIN_LABELLED_WIDTH) {
+  if (isCompact || isNarrowLayout) {
     return (
       <IconButton
         icon={Plus}

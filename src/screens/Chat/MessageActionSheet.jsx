@@ -12,7 +12,7 @@ import { getErrorMessage } from "@utils/errorMessages";
 import { useModerationActions } from "../Community/useModerationActions";
 import ActionMenuSheet from "./ActionMenuSheet";
 
-const MessageActionSheet = ({ message, isCommunity, onClose }) => {
+const MessageActionSheet = ({ message, canRetry, isCommunity, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { clipboard } = useDevice();
@@ -24,22 +24,22 @@ const MessageActionSheet = ({ message, isCommunity, onClose }) => {
   const copyAction = {
     title: t("common.copy"),
     icon: Copy,
+    isAvailableOffline: true,
     successText: t("common.copied"),
     run: () => clipboard.copyText(text),
   };
-  const failureActions = [
-    {
-      title: t("common.retry"),
-      icon: RotateCw,
-      run: () => dispatch(retryMessage(message)),
-    },
-    {
-      title: t("common.delete"),
-      icon: Trash,
-      isDestructive: true,
-      run: () => dispatch(outboxMessageRemoved(id)),
-    },
-  ];
+  const retryAction = {
+    title: t("common.retry"),
+    icon: RotateCw,
+    run: () => dispatch(retryMessage(message)),
+  };
+  const deleteAction = {
+    title: t("common.delete"),
+    icon: Trash,
+    isDestructive: true,
+    isAvailableOffline: true,
+    run: () => dispatch(outboxMessageRemoved(id)),
+  };
   const menu = {
     title: hasFailed
       ? t("chat.notSent")
@@ -47,7 +47,8 @@ const MessageActionSheet = ({ message, isCommunity, onClose }) => {
     message: hasFailed ? getErrorMessage({ code: errorCode }) : text,
     actions: [
       ...(text ? [copyAction] : []),
-      ...(hasFailed ? failureActions : []),
+      ...(canRetry ? [retryAction] : []),
+      ...(hasFailed ? [deleteAction] : []),
       ...(isCommunity && !deliveryStatus ? moderationActions : []),
     ],
   };

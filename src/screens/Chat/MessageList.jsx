@@ -1,5 +1,5 @@
-import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { useCallback, useMemo, useState } from "react";
+import { Keyboard, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 import { useDispatch } from "react-redux";
@@ -41,12 +41,20 @@ const MessageList = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const [selectedMessage, setSelectedMessage] = useState(null);
+  const [selectedMessageId, setSelectedMessageId] = useState(null);
   const olderPageLoad = useAsyncAction(() =>
     dispatch(loadOlderMessages(threadId)),
   );
   const canLoadOlder = !useIsOffline() && hasOlderMessages;
   const listItems = useMemo(() => rows.map(convertToListItem), [rows]);
+  const selectedRow = rows.find(
+    ({ message }) => message.id === selectedMessageId,
+  );
+
+  const selectMessage = useCallback(({ id }) => {
+    Keyboard.dismiss();
+    setSelectedMessageId(id);
+  }, []);
 
   const listStart = hasOlderMessages ? (
     <Button
@@ -71,7 +79,7 @@ const MessageList = ({
           <MessageRow
             {...currentMessage.row}
             isCommunity={isCommunity}
-            onSelect={setSelectedMessage}
+            onSelect={selectMessage}
           />
         )}
         renderInputToolbar={renderNothing}
@@ -99,11 +107,12 @@ const MessageList = ({
           onEndReachedThreshold: 0.5,
         }}
       />
-      {selectedMessage && (
+      {selectedRow && (
         <MessageActionSheet
-          message={selectedMessage}
+          message={selectedRow.message}
+          canRetry={selectedRow.canRetry}
           isCommunity={isCommunity}
-          onClose={() => setSelectedMessage(null)}
+          onClose={() => setSelectedMessageId(null)}
         />
       )}
     </>

@@ -21,10 +21,13 @@ const MessageRow = ({
   startsGroup,
   endsGroup,
   readAt,
+  canRetry,
   isCommunity,
   onSelect,
 }) => {
   const { timezone } = useCurrentHostel();
+  const isActivityCard =
+    Boolean(message.activityId) && message.status === "visible";
   const selectMessage = () => onSelect(message);
 
   return (
@@ -43,13 +46,14 @@ const MessageRow = ({
         gap="xs"
         style={[
           isOwn ? styles.own : styles.received,
+          isActivityCard && styles.activityCard,
           startsGroup ? styles.groupStart : styles.inGroup,
         ]}
       >
         {!isOwn && startsGroup && (
           <MessageByline message={message} isCommunity={isCommunity} />
         )}
-        {message.activityId && message.status === "visible" ? (
+        {isActivityCard ? (
           <ActivityMessageCard
             activityId={message.activityId}
             onLongPress={selectMessage}
@@ -66,6 +70,7 @@ const MessageRow = ({
           <DeliveryCaption
             message={message}
             readAt={readAt}
+            canRetry={canRetry}
             showsTime={endsGroup}
           />
         )}
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
     paddingLeft: AVATAR_SIZE + spacing.sm,
     paddingRight: "10%",
   },
+  activityCard: { paddingLeft: AVATAR_SIZE + spacing.sm, paddingRight: 0 },
   groupStart: { paddingTop: spacing.md },
   inGroup: { paddingTop: spacing.xs },
   avatar: { position: "absolute", bottom: 0, left: 0 },

@@ -59,6 +59,7 @@ export function buildMessageRows({
       separatorDate: startsDay ? dates[index] : null,
       startsGroup: startsDay || !isSameGroup(message, messages[index + 1]),
       endsGroup: !isSameGroup(messages[index - 1], message),
+      canRetry: message.deliveryStatus === "failed" && !history.postRestriction,
       readAt: message === lastReadMessage ? receipt.readAt : null,
     };
   });

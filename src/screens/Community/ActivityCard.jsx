@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { radii, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import Column from "@components/Column";
@@ -86,24 +87,25 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
           <CountBadge count={unreadCount} />
         </Row>
       </Touchable>
-      <Row gap="sm" style={styles.footer}>
-        <AvatarStack names={members.map(({ displayName }) => displayName)} />
-        <AppText
-          variant="small"
-          color="textSecondary"
-          style={styles.memberCount}
-        >
-          {t(isInChat ? "activity.memberCountShort" : "activity.memberCount", {
-            memberCount,
-            cap,
-          })}
-        </AppText>
-        <ActivityJoinButton
-          activity={activity}
-          isSmall
-          onMemberPress={pressProps.onPress}
-        />
-      </Row>
+      <ActionRow
+        action={
+          <ActivityJoinButton
+            activity={activity}
+            isSmall
+            onMemberPress={pressProps.onPress}
+          />
+        }
+      >
+        <Row gap="sm" style={styles.members}>
+          <AvatarStack names={members.map(({ displayName }) => displayName)} />
+          <AppText variant="small" color="textSecondary">
+            {t(
+              isInChat ? "activity.memberCountShort" : "activity.memberCount",
+              { memberCount, cap },
+            )}
+          </AppText>
+        </Row>
+      </ActionRow>
     </Card>
   );
 };
@@ -111,7 +113,8 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   chatCard: {
-    alignSelf: "stretch",
+    width: "100%",
+    maxWidth: 290,
     gap: spacing.xs,
     padding: spacing.md,
     paddingBottom: spacing.sm,
@@ -123,8 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.infoBackground,
   },
-  footer: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
-  memberCount: { flexGrow: 1, flexBasis: 52 },
+  members: { flexWrap: "wrap", rowGap: 0 },
 }));
 
 export default ActivityCard;

@@ -22,8 +22,8 @@ const ActivityChatScreen = ({ route }) => {
         <ChatContextBar
           icon={MapPin}
           text={joinDetails([
-            activity.meetingPoint,
             formatLocalDateTime(activity.startsAt, timezone),
+            activity.meetingPoint,
           ])}
         />
       )}

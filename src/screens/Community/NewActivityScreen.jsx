@@ -1,27 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { useCreateActivityMutation } from "@api";
-import DateField from "@components/form/DateField";
-import FieldRow from "@components/form/FieldRow";
 import FormScreen from "@components/form/FormScreen";
 import StepperField from "@components/form/StepperField";
 import TextField from "@components/form/TextField";
-import TimeField from "@components/form/TimeField";
 import Notice from "@components/Notice";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { useSheet } from "@hooks/useSheet";
-import {
-  addDays,
-  formatRelativeDate,
-  getInstant,
-  getLocalDate,
-} from "@utils/dates";
+import FutureDateTimeFields from "@screens/common/FutureDateTimeFields";
+import { getInstant, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import CommunityRulesSheet from "./CommunityRulesSheet";
 import { useMustAcceptRules } from "./useCommunityAccess";
 
 const MAX_TITLE_LENGTH = 80;
-const MAX_DAYS_AHEAD = 364;
 const DEFAULT_CAP = 6;
 
 const NewActivityScreen = ({ navigation, route }) => {
@@ -57,10 +49,6 @@ const NewActivityScreen = ({ navigation, route }) => {
     ? form.handleSubmit(rulesSheet.open)
     : form.submit;
 
-  const validateStartTime = (time, { date }) =>
-    Date.parse(getInstant({ date, time, timezone })) > Date.now() ||
-    t("errors.ACTIVITY_START_IN_PAST");
-
   return (
     <FormScreen
       form={{ ...form, submit }}
@@ -75,22 +63,12 @@ const NewActivityScreen = ({ navigation, route }) => {
         maxLength={MAX_TITLE_LENGTH}
         nextFieldName="time"
       />
-      <FieldRow>
-        <DateField
-          name="date"
-          label={t("newActivity.date")}
-          minDate={today}
-          maxDate={addDays(today, MAX_DAYS_AHEAD)}
-          formatValue={(date) => formatRelativeDate(date, timezone)}
-        />
-        <TimeField
-          name="time"
-          label={t("newActivity.time")}
-          isRequired
-          validate={validateStartTime}
-          nextFieldName="meetingPoint"
-        />
-      </FieldRow>
+      <FutureDateTimeFields
+        dateLabel={t("newActivity.date")}
+        timeLabel={t("newActivity.time")}
+        pastTimeMessage={t("errors.ACTIVITY_START_IN_PAST")}
+        nextFieldName="meetingPoint"
+      />
       <TextField
         name="meetingPoint"
         label={t("activity.meetingPoint")}

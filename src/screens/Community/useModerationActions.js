@@ -55,6 +55,7 @@ function useStaffActions({
   authorId,
   authorName: name,
   isFromStaff,
+  isAuthorMuted,
   activityId,
   status,
 }) {
@@ -103,7 +104,7 @@ function useStaffActions({
     : { visible: [hideAction], hidden: [restoreAction] };
   return [
     ...(actionsByStatus[status] ?? []),
-    ...(isFromStaff ? [] : [muteAction]),
+    ...(isFromStaff || isAuthorMuted ? [] : [muteAction]),
   ];
 }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import Navigation from "lucide-react-native/icons/navigation";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Column from "@components/Column";
 import MapThumbnail from "@components/map/MapThumbnail";
-import Row from "@components/Row";
 import { useExternalApps } from "@hooks/useExternalApps";
 import { getPosition } from "@utils/positions";
 import { useShowOnMap } from "../Local/useShowOnMap";
@@ -24,22 +24,23 @@ const HostelAddress = ({ hostel }) => {
         label={t("map.showOnMap")}
         onPress={() => showOnMap(hostel.id)}
       />
-      <Row>
-        <Column isFlexible>
-          <AppText variant="heading">{hostel.name}</AppText>
-          {hostel.address && (
-            <AppText variant="small" color="textSecondary" selectable>
-              {hostel.address}
-            </AppText>
-          )}
-        </Column>
-        <Button
-          title={t("map.directions")}
-          icon={Navigation}
-          isSmall
-          onPress={() => openDirections({ ...position, title: hostel.name })}
-        />
-      </Row>
+      <ActionRow
+        action={
+          <Button
+            title={t("map.directions")}
+            icon={Navigation}
+            isSmall
+            onPress={() => openDirections({ ...position, title: hostel.name })}
+          />
+        }
+      >
+        <AppText variant="heading">{hostel.name}</AppText>
+        {hostel.address && (
+          <AppText variant="small" color="textSecondary" selectable>
+            {hostel.address}
+          </AppText>
+        )}
+      </ActionRow>
     </Column>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
-import { radii } from "@assets/scales";
+import { radii, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Badge from "@components/Badge";
@@ -35,23 +36,25 @@ const GuestRequestCard = ({ request, nowMs }) => {
     >
       <Row style={styles.summary}>
         <IconTile icon={REQUEST_CATEGORY_ICONS[category]} />
-        <Column isFlexible>
-          <Row gap="sm" style={styles.summary}>
-            <AppText weight="medium" numberOfLines={2} style={styles.text}>
-              {text}
-            </AppText>
+        <ActionRow
+          style={styles.description}
+          action={
             <Badge
               tone={REQUEST_STATUS_TONES[status]}
               label={t(`request.status.${status}`)}
             />
-          </Row>
+          }
+        >
+          <AppText weight="medium" numberOfLines={2}>
+            {text}
+          </AppText>
           <AppText variant="small" color="textSecondary">
             {joinDetails([
               t(`request.categories.${category}`),
               formatTimeAgo(createdAt, nowMs),
             ])}
           </AppText>
-        </Column>
+        </ActionRow>
       </Row>
       {showsLastMessage && (
         <Row gap="sm" style={styles.lastMessage}>
@@ -71,7 +74,7 @@ const GuestRequestCard = ({ request, nowMs }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   summary: { alignItems: "flex-start" },
-  text: { flex: 1 },
+  description: { flex: 1, alignItems: "flex-start", gap: spacing.sm },
   lastMessage: {
     padding: 10,
     borderRadius: radii.input,

@@ -9,8 +9,9 @@ import ChipGroup from "@components/ChipGroup";
 import ScreenHeader from "@components/screen/ScreenHeader";
 import SegmentedControl from "@components/SegmentedControl";
 import { useHeroTopInset } from "@hooks/useHeroTopInset";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { useTheme } from "@hooks/useTheme";
-import { listTipCategoryOptions } from "../../common/tips/tipCategories";
+import { listTipCategoryOptions } from "../../common/Tips/tipCategories";
 
 /** Keeps the title and the status bar legible over street names. */
 const BackgroundGradient = ({ color }) => (
@@ -33,9 +34,10 @@ const LocalHeader = ({ view, category, onViewChange, onCategoryChange }) => {
   const { colors, colorScheme } = useTheme();
   const topInset = useHeroTopInset();
   const isFocused = useIsFocused();
+  const showsIcons = !useIsLargeText();
   const viewOptions = [
-    { value: "list", label: t("local.list"), icon: List },
-    { value: "map", label: t("local.map"), icon: MapIcon },
+    { value: "list", label: t("local.list"), icon: showsIcons && List },
+    { value: "map", label: t("local.map"), icon: showsIcons && MapIcon },
   ];
 
   return (

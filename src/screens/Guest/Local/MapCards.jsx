@@ -11,20 +11,22 @@ import ContentImage from "@components/ContentImage";
 import IconButton from "@components/IconButton";
 import Touchable from "@components/Touchable";
 import { useExternalApps } from "@hooks/useExternalApps";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { getPosition } from "@utils/positions";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
-import TipImage from "../../common/tips/TipImage";
+import TipImage from "../../common/Tips/TipImage";
 import { formatTipDistance } from "./tipDistances";
 
 const DestinationCard = ({ image, title, detailLines, position, onPress }) => {
   const { t } = useTranslation();
   const { openDirections } = useExternalApps();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.summary}>
-        {image}
+        {!isNarrowLayout && image}
         <Column gap="xs" isFlexible>
           <AppText variant="heading" numberOfLines={2}>
             {title}

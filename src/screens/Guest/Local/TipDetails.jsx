@@ -16,7 +16,7 @@ import Row from "@components/Row";
 import RowGroup from "@components/RowGroup";
 import { useLocationAccess } from "@hooks/useLocationAccess";
 import routeNames from "@utils/routeNames";
-import { TIP_CATEGORY_ICONS } from "../../common/tips/tipCategories";
+import { TIP_CATEGORY_ICONS } from "../../common/Tips/tipCategories";
 import { formatTipDistance } from "./tipDistances";
 import { useShowOnMap } from "./useShowOnMap";
 

@@ -4,7 +4,7 @@ import ImageGradient from "@components/ImageGradient";
 import BackButton from "@components/screen/BackButton";
 import { useHeroTopInset } from "@hooks/useHeroTopInset";
 import { createThemedStyles } from "@hooks/useTheme";
-import TipImage from "../../common/tips/TipImage";
+import TipImage from "../../common/Tips/TipImage";
 
 const HEIGHT = 210;
 

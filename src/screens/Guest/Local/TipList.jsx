@@ -5,7 +5,7 @@ import IconText from "@components/IconText";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import routeNames from "@utils/routeNames";
-import TipRow, { TipListSkeleton } from "../../common/tips/TipRow";
+import TipRow, { TipListSkeleton } from "../../common/Tips/TipRow";
 import { formatTipDistance } from "./tipDistances";
 
 const TipList = ({ query, tips, locationStatus, onShowAll }) => {

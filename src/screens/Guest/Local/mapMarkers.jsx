@@ -9,7 +9,7 @@ import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { createThemedStyles } from "@hooks/useTheme";
 import { getPosition } from "@utils/positions";
-import { TIP_CATEGORY_ICONS } from "../../common/tips/tipCategories";
+import { TIP_CATEGORY_ICONS } from "../../common/Tips/tipCategories";
 
 const HostelPin = ({ onPress }) => {
   const { t } = useTranslation();

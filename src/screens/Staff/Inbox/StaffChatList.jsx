@@ -6,7 +6,6 @@ import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Column from "@components/Column";
-import CountBadge from "@components/CountBadge";
 import Row from "@components/Row";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
@@ -18,6 +17,7 @@ import MessagePreviewText from "@screens/common/Inbox/MessagePreviewText";
 import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
+import InboxRowHeader from "./InboxRowHeader";
 
 /** @param {{ chat: import("@api/generated/schema").StaffChat }} props */
 const StaffChatRow = ({
@@ -29,21 +29,20 @@ const StaffChatRow = ({
     <Row style={styles.row}>
       <Avatar name={guestName} />
       <Column isFlexible>
-        <AppText weight={unreadCount > 0 ? "bold" : "medium"} numberOfLines={1}>
-          {joinDetails([guestName, room])}
-        </AppText>
+        <InboxRowHeader
+          title={joinDetails([guestName, room])}
+          unreadCount={unreadCount}
+        >
+          <AppText variant="caption" color="textSecondary">
+            {formatTimeAgo(lastMessageAt, nowMs)}
+          </AppText>
+        </InboxRowHeader>
         {lastMessage && (
           <MessagePreviewText
             message={lastMessage}
             color={unreadCount > 0 ? "text" : "textSecondary"}
           />
         )}
-      </Column>
-      <Column gap="xs" align="flex-end">
-        <AppText variant="caption" color="textSecondary">
-          {formatTimeAgo(lastMessageAt, nowMs)}
-        </AppText>
-        <CountBadge count={unreadCount} />
       </Column>
     </Row>
   </Touchable>
@@ -84,6 +83,8 @@ const StaffChatList = () => {
   );
 };
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start", paddingVertical: spacing.md },
+});
 
 export default StaffChatList;

@@ -6,7 +6,7 @@ import {
   useReleaseRequestMutation,
   useResolveRequestMutation,
 } from "@api";
-import { sizes } from "@assets/scales";
+import { sizes, spacing } from "@assets/scales";
 import Button from "@components/Button";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     flexWrap: "wrap",
-    rowGap: 0,
+    rowGap: spacing.xs,
   },
 });
 

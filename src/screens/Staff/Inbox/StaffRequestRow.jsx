@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import { sizes, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Column from "@components/Column";
-import CountBadge from "@components/CountBadge";
 import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import MessagePreviewText from "@screens/common/Inbox/MessagePreviewText";
@@ -13,6 +13,7 @@ import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import ClaimRequestButton from "./ClaimRequestButton";
+import InboxRowHeader from "./InboxRowHeader";
 import RequestOwnerBadge from "./RequestOwnerBadge";
 import WaitingTime from "./WaitingTime";
 
@@ -44,15 +45,7 @@ const StaffRequestRow = ({ request, nowMs }) => {
         <Avatar name={guestName} />
         <Column isFlexible>
           <Touchable onPress={openRequest} style={styles.summary}>
-            <Row gap="sm">
-              <AppText
-                weight="medium"
-                numberOfLines={1}
-                style={styles.flexible}
-              >
-                {guestName}
-              </AppText>
-              <CountBadge count={unreadCount} />
+            <InboxRowHeader title={guestName} unreadCount={unreadCount}>
               {isOpen ? (
                 <WaitingTime openedAt={openedAt} nowMs={nowMs} />
               ) : (
@@ -60,7 +53,7 @@ const StaffRequestRow = ({ request, nowMs }) => {
                   {formatTimeAgo(lastMessageAt ?? openedAt, nowMs)}
                 </AppText>
               )}
-            </Row>
+            </InboxRowHeader>
             <AppText variant="small" numberOfLines={2}>
               {text}
             </AppText>
@@ -72,20 +65,20 @@ const StaffRequestRow = ({ request, nowMs }) => {
               />
             )}
           </Touchable>
-          <Row gap="sm" style={styles.footer}>
-            <AppText
-              variant="small"
-              color="textSecondary"
-              style={styles.flexible}
-            >
+          <ActionRow
+            style={styles.footer}
+            action={
+              isOpen ? (
+                <ClaimRequestButton request={request} />
+              ) : (
+                <RequestOwnerBadge request={request} />
+              )
+            }
+          >
+            <AppText variant="small" color="textSecondary">
               {joinDetails([t(`request.categories.${category}`), room])}
             </AppText>
-            {isOpen ? (
-              <ClaimRequestButton request={request} />
-            ) : (
-              <RequestOwnerBadge request={request} />
-            )}
-          </Row>
+          </ActionRow>
         </Column>
       </Row>
     </Touchable>
@@ -93,10 +86,13 @@ const StaffRequestRow = ({ request, nowMs }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  row: {
+    alignItems: "flex-start",
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   summary: { gap: 2 },
   footer: { minHeight: sizes.smallButton },
-  flexible: { flex: 1 },
 });
 
 export default StaffRequestRow;

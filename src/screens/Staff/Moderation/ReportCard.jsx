@@ -23,7 +23,7 @@ const ReportCard = ({ report }) => {
   const { t } = useTranslation();
   const { message, activity, reason, reporterName, isAuthorMuted, createdAt } =
     report;
-  const actions = useModerationActions(message);
+  const actions = useModerationActions({ ...message, isAuthorMuted });
   const reportedText = activity
     ? joinDetails([activity.title, activity.meetingPoint])
     : message.text;

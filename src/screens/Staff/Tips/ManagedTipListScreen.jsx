@@ -8,8 +8,8 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { getPosition } from "@utils/positions";
 import routeNames from "@utils/routeNames";
-import TipRow, { TipListSkeleton } from "../../common/tips/TipRow";
-import { useTipsQuery } from "../../common/tips/useTipsQuery";
+import TipRow, { TipListSkeleton } from "../../common/Tips/TipRow";
+import { useTipsQuery } from "../../common/Tips/useTipsQuery";
 
 const ManagedTipListScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { getPosition } from "@utils/positions";
 import { showSuccessToast } from "@utils/toasts";
 import ContentImageField from "../../common/ContentImageField";
 import PositionField from "../../common/PositionField";
-import { listTipCategoryOptions } from "../../common/tips/tipCategories";
+import { listTipCategoryOptions } from "../../common/Tips/tipCategories";
 import DeleteTipButton from "./DeleteTipButton";
 
 function getFormValues(tip) {

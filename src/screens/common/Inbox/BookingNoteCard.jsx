@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Card from "@components/Card";
@@ -17,18 +18,19 @@ const BookingNoteCard = ({ note: { text, authorName, createdAt }, badge }) => {
   return (
     <Card>
       <AppText selectable>{text}</AppText>
-      <Row gap="sm">
-        <Avatar name={name} size={28} />
-        <Column isFlexible>
-          <AppText variant="small" color="textSecondary">
-            {joinDetails([
-              getFirstName(name),
-              formatLocalDateTime(createdAt, timezone),
-            ])}
-          </AppText>
-        </Column>
-        {badge}
-      </Row>
+      <ActionRow action={badge}>
+        <Row gap="sm">
+          <Avatar name={name} size={28} />
+          <Column isFlexible>
+            <AppText variant="small" color="textSecondary">
+              {joinDetails([
+                getFirstName(name),
+                formatLocalDateTime(createdAt, timezone),
+              ])}
+            </AppText>
+          </Column>
+        </Row>
+      </ActionRow>
     </Card>
   );
 };
