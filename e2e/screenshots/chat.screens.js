@@ -225,6 +225,7 @@ test("a 60-character name", async ({ hostel, openApp, capture, t }) => {
   await capture(staffPage, "long-name-requests");
   await selectOption(staffPage, t("staffInbox.chats"));
   await pressButton(staffPage, new RegExp(LONG_NAME));
+  await getButton(staffPage, "Hello").waitFor();
   await capture(staffPage, "long-name-staff-chat");
   await pressButton(staffPage, t("common.back"));
   await openTab(staffPage, t("community.title"));

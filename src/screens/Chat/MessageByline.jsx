@@ -31,7 +31,7 @@ const MessageByline = ({
       {isFromStaff && isCommunity && (
         <Badge tone="info" label={t("roles.staff")} style={styles.badge} />
       )}
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.time}>
         · {formatLocalTime(createdAt, timezone)}
       </AppText>
     </Row>
@@ -41,6 +41,7 @@ const MessageByline = ({
 const styles = StyleSheet.create({
   byline: { maxWidth: "100%", paddingLeft: spacing.xs },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   badge: { paddingHorizontal: spacing.sm, paddingVertical: 1 },
 });
 

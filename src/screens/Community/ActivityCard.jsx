@@ -14,6 +14,7 @@ import IconTile from "@components/IconTile";
 import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { createThemedStyles } from "@hooks/useTheme";
 import { formatLocalDateTime, formatLocalTime } from "@utils/dates";
 import routeNames from "@utils/routeNames";
@@ -39,6 +40,7 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { timezone } = useCurrentHostel();
   const { id, title, startsAt, meetingPoint, members, memberCount, cap } =
     activity;
@@ -60,11 +62,8 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
     >
       <Touchable {...pressProps}>
         <Row>
-          {isInChat ? (
-            <IconTile icon={CalendarDays} />
-          ) : (
-            <TimeTile time={formatLocalTime(startsAt, timezone)} />
-          )}
+          {isInChat && !isNarrowLayout && <IconTile icon={CalendarDays} />}
+          {!isInChat && <TimeTile time={formatLocalTime(startsAt, timezone)} />}
           <Column isFlexible>
             <AppText
               variant={isInChat ? "body" : "heading"}

@@ -1,13 +1,15 @@
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Badge from "@components/Badge";
 import Button from "@components/Button";
-import IconTile from "@components/IconTile";
+import InfoRow from "@components/InfoRow";
 import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
 import RowGroup from "@components/RowGroup";
@@ -43,22 +45,29 @@ const ActivityOverview = ({ activity }) => {
 
   return (
     <>
-      <AppText variant="display" role="heading" aria-level={2}>
+      <AppText
+        variant="display"
+        role="heading"
+        aria-level={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </AppText>
       {!isActivityOpen(activity) && (
         <Notice tone="warning" message={t(`activity.closedNotice.${status}`)} />
       )}
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={CalendarDays} />}
+        <InfoRow
+          icon={CalendarDays}
           title={formatLocalDateTime(startsAt, timezone)}
           subtitle={t("activity.hostelTime")}
+          style={styles.infoRow}
         />
-        <ListRow
-          leading={<IconTile icon={MapPin} />}
+        <InfoRow
+          icon={MapPin}
           title={meetingPoint}
           subtitle={t("activity.meetingPoint")}
+          style={styles.infoRow}
         />
       </RowGroup>
       <SectionHeader title={t("activity.memberCount", { memberCount, cap })} />
@@ -136,5 +145,7 @@ const ActivityDetailScreen = ({ route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ infoRow: { paddingVertical: spacing.md } });
 
 export default ActivityDetailScreen;

@@ -7,10 +7,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useGetHostelQuery, useUpdateMeMutation } from "@api";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
-import Column from "@components/Column";
-import IconTile from "@components/IconTile";
+import InfoRow from "@components/InfoRow";
 import Notice from "@components/Notice";
-import Row from "@components/Row";
 import Sheet from "@components/sheets/Sheet";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { getErrorMessage } from "@utils/errorMessages";
@@ -39,17 +37,12 @@ const CommunityRulesSheet = ({ sheet, onAccepted }) => {
   return (
     <Sheet sheet={sheet} title={t("communityRules.title")}>
       {Object.entries(RULE_ICONS).map(([rule, icon]) => (
-        <Row key={rule}>
-          <IconTile icon={icon} />
-          <Column isFlexible>
-            <AppText weight="medium">
-              {t(`communityRules.${rule}.title`)}
-            </AppText>
-            <AppText variant="small" color="textSecondary">
-              {t(`communityRules.${rule}.message`)}
-            </AppText>
-          </Column>
-        </Row>
+        <InfoRow
+          key={rule}
+          icon={icon}
+          title={t(`communityRules.${rule}.title`)}
+          subtitle={t(`communityRules.${rule}.message`)}
+        />
       ))}
       <AppText variant="small" color="textSecondary" selectable>
         {email

@@ -111,7 +111,7 @@ const PositionField = ({ name, isRequired = false, ...frameProps }) => {
 
 const styles = StyleSheet.create({
   removeButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
-  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   button: { flexGrow: 1 },
 });
 

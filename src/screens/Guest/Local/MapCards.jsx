@@ -18,6 +18,9 @@ import { joinDetails } from "@utils/text";
 import TipImage from "../../common/Tips/TipImage";
 import { formatTipDistance } from "./tipDistances";
 
+// Larger text would make the card cover the selected pin.
+const MAX_FONT_SCALE = 1.4;
+
 const DestinationCard = ({ image, title, detailLines, position, onPress }) => {
   const { t } = useTranslation();
   const { openDirections } = useExternalApps();
@@ -28,7 +31,11 @@ const DestinationCard = ({ image, title, detailLines, position, onPress }) => {
       <Touchable onPress={onPress} style={styles.summary}>
         {!isNarrowLayout && image}
         <Column gap="xs" isFlexible>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
           {detailLines.filter(Boolean).map((line, index) => (
@@ -37,6 +44,7 @@ const DestinationCard = ({ image, title, detailLines, position, onPress }) => {
               variant="small"
               color="textSecondary"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {line}
             </AppText>

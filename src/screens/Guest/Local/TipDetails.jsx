@@ -9,7 +9,7 @@ import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Column from "@components/Column";
 import IconText from "@components/IconText";
-import IconTile from "@components/IconTile";
+import InfoRow from "@components/InfoRow";
 import ListRow from "@components/ListRow";
 import MapThumbnail from "@components/map/MapThumbnail";
 import Row from "@components/Row";
@@ -30,7 +30,7 @@ const TipDetails = ({ tip }) => {
   return (
     <Column gap="lg" style={styles.details}>
       <Column gap="sm">
-        <AppText variant="display" role="heading">
+        <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
           {tip.title}
         </AppText>
         <Row gap="sm" style={styles.summary}>
@@ -46,15 +46,11 @@ const TipDetails = ({ tip }) => {
       <AppText selectable>{tip.body}</AppText>
 
       {tip.openingNotes && (
-        <Row>
-          <IconTile icon={Clock} />
-          <Column isFlexible>
-            <AppText variant="small" color="textSecondary">
-              {t("tip.openingNotes")}
-            </AppText>
-            <AppText weight="medium">{tip.openingNotes}</AppText>
-          </Column>
-        </Row>
+        <InfoRow
+          icon={Clock}
+          title={tip.openingNotes}
+          subtitle={t("tip.openingNotes")}
+        />
       )}
 
       {tip.position && (

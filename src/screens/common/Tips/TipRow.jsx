@@ -7,6 +7,7 @@ import Column from "@components/Column";
 import Row from "@components/Row";
 import Skeleton from "@components/states/Skeleton";
 import Touchable from "@components/Touchable";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import TipImage from "./TipImage";
 
 const IMAGE_SIZE = 96;
@@ -29,10 +30,17 @@ export const TipListSkeleton = () => (
 /** `detail` is an element after the category, such as the distance. */
 const TipRow = ({ tip, detail, onPress }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <TipImage tip={tip} style={styles.image} />
+    <Touchable
+      onPress={onPress}
+      style={isLargeText ? styles.column : styles.row}
+    >
+      <TipImage
+        tip={tip}
+        style={isLargeText ? styles.wideImage : styles.image}
+      />
       <Column gap="xs" isFlexible>
         <AppText variant="heading" numberOfLines={2}>
           {tip.title}
@@ -57,6 +65,8 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     borderRadius: radii.card,
   },
+  column: { gap: spacing.sm, paddingBottom: spacing.md },
+  wideImage: { aspectRatio: 2.5, borderRadius: radii.card },
   details: {
     flexDirection: "row",
     flexWrap: "wrap",
