@@ -1,12 +1,18 @@
+import memoize from "lodash-es/memoize.js";
 import { DateTime } from "luxon";
 
 // A calendar date is a "YYYY-MM-DD" string. Such strings compare correctly with < and >.
 // Arithmetic runs in UTC, where every day has 24 hours.
 const parseCalendarDate = (date) => DateTime.fromISO(date, { zone: "utc" });
 
+// The Swedish date format is "YYYY-MM-DD".
+const getDateFormat = memoize(
+  (timeZone) => new Intl.DateTimeFormat("sv-SE", { timeZone }),
+);
+
 /** Returns the calendar date of `instant` in `timezone`. */
 export function getLocalDate(instant, timezone) {
-  return DateTime.fromJSDate(instant, { zone: timezone }).toISODate();
+  return getDateFormat(timezone).format(instant);
 }
 
 /** Returns the instant at which clocks in `timezone` show `date` and `time` ("HH:mm"). */

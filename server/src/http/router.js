@@ -1,4 +1,5 @@
 import { Router } from "express";
+import groupBy from "lodash-es/groupBy.js";
 import { createAuthentication } from "./authentication.js";
 import { BODY_FORMATS } from "./bodyParsers.js";
 import { assertResponseMatchesSchema, parseInput } from "./validation.js";
@@ -27,10 +28,10 @@ function createOperationHandler(context, operation) {
   return async (request, response) => {
     const input = await parseRequest(context, operation, request);
     const result = await operation.handle(context, {
-      ...input,
       caller: response.locals.caller,
       request,
       response,
+      ...input,
     });
 
     if (operation.responseMediaType) {
@@ -47,31 +48,41 @@ function createOperationHandler(context, operation) {
   };
 }
 
-/** Returns a router that serves `operations`. The session is checked before any request body is read. */
+/** The session is checked before any request body is read. */
+function listOperationMiddleware(context, operation) {
+  const setOperationId = (request, response, next) => {
+    response.locals.operationId = operation.operationId;
+    next();
+  };
+
+  const middleware = [setOperationId];
+  if (!operation.isPublic) {
+    middleware.push(createAuthentication(context));
+  }
+  if (operation.body) {
+    middleware.push(BODY_FORMATS[operation.bodyFormat].createParser(operation));
+  }
+  return middleware;
+}
+
+/** Returns the first segment of `path`, such as "/orders". */
+const getMountPath = ({ path }) => path.split("/", 2).join("/");
+
+/** Returns a router that serves `operations`. Express tries routes one by one, so each resource has a nested router. */
 export function createOperationRouter(context, operations) {
   const router = Router();
-  const authenticate = createAuthentication(context);
+  const operationsByMountPath = groupBy(operations, getMountPath);
 
-  for (const operation of operations) {
-    const setOperationId = (request, response, next) => {
-      response.locals.operationId = operation.operationId;
-      next();
-    };
-
-    const middleware = [setOperationId];
-    if (!operation.isPublic) {
-      middleware.push(authenticate);
-    }
-    if (operation.body) {
-      middleware.push(
-        BODY_FORMATS[operation.bodyFormat].createParser(operation),
+  for (const mountPath of Object.keys(operationsByMountPath)) {
+    const resourceRouter = Router();
+    for (const operation of operationsByMountPath[mountPath]) {
+      resourceRouter[operation.method](
+        operation.path.slice(mountPath.length) || "/",
+        listOperationMiddleware(context, operation),
+        createOperationHandler(context, operation),
       );
     }
-    router[operation.method](
-      operation.path,
-      middleware,
-      createOperationHandler(context, operation),
-    );
+    router.use(mountPath, resourceRouter);
   }
   return router;
 }

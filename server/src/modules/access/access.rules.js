@@ -1,3 +1,4 @@
+import memoize from "lodash-es/memoize.js";
 import { addDays, getInstant } from "../../calendar.js";
 import { ForbiddenError, NotFoundError } from "../../http/errors.js";
 
@@ -24,10 +25,15 @@ import { ForbiddenError, NotFoundError } from "../../http/errors.js";
  * @property {"active" | "ended" | "cancelled"} accessStatus
  */
 
-/** Access lasts through the day after departure, so it ends at the start of the second day. */
-export function getAccessEndsAt({ departure, timezone }) {
-  return getInstant({ date: addDays(departure, 2), timezone });
-}
+/**
+ * Access lasts through the day after departure, so it ends at the start of the second day.
+ * Memoized, because every request runs this time zone conversion. Callers must not mutate the Date.
+ */
+export const getAccessEndsAt = memoize(
+  ({ departure, timezone }) =>
+    getInstant({ date: addDays(departure, 2), timezone }),
+  ({ departure, timezone }) => `${departure} ${timezone}`,
+);
 
 export function getAccessStatus({ bookingStatus, accessEndsAt, now }) {
   if (bookingStatus === "cancelled") {

@@ -87,14 +87,14 @@ export async function loadCapacity({ clock }, tx, { offerId, ...scope }) {
 function serializeOffer(row, { stay, today }) {
   const { reservedQuantities, ...offer } = row;
   if (!stay || today > stay.departure) {
-    return { ...offer, firstServiceDate: null, nextAvailability: null };
+    return { firstServiceDate: null, nextAvailability: null, ...offer };
   }
 
   const dateRange = getServiceDateRange({ kind: offer.kind, stay, today });
   return {
-    ...offer,
     firstServiceDate: dateRange.firstDate,
     nextAvailability: findNextAvailability(row, dateRange),
+    ...offer,
   };
 }
 

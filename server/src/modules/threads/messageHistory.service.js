@@ -22,9 +22,12 @@ const lastSequence = selectLastSequence(
   placeholder("visibleUntil"),
 );
 
+// The response needs ISO 8601 text, so selecting it saves parsing and serializing a Date per row.
+const createdAt = sql`to_char(${messages.createdAt} at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 function selectVisibleMessages(db, condition) {
   return db
-    .select({ ...messageFields, authorName: users.displayName })
+    .select({ ...messageFields, createdAt, authorName: users.displayName })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
     .where(
@@ -88,7 +91,7 @@ export async function listMessages(
     threadId,
   });
   const { latestSequence } = thread;
-  const values = { ...access, threadId, latestSequence, rowLimit: limit + 1 };
+  const values = { threadId, latestSequence, rowLimit: limit + 1, ...access };
 
   const listsChanges = afterSequence !== undefined;
   const rows = listsChanges

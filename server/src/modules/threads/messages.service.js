@@ -109,18 +109,18 @@ export async function appendMessage(
   const identifiers = { id, threadId, authorId: caller.userId };
 
   const [insertedRow] = await insertMessage(tx, {
-    ...identifiers,
     isFromStaff: access.isStaff,
     text,
     activityId,
     now,
     rateWindowStart: new Date(now - MESSAGES_PER_USER.windowSeconds * 1000),
+    ...identifiers,
   });
   const row = insertedRow ?? (await getRepeatedMessage(tx, identifiers));
 
   return {
     message: redactMessage(
-      { ...row, authorName: caller.user.displayName },
+      { authorName: caller.user.displayName, ...row },
       access,
     ),
     isRepeat: !insertedRow,

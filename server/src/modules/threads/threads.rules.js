@@ -65,11 +65,11 @@ function findCommunityStay(caller, hostelId) {
 
 function findHostelThreadAccess({ caller, thread }) {
   const access = {
-    ...UNBOUNDED_WINDOW,
     isStaff: Boolean(findMembership(caller, thread.hostelId)),
     readerId: caller.userId,
     blockedUserIds: thread.blockedUserIds,
     postRestriction: null,
+    ...UNBOUNDED_WINDOW,
   };
   if (access.isStaff) {
     return access;
