@@ -5,7 +5,7 @@ import { pmsConnections, pmsSyncItems } from "../../db/schema/pms.js";
 import { runAfterCommit, runTransaction } from "../../db/transaction.js";
 import { NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
-import { enqueueJob } from "../../jobs/jobQueue.js";
+import { enqueueJob, LOW_PRIORITY } from "../../jobs/jobQueue.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
 import { assertStaffAccess } from "../access/access.rules.js";
 
@@ -46,6 +46,8 @@ export function scheduleDelivery(context, tx, { itemId, runAt }) {
     payload: { itemId },
     runAt,
     key: itemId,
+    // The backlog of a PMS that times out must not delay alerts, refunds and emails.
+    priority: LOW_PRIORITY,
   });
 }
 
