@@ -2,6 +2,8 @@ import { once } from "node:events";
 import express from "express";
 import { Server } from "socket.io";
 
+const UUID_PATTERN = /[0-9a-f-]{36}/g;
+
 /** A `responses` value that answers with `status` and an error body. */
 export const createErrorResponse = (status, body) => (request, response) => {
   response.status(status);
@@ -11,9 +13,12 @@ export const createErrorResponse = (status, body) => (request, response) => {
 /**
  * Starts an API with in-memory data and no rules. It records each request in `requests`.
  * @param {object} responses Maps "METHOD /path" to a JSON body, or to `(request, response) => body`.
- *   A test may change it while the app runs. Any other call answers 404.
+ *   ":id" in a path matches any UUID. A test may change it while the app runs. Any other call answers 404.
  */
-export async function startFakeApiServer(responses) {
+export async function startFakeApiServer(
+  responses,
+  { isResponding = true } = {},
+) {
   const requests = [];
   const notFoundResponse = createErrorResponse(404, {
     code: "ROUTE_NOT_FOUND",
@@ -28,7 +33,15 @@ export async function startFakeApiServer(responses) {
       body: request.body,
     });
 
-    const entry = responses[operation] ?? notFoundResponse;
+    if (!isResponding) {
+      request.socket.destroy();
+      return;
+    }
+
+    const entry =
+      responses[operation] ??
+      responses[operation.replace(UUID_PATTERN, ":id")] ??
+      notFoundResponse;
     response.json(
       typeof entry === "function" ? await entry(request, response) : entry,
     );

@@ -23,21 +23,27 @@ afterEach(stopApp);
  * @param {object} [options.account] Starts signed in, with this as the body of GET /me.
  * @param {object} [options.responses] See startFakeApiServer.
  * @param {object} [options.device] The device of an earlier call restarts the app on the same phone.
+ * @param {boolean} [options.isServerResponding] False drops every request's connection.
  */
 export async function renderApp({
   account,
   responses,
   device = createFakeDevice(),
+  hasCompletedOnboarding = true,
+  isServerResponding = true,
 } = {}) {
   await stopApp();
-  const fakeApiServer = await startFakeApiServer({
-    "GET /me": account,
-    ...responses,
-  });
+  const fakeApiServer = await startFakeApiServer(
+    {
+      "GET /me": account,
+      ...responses,
+    },
+    { isResponding: isServerResponding },
+  );
   runningApp = { device, fakeApiServer };
 
   await writePersistedState(device.storage, storageKeys.preferences, {
-    hasCompletedOnboarding: true,
+    hasCompletedOnboarding,
   });
   if (account) {
     await writePersistedState(device.secureStorage, storageKeys.session, {

@@ -19,7 +19,7 @@ import { notificationRoutes } from "./notificationRoutes";
  */
 
 // The order sets the order of the tabs. Without tabs, the first available route opens.
-const ROUTES = [
+export const ROUTES = [
   ...arrivalRoutes,
   ...accountRoutes,
   ...extrasRoutes,
