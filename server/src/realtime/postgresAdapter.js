@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
-import { createPool } from "../db/pool.js";
+import { createPublisher } from "./publisher.js";
 
 // NOTIFY rejects 8000 bytes, and the adapter's default threshold lets exactly that size through.
 const PAYLOAD_THRESHOLD_BYTES = 7900;
@@ -14,11 +14,7 @@ export async function attachPostgresAdapter(io, { config, logger }) {
   const logError = (error) =>
     logger.warn({ error }, "Socket adapter connection failed");
   const listenerEvents = new EventEmitter();
-  // A single publishing connection preserves the order of events.
-  const publisherPool = createPool(
-    { databaseUrl: config.databaseUrl, databasePoolSize: 1 },
-    logger,
-  );
+  const publisher = createPublisher({ config, logger });
 
   // The adapter never releases a closed LISTEN client, so that client must not come from a pool.
   async function connectListener() {
@@ -36,7 +32,7 @@ export async function attachPostgresAdapter(io, { config, logger }) {
   }
 
   const connections = {
-    query: (...args) => publisherPool.query(...args),
+    query: publisher.query,
     connect: connectListener,
   };
   io.adapter(
@@ -46,10 +42,5 @@ export async function attachPostgresAdapter(io, { config, logger }) {
     }),
   );
   await once(listenerEvents, "connect");
-
-  return async () => {
-    // `end` discards queued queries. This one completes after every event that was queued before it.
-    await publisherPool.query("select 1").catch(logError);
-    await publisherPool.end();
-  };
+  return publisher.close;
 }
