@@ -73,3 +73,6 @@ export const {
 
 export const selectPermissionStatus = (state) =>
   state.notifications.permissionStatus;
+
+export const selectIsPermissionMissing = (state) =>
+  ["undetermined", "denied"].includes(selectPermissionStatus(state));

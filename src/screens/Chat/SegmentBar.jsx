@@ -1,19 +1,14 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "@assets/scales";
-import Column from "@components/Column";
 import SegmentedControl from "@components/SegmentedControl";
-import NotificationsDeniedBanner from "../Notifications/NotificationsDeniedBanner";
 
 /** The top of the Inbox and Community tabs. Takes the props of SegmentedControl. */
 const SegmentBar = (controlProps) => (
-  <Column gap="sm" style={styles.bar}>
-    <NotificationsDeniedBanner />
-    <SegmentedControl {...controlProps} />
-  </Column>
+  <SegmentedControl style={styles.bar} {...controlProps} />
 );
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  bar: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });
 
 export default SegmentBar;

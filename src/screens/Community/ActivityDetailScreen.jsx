@@ -45,12 +45,7 @@ const ActivityOverview = ({ activity }) => {
 
   return (
     <>
-      <AppText
-        variant="display"
-        role="heading"
-        aria-level={2}
-        maxFontSizeMultiplier={1.4}
-      >
+      <AppText variant="display" role="heading" aria-level={2}>
         {title}
       </AppText>
       {!isActivityOpen(activity) && (
@@ -77,7 +72,7 @@ const ActivityOverview = ({ activity }) => {
             key={userId}
             leading={<Avatar name={displayName} size={36} />}
             title={displayName}
-            trailing={
+            badge={
               userId === creatorId && (
                 <Badge tone="info" label={t("activity.creator")} />
               )

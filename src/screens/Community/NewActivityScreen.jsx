@@ -74,6 +74,7 @@ const NewActivityScreen = ({ navigation, route }) => {
         label={t("activity.meetingPoint")}
         placeholder={t("newActivity.meetingPointPlaceholder")}
         isRequired
+        isWrapping
         maxLength={120}
       />
       <StepperField

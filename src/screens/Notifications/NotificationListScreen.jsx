@@ -13,6 +13,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useMode } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
+import { useIsOffline } from "@hooks/useIsOffline";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
 import NotificationRow from "./NotificationRow";
@@ -22,6 +23,7 @@ const ListHeader = () => {
   const { t } = useTranslation();
   const unreadCount =
     useCountUnreadNotificationsQuery().currentData?.unreadCount;
+  const isOffline = useIsOffline();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
 
   return (
@@ -30,7 +32,7 @@ const ListHeader = () => {
       {unreadCount > 0 && (
         <SectionHeader
           title={t("notificationList.unreadCount", { count: unreadCount })}
-          actionTitle={t("notificationList.markAllRead")}
+          actionTitle={isOffline ? null : t("notificationList.markAllRead")}
           onActionPress={() => markNotificationsRead({ body: {} }).unwrap()}
         />
       )}

@@ -27,6 +27,10 @@ const GradientBackground = () => {
   );
 };
 
+const PreviewText = (textProps) => (
+  <AppText variant="small" maxFontSizeMultiplier={1.4} {...textProps} />
+);
+
 /** Draws `notifications`, each `{ title, body, time }`, as on a lock screen. */
 const NotificationPreview = ({ notifications, style }) => {
   const styles = useStyles();
@@ -39,14 +43,12 @@ const NotificationPreview = ({ notifications, style }) => {
           <LogoMark size={sizes.smallButton} />
           <Column isFlexible>
             <Row gap="sm" style={styles.titleRow}>
-              <AppText variant="small" weight="bold" style={styles.title}>
+              <PreviewText weight="bold" style={styles.title}>
                 {title}
-              </AppText>
-              <AppText variant="small" color="textSecondary">
-                {time}
-              </AppText>
+              </PreviewText>
+              <PreviewText color="textSecondary">{time}</PreviewText>
             </Row>
-            <AppText variant="small">{body}</AppText>
+            <PreviewText>{body}</PreviewText>
           </Column>
         </Row>
       ))}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { useNavigation } from "@react-navigation/native";
 import { api } from "@api";
 import EmptyState from "@components/states/EmptyState";
@@ -6,6 +7,8 @@ import QueryList from "@components/states/QueryList";
 import { useActiveStay } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import { selectIsPermissionMissing } from "@redux/slices/notificationsSlice";
+import NotificationsDeniedBanner from "@screens/Notifications/NotificationsDeniedBanner";
 import routeNames from "@utils/routeNames";
 import GuestRequestCard from "./GuestRequestCard";
 
@@ -14,6 +17,7 @@ const GuestRequestList = () => {
   const navigation = useNavigation();
   const stay = useActiveStay();
   const nowMs = useCurrentTime();
+  const isPermissionMissing = useSelector(selectIsPermissionMissing);
   const requestsQuery = usePagedQuery(api.endpoints.listRequestsPages, {
     stayId: stay.id,
   });
@@ -27,6 +31,7 @@ const GuestRequestList = () => {
     <QueryList
       query={requestsQuery}
       separator="gap"
+      header={isPermissionMissing && <NotificationsDeniedBanner />}
       emptyState={
         <EmptyState
           image="emptyInbox"

@@ -30,7 +30,7 @@ const TipDetails = ({ tip }) => {
   return (
     <Column gap="lg" style={styles.details}>
       <Column gap="sm">
-        <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+        <AppText variant="display" role="heading">
           {tip.title}
         </AppText>
         <Row gap="sm" style={styles.summary}>

@@ -98,7 +98,7 @@ const CampaignEditorScreen = ({ navigation, route }) => {
           multiline
         />
         <CampaignAudienceField countQuery={countQuery} />
-        <CampaignTimingFields timezone={timezone} />
+        <CampaignTimingFields />
         <CampaignLinkField hostelId={hostelId} />
       </FormScreen>
       <ConfirmSheet

@@ -2,24 +2,17 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Column from "@components/Column";
 import ChoiceField from "@components/form/ChoiceField";
-import DateField from "@components/form/DateField";
-import FieldRow from "@components/form/FieldRow";
-import TimeField from "@components/form/TimeField";
-import { formatRelativeDate, getInstant, getLocalDate } from "@utils/dates";
+import FutureDateTimeFields from "@screens/common/FutureDateTimeFields";
 
 const TIMINGS = ["now", "scheduled"];
 
-const CampaignTimingFields = ({ timezone }) => {
+const CampaignTimingFields = () => {
   const { t } = useTranslation();
   const timing = useWatch({ name: "timing" });
   const timingOptions = TIMINGS.map((value) => ({
     value,
     label: t(`campaignEditor.timings.${value}`),
   }));
-
-  const validateFutureTime = (time, { date }) =>
-    Date.parse(getInstant({ date, time, timezone })) > Date.now() ||
-    t("errors.SEND_AT_IN_PAST");
 
   return (
     <Column gap="md">
@@ -30,21 +23,11 @@ const CampaignTimingFields = ({ timezone }) => {
         isSegmented
       />
       {timing === "scheduled" && (
-        <FieldRow>
-          <DateField
-            name="date"
-            label={t("campaignEditor.date")}
-            minDate={getLocalDate(timezone)}
-            formatValue={(date) => formatRelativeDate(date, timezone)}
-            isRequired
-          />
-          <TimeField
-            name="time"
-            label={t("campaignEditor.time")}
-            isRequired
-            validate={validateFutureTime}
-          />
-        </FieldRow>
+        <FutureDateTimeFields
+          dateLabel={t("campaignEditor.date")}
+          timeLabel={t("campaignEditor.time")}
+          pastTimeMessage={t("errors.SEND_AT_IN_PAST")}
+        />
       )}
     </Column>
   );

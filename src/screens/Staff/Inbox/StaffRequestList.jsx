@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { api } from "@api";
 import ChipGroup from "@components/ChipGroup";
 import EmptyState from "@components/states/EmptyState";
@@ -7,6 +8,8 @@ import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import { selectIsPermissionMissing } from "@redux/slices/notificationsSlice";
+import NotificationsDeniedBanner from "@screens/Notifications/NotificationsDeniedBanner";
 import StaffRequestRow from "./StaffRequestRow";
 
 const FILTERS = ["active", "unclaimed", "mine", "resolved"];
@@ -15,6 +18,7 @@ const StaffRequestList = ({ requestCounts = {} }) => {
   const { t } = useTranslation();
   const [filter, setFilter] = useState("active");
   const nowMs = useCurrentTime();
+  const isPermissionMissing = useSelector(selectIsPermissionMissing);
   const requestsQuery = usePagedQuery(api.endpoints.listStaffRequestsPages, {
     hostelId: useCurrentHostel().id,
     filter,
@@ -36,6 +40,7 @@ const StaffRequestList = ({ requestCounts = {} }) => {
       />
       <QueryList
         query={requestsQuery}
+        header={isPermissionMissing && <NotificationsDeniedBanner />}
         emptyState={
           <EmptyState
             image="allDone"

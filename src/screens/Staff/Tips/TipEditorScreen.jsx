@@ -93,6 +93,7 @@ const TipEditorScreen = ({ navigation, route }) => {
         label={t("tip.openingNotes")}
         hint={t("common.optional")}
         placeholder={t("tipEditor.openingNotesPlaceholder")}
+        isWrapping
         maxLength={200}
       />
       <PositionField
