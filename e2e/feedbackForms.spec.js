@@ -62,8 +62,25 @@ test("a manager deletes a form", async ({ hostel, openApp }) => {
   await pressButton(page, /^Mid-stay form/);
 
   await pressButton(page, "Delete form");
-  await pressSheetButton(page, "Delete form");
+  await pressSheetButton(page, "Delete");
 
   await expect(getButton(page, /^Check-out form/)).toBeVisible();
   await expect(getButton(page, /^Mid-stay form/)).toHaveCount(0);
+});
+
+test("a draft does not reactivate a form that was switched off later", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openFormList(openApp, hostel);
+  await pressButton(page, /^Mid-stay form/);
+  await fillField(page, "Question 1", "Breakfast");
+  await pressButton(page, "Back");
+  await page.getByRole("switch").first().click();
+  await page.getByRole("switch", { checked: false }).waitFor();
+
+  await pressButton(page, /^Mid-stay form/);
+
+  await expect(getField(page, "Question 1")).toHaveValue("Breakfast");
+  await expect(page.getByRole("switch")).not.toBeChecked();
 });

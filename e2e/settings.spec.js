@@ -38,6 +38,18 @@ test("completing a step advances the checklist", async ({
   await expect(getText(page, "Next: Bring in your bookings")).toBeVisible();
 });
 
+test("a skipped step is listed as skipped", async ({ hostel, openApp }) => {
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Manage");
+  await pressRow(page, "Get ready for guests");
+
+  await pressButton(page, "Skip: Complete your profile");
+
+  await expect(getButton(page, /^Complete your profile/)).toContainText(
+    "Skipped",
+  );
+});
+
 test("a new hostel name reaches a guest's open Home", async ({
   hostel,
   openApp,
@@ -97,6 +109,24 @@ test("discarding a restored draft shows the saved value", async ({
   await pressButton(page, "Discard");
 
   await expect(getField(page, "Wi-Fi network")).toHaveValue("");
+});
+
+test("saving keeps a field that a colleague changed meanwhile", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openApp(hostel.manager);
+  await openSetting(page, "Wi-Fi and house guide");
+  await fillField(page, "Wi-Fi network", "Seaside");
+
+  await hostel.manager.patch(`/hostels/${hostel.id}`, {
+    wifiPassword: "new-password",
+  });
+
+  expect(await saveHostel(page, hostel)).toMatchObject({
+    wifiName: "Seaside",
+    wifiPassword: "new-password",
+  });
 });
 
 test("a review link typed without its scheme is saved as HTTPS", async ({

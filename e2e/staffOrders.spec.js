@@ -7,6 +7,7 @@ import { createStaff } from "../server/test/factories/hostels.js";
 import { createGuest } from "../server/test/factories/stays.js";
 import { expect, test } from "./support/fixtures.js";
 import {
+  fillField,
   getButton,
   getText,
   openTab,
@@ -91,4 +92,22 @@ test("a deleted offer leaves a guest's open list", async ({
   await pressSheetButton(page, "Delete");
 
   await expect(getText(guestPage, "No extras yet")).toBeVisible();
+});
+
+test("renaming an offer keeps the price that a colleague set meanwhile", async ({
+  hostel,
+  openApp,
+}) => {
+  const offer = await createOffer(hostel, { title: "Pub crawl" });
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Manage");
+  await pressButton(page, /^Content/);
+  await pressButton(page, /^Offers/);
+  await pressButton(page, /^Pub crawl/);
+  await fillField(page, "Title", "Bar tour");
+  await hostel.manager.patch(`/offers/${offer.id}`, { priceMinor: 3500 });
+
+  await pressButton(page, "Save");
+
+  await expect(getButton(page, /^Bar tour/)).toContainText("$35");
 });

@@ -10,6 +10,7 @@ import {
   setOffline,
 } from "../support/phone.js";
 import { test } from "./fixtures.js";
+import { LONG_NAME } from "./longName.js";
 
 const EMAIL = "ana.lopez@example.com";
 
@@ -22,6 +23,19 @@ test("platform sign-in", async ({ server, openApp, capture, t }) => {
   await pressButton(page, t("signIn.providers.apple"));
   await getText(page, t("errors.SIGN_IN_PROVIDER_UNAVAILABLE")).waitFor();
   await capture(page, "account-sign-in-error");
+});
+
+test("long profile name", async ({ hostel, openApp, capture, t }) => {
+  const page = await openApp(
+    await createGuest(hostel, {
+      displayName: LONG_NAME,
+      email: "maximilian.wolfeschlegelsteinhausen@example.com",
+    }),
+  );
+  await pressButton(page, t("profile.title"));
+  await capture(page, "account-profile-long-name");
+  await pressButton(page, t("profile.editName"));
+  await capture(page, "account-name-sheet");
 });
 
 test("privacy and deletion", async ({ server, openApp, capture, t }) => {

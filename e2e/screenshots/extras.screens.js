@@ -1,8 +1,13 @@
 import {
+  createOffer,
+  createPaidOrder,
+} from "../../server/test/factories/extras.js";
+import {
   createGuest,
   setBookingStatus,
 } from "../../server/test/factories/stays.js";
 import { openOffer, submitCheckoutPage } from "../support/extrasSteps.js";
+import { pressRow } from "../support/manageSteps.js";
 import {
   fillField,
   getButton,
@@ -14,8 +19,7 @@ import {
   setOffline,
 } from "../support/phone.js";
 import { test } from "./fixtures.js";
-
-const pressRow = (page, title) => pressButton(page, new RegExp(`^${title}`));
+import { LONG_NAME } from "./longName.js";
 
 test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   const gateway = server.paymentGateway;
@@ -36,6 +40,8 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await getText(page, /36[.,]00/).waitFor();
   await capture(page, "extras-offer");
   await pressButton(page, t("common.continue"));
+  await getButton(page, /WELCOME10/).waitFor();
+  await capture(page, "extras-pay");
   await pressButton(page, /WELCOME10/);
   await fillField(page, t("dealPicker.code"), "SUMMER");
   await pressButton(page, t("dealPicker.apply"));
@@ -92,6 +98,55 @@ test("a hostel without extras", async ({ hostel, openApp, capture, t }) => {
   await capture(page, "extras-empty");
   await pressButton(page, t("orderList.title"));
   await capture(page, "extras-orders-empty");
+  await pressButton(page, t("common.back"));
+  await pressButton(page, t("dealList.title"));
+  await capture(page, "extras-deals-empty");
+});
+
+test("a sold-out offer with long names", async ({
+  server,
+  hostel,
+  openApp,
+  capture,
+  t,
+}) => {
+  const offer = await createOffer(hostel, {
+    title:
+      "Full-day catamaran trip to Isla de Flores with lunch and snorkelling",
+    priceMinor: 124_950,
+    dailyCapacity: 1,
+    kind: "late_checkout",
+  });
+  const guest = await createGuest(hostel, { displayName: LONG_NAME });
+  await createPaidOrder(server, {
+    guest,
+    offer,
+    serviceDate: guest.stay.booking.departure,
+  });
+
+  const page = await openApp(await createGuest(hostel));
+  await openTab(page, t("extras.title"));
+  await capture(page, "extras-list-sold-out");
+  await page.route(
+    "**/order-quote?*",
+    async (route) => {
+      await capture(page, "extras-offer-loading", { isLoading: true });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await pressButton(page, /catamaran/);
+  await getText(page, t("offer.soldOutMessage")).waitFor();
+  await capture(page, "extras-offer-sold-out");
+
+  const staffPage = await openApp(hostel.manager);
+  await openTab(staffPage, t("manage.title"));
+  await pressRow(staffPage, t("staffOrder.listTitle"));
+  await getText(staffPage, t("staffOrder.emptyTitle")).waitFor();
+  await capture(staffPage, "staff-orders-empty");
+  await selectOption(staffPage, t("staffOrder.orderCount", { count: 1 }));
+  await getText(staffPage, LONG_NAME).waitFor();
+  await capture(staffPage, "staff-orders-long-name");
 });
 
 test("staff orders", async ({ demo, openApp, capture, t }) => {

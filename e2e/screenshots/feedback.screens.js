@@ -1,9 +1,14 @@
 import { postDealGrant } from "../../server/test/factories/extras.js";
-import { listAlerts } from "../../server/test/factories/feedback.js";
+import {
+  createAlert,
+  createFeedback,
+  listAlerts,
+} from "../../server/test/factories/feedback.js";
 import {
   createMessage,
   markRead,
 } from "../../server/test/factories/messages.js";
+import { createGuest } from "../../server/test/factories/stays.js";
 import { getResponseBody } from "../../server/test/factories/users.js";
 import {
   fillField,
@@ -16,6 +21,7 @@ import {
   setOffline,
 } from "../support/phone.js";
 import { test } from "./fixtures.js";
+import { LONG_NAME } from "./longName.js";
 
 async function openManageRow(page, { t, name }) {
   await openTab(page, t("manage.title"));
@@ -49,6 +55,44 @@ test("happy guest", async ({ demo, openApp, capture, t }) => {
   await pressButton(page, t("feedback.submit"));
   await getButton(page, t("feedbackResult.share")).waitFor();
   await capture(page, "feedback-result-review");
+});
+
+test("neutral guest", async ({ hostel, openApp, capture, t }) => {
+  const page = await openApp(await createGuest(hostel));
+  await getText(page, t("feedback.open")).click();
+  await selectOption(page, t("feedback.scoreNames.3"));
+  await pressButton(page, t("feedback.submit"));
+  await getText(page, t("feedbackResult.yourRating")).waitFor();
+  await capture(page, "feedback-result-neutral");
+});
+
+test("form answered on another phone", async ({
+  hostel,
+  openApp,
+  capture,
+  t,
+}) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp(guest);
+  await getText(page, t("feedback.open")).click();
+  await setOffline(page, true);
+  await createFeedback(guest);
+  await setOffline(page, false);
+  await getText(page, t("feedback.unavailableTitle")).waitFor();
+  await capture(page, "feedback-unavailable");
+});
+
+test("long guest name", async ({ hostel, openApp, capture, t }) => {
+  await createAlert(
+    hostel,
+    await createGuest(hostel, { displayName: LONG_NAME }),
+  );
+  const page = await openApp(hostel.manager);
+  await getButton(page, t("alerts.claim")).waitFor();
+  await capture(page, "alert-dashboard-long-name");
+  await pressButton(page, t("alerts.claim"));
+  await getButton(page, t("alerts.resolveWithoutFollowUp")).waitFor();
+  await capture(page, "alert-guest-long-name");
 });
 
 test("recovery", async ({ demo, openApp, capture, t }) => {
@@ -136,15 +180,19 @@ test("form editor", async ({ hostel, openApp, capture, t }) => {
     t("feedbackForms.question", { position: 5 }),
     "How comfortable was your bed on the first night?",
   );
+  await capture(page, "feedback-editor-long-question");
   await pressButton(page, t("feedbackForms.preview"));
   await capture(page, "feedback-editor-preview");
   await pressButton(page, t("feedbackForms.closePreview"));
+  await pressButton(page, t("common.back"));
+  await getText(page, t("feedbackForms.names.mid_stay")).click();
+  await capture(page, "feedback-editor-draft");
   await pressButton(page, t("feedbackForms.delete"));
   await capture(page, "feedback-editor-delete");
-  await pressSheetButton(page, t("feedbackForms.delete"));
+  await pressSheetButton(page, t("common.delete"));
   await getText(page, t("feedbackForms.names.checkout")).click();
   await pressButton(page, t("feedbackForms.delete"));
-  await pressSheetButton(page, t("feedbackForms.delete"));
+  await pressSheetButton(page, t("common.delete"));
   await getText(page, t("feedbackForms.emptyTitle")).waitFor();
   await capture(page, "feedback-forms-empty");
 });
@@ -167,6 +215,9 @@ test("new hostel", async ({ hostel, openApp, capture, t }) => {
   const page = await openApp(hostel.manager);
   await openManageRow(page, { t, name: "insights" });
   await capture(page, "insights-empty");
+  await page.route("**/insights?*dayCount=90*", () => {});
+  await selectOption(page, t("insights.days", { dayCount: 90 }));
+  await capture(page, "insights-loading", { isLoading: true });
   await setOffline(page, true);
   await selectOption(page, t("insights.days", { dayCount: 7 }));
   await capture(page, "insights-offline");

@@ -21,7 +21,7 @@ test("first day", async ({ server, hostel, openApp, capture, t }) => {
     page,
     t("setup.skipStep", { step: t("setup.steps.profile.title") }),
   );
-  await getText(page, t("common.done")).waitFor();
+  await getText(page, t("setup.skipped")).waitFor();
   await capture(page, "manage-checklist");
 
   await pressButton(page, t("common.continue"));

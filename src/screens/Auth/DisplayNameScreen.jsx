@@ -9,6 +9,7 @@ const DisplayNameScreen = () => {
   const { t } = useTranslation();
   const [updateMe] = useUpdateMeMutation();
   const form = useApiForm({
+    draftKey: "displayName",
     defaultValues: { displayName: "" },
     onSubmit: (body) => updateMe({ body }).unwrap(),
   });

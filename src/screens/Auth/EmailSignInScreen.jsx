@@ -23,6 +23,7 @@ const EmailSignInScreen = ({ navigation }) => {
   const [sendSignInCode] = useSendSignInCodeMutation();
 
   const form = useApiForm({
+    draftKey: "signInEmail",
     defaultValues: { email: "" },
     async onSubmit(values) {
       const email = values.email.trim();

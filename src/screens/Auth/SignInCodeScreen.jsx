@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { useSendSignInCodeMutation, useVerifySignInCodeMutation } from "@api";
 import AppText from "@components/AppText";
@@ -57,7 +58,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
         }
         onComplete={form.submit}
       />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.actions}>
         {secondsUntilResend > 0 ? (
           <AppText color="textSecondary">
             {t("signInCode.resendIn", {
@@ -65,7 +66,11 @@ const SignInCodeScreen = ({ navigation, route }) => {
             })}
           </AppText>
         ) : (
-          <TextButton title={t("signInCode.resend")} onPress={resendCode} />
+          <TextButton
+            title={t("signInCode.resend")}
+            requiresConnection
+            onPress={resendCode}
+          />
         )}
         <TextButton
           title={t("signInCode.changeEmail")}
@@ -75,5 +80,9 @@ const SignInCodeScreen = ({ navigation, route }) => {
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: "wrap", rowGap: 0 },
+});
 
 export default SignInCodeScreen;

@@ -10,9 +10,8 @@ import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import SectionHeader from "@components/SectionHeader";
 import { useActiveStay, useCurrentHostel, useMode } from "@hooks/useAccount";
-import { useDevice } from "@hooks/useDevice";
+import { useExternalApps } from "@hooks/useExternalApps";
 import { useLegalLinks } from "@hooks/useLegalLinks";
-import { showErrorToast } from "@utils/toasts";
 
 const LEGAL_LINK_ICONS = { terms: FileText, privacyPolicy: ShieldCheck };
 
@@ -28,7 +27,7 @@ function useHostelProfile() {
 
 const PrivacyLinks = () => {
   const { t } = useTranslation();
-  const { links } = useDevice();
+  const { openUrl, openMailComposer } = useExternalApps();
   const legalLinks = useLegalLinks();
   const hostel = useHostelProfile();
   const hasContactEmail = Boolean(hostel?.contactEmail);
@@ -36,8 +35,6 @@ const PrivacyLinks = () => {
     return null;
   }
 
-  const openUrl = (url) =>
-    links.openUrl(url).catch(() => showErrorToast({ code: "NO_APP_FOR_LINK" }));
   const externalLinkIcon = (
     <Icon icon={ExternalLink} size={18} color="textSecondary" />
   );
@@ -52,7 +49,7 @@ const PrivacyLinks = () => {
             title={t("privacy.contact", { hostelName: hostel.name })}
             subtitle={hostel.contactEmail}
             trailing={externalLinkIcon}
-            onPress={() => openUrl(`mailto:${hostel.contactEmail}`)}
+            onPress={() => openMailComposer(hostel.contactEmail)}
           />
         )}
         {legalLinks.map(({ name, title, url }) => (

@@ -5,13 +5,14 @@ import BedDouble from "lucide-react-native/icons/bed-double";
 import Bell from "lucide-react-native/icons/bell";
 import Languages from "lucide-react-native/icons/languages";
 import LogOut from "lucide-react-native/icons/log-out";
+import Pencil from "lucide-react-native/icons/pencil";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Shield from "lucide-react-native/icons/shield";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
 import Trash from "lucide-react-native/icons/trash";
 import { useListStayDealsQuery } from "@api";
 import AppText from "@components/AppText";
-import Button from "@components/Button";
+import IconButton from "@components/IconButton";
 import ListRow from "@components/ListRow";
 import PersonHeader from "@components/PersonHeader";
 import RowGroup from "@components/RowGroup";
@@ -40,19 +41,21 @@ const ProfileScreen = ({ navigation }) => {
   ).length;
 
   return (
-    <Screen title={t("profile.title")}>
+    <Screen
+      title={t("profile.title")}
+      headerActions={
+        <IconButton
+          icon={Pencil}
+          label={t("profile.editName")}
+          onPress={nameSheet.open}
+        />
+      }
+    >
       <ScreenScrollView>
         <PersonHeader
           name={user.displayName}
           subtitle={user.email}
-          trailing={
-            <Button
-              title={t("common.edit")}
-              variant="secondary"
-              isSmall
-              onPress={nameSheet.open}
-            />
-          }
+          subtitleLineCount={1}
         />
         <ModeSwitcher />
         <RowGroup>

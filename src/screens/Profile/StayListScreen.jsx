@@ -38,11 +38,7 @@ const StayRow = ({ stay, isSelected, onPress }) => {
         stay.booking.reference,
         statusText,
       ])}
-      trailing={
-        isSelected ? (
-          <Badge tone="info" label={t("stayList.selected")} />
-        ) : undefined
-      }
+      badge={isSelected && <Badge tone="info" label={t("stayList.selected")} />}
       onPress={onPress}
     />
   );

@@ -4,18 +4,17 @@ import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 import Copy from "lucide-react-native/icons/copy";
 import { useListStayDealsQuery } from "@api";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Column from "@components/Column";
-import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import Skeleton from "@components/states/Skeleton";
-import { useDevice } from "@hooks/useDevice";
-import DealCard from "@screens/common/extras/DealCard";
+import { useCopyText } from "@hooks/useCopyText";
+import DealCard from "@screens/common/Extras/DealCard";
 import routeNames from "@utils/routeNames";
-import { showSuccessToast } from "@utils/toasts";
 import {
   useBrowseExtrasAction,
   useOrderableStay,
@@ -24,13 +23,8 @@ import {
 const DealAction = ({ deal }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const stay = useOrderableStay();
-
-  function copyCode() {
-    clipboard.copyText(deal.code);
-    showSuccessToast(t("common.copied"));
-  }
 
   function openOffers() {
     if (deal.offerId) {
@@ -47,7 +41,7 @@ const DealAction = ({ deal }) => {
         icon={Copy}
         variant="secondary"
         isSmall
-        onPress={copyCode}
+        onPress={() => copyText(deal.code)}
       />
     );
   }
@@ -61,17 +55,14 @@ const DealAction = ({ deal }) => {
 /** @param {{ deal: import("@api/generated/schema").StayDeal }} props */
 const StayDealCard = ({ deal }) => (
   <DealCard deal={deal}>
-    <Row>
-      <Column isFlexible>
-        <AppText variant="heading" selectable>
-          {deal.code}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {deal.hostelName}
-        </AppText>
-      </Column>
-      <DealAction deal={deal} />
-    </Row>
+    <ActionRow action={<DealAction deal={deal} />}>
+      <AppText variant="heading" selectable>
+        {deal.code}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {deal.hostelName}
+      </AppText>
+    </ActionRow>
   </DealCard>
 );
 

@@ -7,7 +7,7 @@ import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import { OFFER_KINDS } from "@screens/common/extras/offerText";
+import { OFFER_KINDS } from "@screens/common/Extras/offerText";
 import routeNames from "@utils/routeNames";
 import OfferCard from "./OfferCard";
 import OfferListSkeleton from "./OfferListSkeleton";

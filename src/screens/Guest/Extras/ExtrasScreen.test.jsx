@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { buildGuestAccount } from "../../../../test/builders/account";
 import {
   buildOffer,
+  buildOrder,
   buildOrderQuote,
   buildPage,
 } from "../../../../test/builders/extras";
@@ -54,5 +55,27 @@ test("an order that the server refuses shows the reason", async () => {
 
   expect(
     await screen.findByText(/There aren't enough places left/),
+  ).toBeOnTheScreen();
+});
+
+test("Continue reopens an order whose payment awaits confirmation", async () => {
+  const order = buildOrder({
+    latestPayment: {
+      id: "payment-1",
+      status: "pending",
+      submittedAt: "2030-03-14T15:00:00.000Z",
+    },
+  });
+  const { user } = await openOffer({
+    "GET /order-quote": buildOrderQuote(),
+    "GET /orders": buildPage([order]),
+    "GET /orders/order-1": order,
+  });
+  await screen.findByText("Pick a day");
+
+  await user.press(screen.getByRole("button", { name: "Continue" }));
+
+  expect(
+    await screen.findByRole("heading", { name: "Confirming your payment" }),
   ).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import Column from "@components/Column";
 import Icon from "@components/Icon";
 import SectionHeader from "@components/SectionHeader";
 import { useActiveStay } from "@hooks/useAccount";
-import DealCard from "@screens/common/extras/DealCard";
+import DealCard from "@screens/common/Extras/DealCard";
 import routeNames from "@utils/routeNames";
 import { useOrdersQuery } from "../Orders/orderQueries";
 import PendingOrderCard from "../Orders/PendingOrderCard";

@@ -2,17 +2,16 @@ import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import { radii, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Badge from "@components/Badge";
-import Column from "@components/Column";
-import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { useCurrentHostel } from "@hooks/useAccount";
-import OfferImage from "@screens/common/extras/OfferImage";
+import OfferImage from "@screens/common/Extras/OfferImage";
 import {
   formatAvailability,
   formatOfferPrice,
-} from "@screens/common/extras/offerText";
+} from "@screens/common/Extras/offerText";
 import routeNames from "@utils/routeNames";
 
 /** @param {{ offer: import("@api/generated/schema").OfferListItem }} props */
@@ -39,17 +38,21 @@ const OfferCard = ({ offer }) => {
           style={styles.badge}
         />
       </OfferImage>
-      <Row style={styles.details}>
-        <Column isFlexible>
-          <AppText variant="heading" numberOfLines={2}>
-            {offer.title}
+      <ActionRow
+        action={
+          <AppText variant="heading">
+            {formatOfferPrice(offer, currency)}
           </AppText>
-          <AppText variant="small" color="textSecondary">
-            {t(`offer.kinds.${offer.kind}`)}
-          </AppText>
-        </Column>
-        <AppText variant="heading">{formatOfferPrice(offer, currency)}</AppText>
-      </Row>
+        }
+        style={styles.details}
+      >
+        <AppText variant="heading" numberOfLines={2}>
+          {offer.title}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {t(`offer.kinds.${offer.kind}`)}
+        </AppText>
+      </ActionRow>
     </Touchable>
   );
 };
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.sm },
   picture: { aspectRatio: 1.9, borderRadius: radii.card },
   badge: { alignSelf: "flex-start", margin: spacing.md },
-  details: { alignItems: "flex-start" },
+  details: { alignItems: "flex-start", rowGap: 0 },
 });
 
 export default OfferCard;

@@ -6,8 +6,9 @@ import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Touchable from "@components/Touchable";
 import { useCurrentHostel } from "@hooks/useAccount";
-import OfferImage from "@screens/common/extras/OfferImage";
-import { formatOfferPrice } from "@screens/common/extras/offerText";
+import { useIsLargeText } from "@hooks/useIsLargeText";
+import OfferImage from "@screens/common/Extras/OfferImage";
+import { formatOfferPrice } from "@screens/common/Extras/offerText";
 import routeNames from "@utils/routeNames";
 
 const SLIDE_WIDTH_RATIO = 0.62;
@@ -18,7 +19,7 @@ const PAN_ACTIVATION_DISTANCE = 10;
 const configurePanGesture = (gesture) =>
   gesture.activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE]);
 
-const OfferSlide = ({ offer }) => {
+const OfferSlide = ({ offer, titleLineCount }) => {
   const navigation = useNavigation();
   const { currency } = useCurrentHostel();
 
@@ -40,7 +41,7 @@ const OfferSlide = ({ offer }) => {
           style={styles.price}
         />
       </OfferImage>
-      <AppText weight="medium" numberOfLines={1}>
+      <AppText weight="medium" numberOfLines={titleLineCount}>
         {offer.title}
       </AppText>
     </Touchable>
@@ -49,14 +50,17 @@ const OfferSlide = ({ offer }) => {
 
 const OfferCarousel = ({ offers }) => {
   const { width, fontScale } = useWindowDimensions();
-  const height =
-    PICTURE_HEIGHT + spacing.sm + typeScale.body.lineHeight * fontScale;
+  const titleLineCount = useIsLargeText() ? 2 : 1;
+  const titleHeight = titleLineCount * typeScale.body.lineHeight * fontScale;
+  const height = PICTURE_HEIGHT + spacing.sm + titleHeight;
 
   return (
     <Carousel
       data={offers}
       keyExtractor={(offer) => offer.id}
-      renderItem={({ item }) => <OfferSlide offer={item} />}
+      renderItem={({ item }) => (
+        <OfferSlide offer={item} titleLineCount={titleLineCount} />
+      )}
       itemSize={
         offers.length === 1 ? width - spacing.lg : width * SLIDE_WIDTH_RATIO
       }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import Button from "@components/Button";
 import Notice from "@components/Notice";
-import PriceBar from "@screens/common/extras/PriceBar";
+import PriceBar from "@screens/common/Extras/PriceBar";
 import { formatStayDate } from "@utils/dates";
 import { getErrorMessage } from "@utils/errorMessages";
 import routeNames from "@utils/routeNames";
@@ -10,15 +10,8 @@ import routeNames from "@utils/routeNames";
 const OrderFormFooter = ({ offer, orderForm }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    form,
-    quote,
-    isQuoteStale,
-    bestDeal,
-    quantity,
-    remainingCapacity,
-    exceedsCapacity,
-  } = orderForm;
+  const { form, quote, isQuoteStale, bestDeal, quantity, exceedsCapacity } =
+    orderForm;
 
   const createChatAction = (draftText) => ({
     title: t("offer.askReception"),
@@ -53,15 +46,10 @@ const OrderFormFooter = ({ offer, orderForm }) => {
       date: formatStayDate(quote.serviceDate),
     }),
   );
-  const capacityMessage =
-    remainingCapacity === 0
-      ? t("offer.daySoldOut")
-      : t("offer.capacityExceeded", { count: remainingCapacity });
 
   return (
     <>
-      {exceedsCapacity && <Notice tone="error" message={capacityMessage} />}
-      {!exceedsCapacity && form.submitError && (
+      {form.submitError && (
         <Notice tone="error" message={getErrorMessage(form.submitError)} />
       )}
       <PriceBar

@@ -12,19 +12,60 @@ import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import Stepper from "@components/Stepper";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOffline } from "@hooks/useIsOffline";
-import DayPicker from "@screens/common/extras/DayPicker";
-import OfferOverview from "@screens/common/extras/OfferOverview";
-import PriceBar from "@screens/common/extras/PriceBar";
+import DayPicker from "@screens/common/Extras/DayPicker";
+import OfferOverview from "@screens/common/Extras/OfferOverview";
+import PriceBar from "@screens/common/Extras/PriceBar";
 import { formatMoney } from "@utils/money";
 import OrderFormFooter from "./OrderFormFooter";
 import { useOrderForm } from "./useOrderForm";
 
-const OrderFields = ({
+const QuantityRow = ({
   offer,
-  orderForm: { form, quote, quantity, exceedsCapacity },
+  orderForm: { form, quote, quantity, remainingCapacity, exceedsCapacity },
 }) => {
   const { t } = useTranslation();
+  const price = formatMoney({
+    amountMinor: offer.priceMinor,
+    currency: quote.currency,
+  });
+  const priceText =
+    offer.priceMinor === 0 ? t("offer.free") : t("offer.unitPrice", { price });
+  const capacityText =
+    remainingCapacity === 0
+      ? t("offer.daySoldOut")
+      : t("offer.capacityExceeded", { count: remainingCapacity });
+  useAnnouncement(exceedsCapacity && capacityText);
+
+  return (
+    <Row>
+      <Column isFlexible>
+        <AppText variant="heading">{t("offer.howMany")}</AppText>
+        {exceedsCapacity ? (
+          <AppText role="alert" variant="small" weight="medium" color="error">
+            {capacityText}
+          </AppText>
+        ) : (
+          <AppText variant="small" color="textSecondary">
+            {priceText}
+          </AppText>
+        )}
+      </Column>
+      <Stepper
+        label={t("offer.quantity")}
+        value={quantity}
+        min={1}
+        max={exceedsCapacity ? quantity : quote.maxQuantity}
+        onChange={(value) => form.setValue("quantity", value)}
+      />
+    </Row>
+  );
+};
+
+const OrderFields = ({ offer, orderForm }) => {
+  const { t } = useTranslation();
+  const { form, quote } = orderForm;
 
   if (!quote.serviceDate) {
     const messageKey =
@@ -44,10 +85,6 @@ const OrderFields = ({
         : formatCaption(remainingCapacity),
     isDisabled: remainingCapacity === 0,
   }));
-  const price = formatMoney({
-    amountMinor: offer.priceMinor,
-    currency: quote.currency,
-  });
   const dayLabel = t(
     offer.kind === "late_checkout" ? "offer.departureDay" : "offer.pickDay",
   );
@@ -64,23 +101,7 @@ const OrderFields = ({
           style={styles.edgeToEdge}
         />
       </Column>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="heading">{t("offer.howMany")}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {offer.priceMinor === 0
-              ? t("offer.free")
-              : t("offer.unitPrice", { price })}
-          </AppText>
-        </Column>
-        <Stepper
-          label={t("offer.quantity")}
-          value={quantity}
-          min={1}
-          max={exceedsCapacity ? quantity : quote.maxQuantity}
-          onChange={(value) => form.setValue("quantity", value)}
-        />
-      </Row>
+      <QuantityRow offer={offer} orderForm={orderForm} />
     </>
   );
 };

@@ -1,6 +1,6 @@
 import { useListOffersQuery } from "@api";
 import { useActiveStay } from "@hooks/useAccount";
-import { OFFER_PAGE_SIZE } from "@screens/common/extras/offerText";
+import { OFFER_PAGE_SIZE } from "@screens/common/Extras/offerText";
 
 export function useOffersQuery() {
   const stay = useActiveStay();

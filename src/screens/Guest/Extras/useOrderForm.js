@@ -1,16 +1,26 @@
 import { useWatch } from "react-hook-form";
 import { useNavigation } from "@react-navigation/native";
+import isMatch from "lodash/isMatch";
 import { useGetOrderQuoteQuery } from "@api";
 import { useActiveStay } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
+import { getOrderStage } from "@screens/common/Extras/orderStage";
 import routeNames from "@utils/routeNames";
-import { useOrderCreation } from "../Orders/orderQueries";
+import { useOrderCreation, useOrdersQuery } from "../Orders/orderQueries";
+
+function findConfirmingOrder(orders, selection) {
+  return orders.find(
+    (order) =>
+      isMatch(order, selection) && getOrderStage(order) === "confirming",
+  );
+}
 
 /** Holds the guest's choice of date and quantity with its quote. Submitting orders with the best deal. */
 export function useOrderForm(offer) {
   const navigation = useNavigation();
   const stayId = useActiveStay().id;
   const createPendingOrder = useOrderCreation();
+  const orders = useOrdersQuery().currentData?.items ?? [];
 
   const form = useApiForm({
     defaultValues: { quantity: 1 },
@@ -29,14 +39,20 @@ export function useOrderForm(offer) {
   const bestDeal = offer.priceMinor > 0 ? quote?.deals[0] : undefined;
 
   async function submitOrder(values, { clientId }) {
-    const order = await createPendingOrder({
-      id: clientId,
+    const selection = {
       stayId,
       offerId: offer.id,
-      quantity: quote.quantity,
       serviceDate: quote.serviceDate,
-      dealId: bestDeal?.id,
-    });
+    };
+    // A new order would replace the one that the guest has just paid, and ask for a second payment.
+    const order =
+      findConfirmingOrder(orders, selection) ??
+      (await createPendingOrder({
+        ...selection,
+        id: clientId,
+        quantity: quote.quantity,
+        dealId: bestDeal?.id,
+      }));
     navigation.navigate(routeNames.orderPayment, { orderId: order.id });
   }
 

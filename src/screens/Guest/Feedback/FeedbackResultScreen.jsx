@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
@@ -10,17 +10,22 @@ import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
 import Column from "@components/Column";
+import IconTile from "@components/IconTile";
 import Illustration from "@components/Illustration";
 import PageIntro from "@components/PageIntro";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useCurrentHostel, useMe } from "@hooks/useAccount";
-import { useDevice } from "@hooks/useDevice";
+import { useCopyText } from "@hooks/useCopyText";
+import { useExternalApps } from "@hooks/useExternalApps";
+import { SCORE_PRESENTATIONS } from "@screens/common/Feedback/scorePresentation";
 import ScoreStars from "@screens/common/Feedback/ScoreStars";
 import routeNames from "@utils/routeNames";
 import { getFirstName } from "@utils/text";
-import { showSuccessToast } from "@utils/toasts";
+
+// In a lower window, the picture would push the rating card below the footer.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 function getOutcome({ unhappy, reviewUrl }) {
   if (unhappy) {
@@ -31,12 +36,7 @@ function getOutcome({ unhappy, reviewUrl }) {
 
 const RatingCard = ({ result: { score, comment, reviewUrl } }) => {
   const { t } = useTranslation();
-  const { clipboard } = useDevice();
-
-  function copyComment() {
-    clipboard.copyText(comment);
-    showSuccessToast(t("common.copied"));
-  }
+  const copyText = useCopyText();
 
   return (
     <Card>
@@ -57,7 +57,7 @@ const RatingCard = ({ result: { score, comment, reviewUrl } }) => {
           icon={Copy}
           variant="secondary"
           isSmall
-          onPress={copyComment}
+          onPress={() => copyText(comment)}
         />
       )}
     </Card>
@@ -67,13 +67,13 @@ const RatingCard = ({ result: { score, comment, reviewUrl } }) => {
 const ResultButtons = ({ result: { responseId, unhappy, reviewUrl } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useDevice();
+  const { openUrl } = useExternalApps();
   const [recordReviewOpen] = useRecordReviewOpenMutation();
 
   function openReviewSite() {
     // Not awaited: a failed count must not keep the guest from the review site.
     recordReviewOpen({ id: responseId });
-    return links.openUrl(reviewUrl);
+    return openUrl(reviewUrl);
   }
 
   return (
@@ -113,11 +113,23 @@ const FeedbackResultScreen = ({ route: { params: result } }) => {
   const { t } = useTranslation();
   const name = getFirstName(useMe().user.displayName);
   const hostelName = useCurrentHostel().name;
+  const { height, fontScale } = useWindowDimensions();
+  const showsIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
   return (
     <Screen footer={<ResultButtons result={result} />}>
       <ScreenScrollView>
-        <Illustration name={result.unhappy ? "emptyChat" : "allDone"} />
+        {showsIllustration ? (
+          <Illustration name={result.unhappy ? "emptyChat" : "allDone"} />
+        ) : (
+          <Column align="center">
+            <IconTile
+              {...SCORE_PRESENTATIONS[result.score]}
+              size={56}
+              isRound
+            />
+          </Column>
+        )}
         <View style={styles.intro}>
           <PageIntro
             align="center"
@@ -137,7 +149,7 @@ const FeedbackResultScreen = ({ route: { params: result } }) => {
 };
 
 const styles = StyleSheet.create({
-  intro: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  intro: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 });
 
 export default FeedbackResultScreen;

@@ -6,6 +6,7 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
+import { omitUnconfirmedData } from "@utils/queries";
 import routeNames from "@utils/routeNames";
 
 const FeedbackSkeleton = () => (
@@ -17,7 +18,7 @@ const FeedbackSkeleton = () => (
   </Column>
 );
 
-/** Shows the loading or error state of `query`, and after that that there is nothing to answer. */
+/** Shows the loading or error state of `query`, or else that there is nothing to answer. */
 const FeedbackUnavailableScreen = ({ query }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,7 +26,10 @@ const FeedbackUnavailableScreen = ({ query }) => {
   return (
     <Screen>
       <ScreenScrollView>
-        <QueryContent query={query} skeleton={<FeedbackSkeleton />}>
+        <QueryContent
+          query={omitUnconfirmedData(query)}
+          skeleton={<FeedbackSkeleton />}
+        >
           {() => (
             <EmptyState
               image="allDone"

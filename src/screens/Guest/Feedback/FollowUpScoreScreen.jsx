@@ -26,7 +26,7 @@ const FollowUpScoreScreen = ({ route }) => {
         { id: "comment", type: "text", label: t("followUpScore.comment") },
       ]}
       draftKey={`followUpScore:${alertId}`}
-      initialScore={route.params.initialScore}
+      initialScore={route.params?.initialScore}
       onSubmit={({ overallScore, answers }) =>
         submitFollowUpScore({
           id: alertId,

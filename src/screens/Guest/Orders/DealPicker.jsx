@@ -12,7 +12,8 @@ import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
 import { useApiForm } from "@hooks/useApiForm";
 import { useAsyncAction } from "@hooks/useAsyncAction";
-import DealOption from "@screens/common/extras/DealOption";
+import { useIsOffline } from "@hooks/useIsOffline";
+import DealOption from "@screens/common/Extras/DealOption";
 import { getErrorMessage } from "@utils/errorMessages";
 import { useOrderCreation } from "./orderQueries";
 
@@ -21,6 +22,7 @@ const DealPicker = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const createPendingOrder = useOrderCreation();
+  const isOffline = useIsOffline();
   const [error, setError] = useState(null);
   const { stayId, offerId, quantity, serviceDate } = order;
   const selection = { stayId, offerId, quantity, serviceDate };
@@ -56,6 +58,7 @@ const DealPicker = ({ order }) => {
                   key={deal.id}
                   deal={deal}
                   isSelected={deal.id === order.dealId}
+                  disabled={isOffline || deal.id === order.dealId}
                   onPress={() => selectDeal(deal.id)}
                 />
               ))}
@@ -79,6 +82,7 @@ const DealPicker = ({ order }) => {
       {Boolean(order.dealId) && (
         <TextButton
           title={t("dealPicker.remove")}
+          requiresConnection
           onPress={() => selectDeal(null)}
         />
       )}

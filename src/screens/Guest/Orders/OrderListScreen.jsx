@@ -1,20 +1,29 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useNavigation } from "@react-navigation/native";
+import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
-import Column from "@components/Column";
 import ListRow from "@components/ListRow";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import OfferImage from "@screens/common/extras/OfferImage";
-import { formatOrderQuantity } from "@screens/common/extras/offerText";
-import OrderStageBadge from "@screens/common/extras/OrderStageBadge";
+import { useIsLargeText } from "@hooks/useIsLargeText";
+import OfferImage from "@screens/common/Extras/OfferImage";
+import { formatOrderQuantity } from "@screens/common/Extras/offerText";
+import OrderStageBadge from "@screens/common/Extras/OrderStageBadge";
 import { formatRelativeDate } from "@utils/dates";
 import { formatMoney } from "@utils/money";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import { useBrowseExtrasAction } from "../Extras/useOrderableStay";
 import { useOrdersQuery } from "./orderQueries";
+
+const OrderAmount = ({ order }) => (
+  <View style={useIsLargeText() ? styles.inlineAmount : styles.stackedAmount}>
+    <AppText weight="bold">{formatMoney(order)}</AppText>
+    <OrderStageBadge order={order} />
+  </View>
+);
 
 const OrderRow = ({ order }) => {
   const navigation = useNavigation();
@@ -33,12 +42,7 @@ const OrderRow = ({ order }) => {
         formatRelativeDate(order.serviceDate, order.hostel.timezone),
         formatOrderQuantity(order),
       ])}
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <AppText weight="bold">{formatMoney(order)}</AppText>
-          <OrderStageBadge order={order} />
-        </Column>
-      }
+      badge={<OrderAmount order={order} />}
       onPress={() =>
         navigation.navigate(routeNames.orderReceipt, { orderId: order.id })
       }
@@ -68,5 +72,15 @@ const OrderListScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  stackedAmount: { alignItems: "flex-end", gap: spacing.xs },
+  inlineAmount: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+});
 
 export default OrderListScreen;

@@ -11,7 +11,7 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useCountdown } from "@hooks/useCurrentTime";
 import { useTheme } from "@hooks/useTheme";
-import OrderSummaryCard from "@screens/common/extras/OrderSummaryCard";
+import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
 import { getErrorMessage } from "@utils/errorMessages";
 
 // Covers a socket event that is lost while the phone changes network.

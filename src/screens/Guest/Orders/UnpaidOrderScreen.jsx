@@ -18,7 +18,7 @@ import Sheet from "@components/sheets/Sheet";
 import TextButton from "@components/TextButton";
 import { useCountdown } from "@hooks/useCurrentTime";
 import { useSheet } from "@hooks/useSheet";
-import OrderSummaryCard from "@screens/common/extras/OrderSummaryCard";
+import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
 import { getErrorMessage } from "@utils/errorMessages";
 import { formatMoney } from "@utils/money";
 import DealPicker from "./DealPicker";
@@ -46,7 +46,7 @@ const DealRow = ({ order }) => {
           leading={<IconTile icon={TicketPercent} tone="warning" />}
           title={order.dealCode ?? t("dealPicker.add")}
           subtitle={t("dealPicker.rule")}
-          trailing={
+          badge={
             <AppText variant="small" weight="medium" color="info">
               {t(order.dealId ? "common.change" : "common.choose")}
             </AppText>

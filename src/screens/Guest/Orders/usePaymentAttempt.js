@@ -3,7 +3,7 @@ import {
   useCreatePaymentAttemptMutation,
   useMarkPaymentSubmittedMutation,
 } from "@api";
-import { getOrderStage } from "@screens/common/extras/orderStage";
+import { getOrderStage } from "@screens/common/Extras/orderStage";
 
 /** Runs the payment sheet for `order`. The result comes only from the server, through the order. */
 export function usePaymentAttempt(order) {

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Frown from "lucide-react-native/icons/frown";
 import { spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
@@ -37,18 +38,35 @@ const AlertCard = ({ alert }) => {
   const openGuest = () =>
     navigation.navigate(routeNames.guestDetail, { stayId: alert.stayId });
 
+  const actionButton =
+    alert.status === "open" ? (
+      <ClaimAlertButton alertId={alert.id} isSmall onClaimed={openGuest} />
+    ) : (
+      <Button
+        title={t("alerts.openGuest")}
+        variant="secondary"
+        isSmall
+        onPress={openGuest}
+      />
+    );
+
   return (
     <Card tone={tone} style={styles.card}>
       <Touchable onPress={openGuest} style={styles.summary}>
-        <Row gap="sm">
-          <Icon icon={icon} size={18} color={color} />
-          <Column isFlexible>
-            <AppText variant="small" weight="medium" color={color}>
+        <Row gap="sm" justify="space-between" style={styles.header}>
+          <Row gap="sm" style={styles.shrinking}>
+            <Icon icon={icon} size={18} color={color} />
+            <AppText
+              variant="small"
+              weight="medium"
+              color={color}
+              style={styles.shrinking}
+            >
               {t(alert.isRepeat ? "alerts.repeatHeadline" : "alerts.headline", {
                 score: alert.score,
               })}
             </AppText>
-          </Column>
+          </Row>
           <AppText variant="small" color="textSecondary">
             {formatTimeAgo(alert.createdAt, nowMs)}
           </AppText>
@@ -67,23 +85,11 @@ const AlertCard = ({ alert }) => {
           )}
         </Column>
       </Touchable>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="small" color="textSecondary">
-            {getAlertStatusText(alert, { userId, timezone })}
-          </AppText>
-        </Column>
-        {alert.status === "open" ? (
-          <ClaimAlertButton alertId={alert.id} isSmall onClaimed={openGuest} />
-        ) : (
-          <Button
-            title={t("alerts.openGuest")}
-            variant="secondary"
-            isSmall
-            onPress={openGuest}
-          />
-        )}
-      </Row>
+      <ActionRow action={actionButton}>
+        <AppText variant="small" color="textSecondary">
+          {getAlertStatusText(alert, { userId, timezone })}
+        </AppText>
+      </ActionRow>
     </Card>
   );
 };
@@ -91,6 +97,8 @@ const AlertCard = ({ alert }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
   summary: { gap: spacing.sm },
+  header: { flexWrap: "wrap", rowGap: 0 },
+  shrinking: { flexShrink: 1 },
 });
 
 export default AlertCard;

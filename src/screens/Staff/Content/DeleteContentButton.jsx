@@ -6,14 +6,15 @@ import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import { useSheet } from "@hooks/useSheet";
 import { showSuccessToast } from "@utils/toasts";
 
-/** Confirms by `name`, calls `onDelete` and closes the editor. */
-const DeleteContentButton = ({ title, name, onDelete }) => {
+/** Confirms by `name`, calls `onDelete`, clears the draft of `form` and closes the editor. */
+const DeleteContentButton = ({ form, title, name, message, onDelete }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
 
   async function deleteAndClose() {
     await onDelete();
+    form.clearDraft();
     navigation.goBack();
     showSuccessToast(t("content.deleted"));
   }
@@ -29,7 +30,7 @@ const DeleteContentButton = ({ title, name, onDelete }) => {
       <ConfirmSheet
         sheet={sheet}
         title={t("content.deleteTitle", { name })}
-        message={t("content.deleteMessage")}
+        message={message}
         confirmTitle={t("common.delete")}
         onConfirm={deleteAndClose}
       />

@@ -7,10 +7,11 @@ import {
 import FormScreen from "@components/form/FormScreen";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
+import { pickChangedFields } from "@utils/changedFields";
 import { getLocalDate } from "@utils/dates";
 import { showSuccessToast } from "@utils/toasts";
 import DeleteContentButton from "../Content/DeleteContentButton";
-import RestoredDraftNotice from "../Content/RestoredDraftNotice";
 import DealFields from "./DealFields";
 import { getDealFormValues, parseDealFormValues } from "./dealFormValues";
 
@@ -31,7 +32,7 @@ const DealEditorScreen = ({ navigation, route }) => {
     async onSubmit(values, { clientId }) {
       const fields = parseDealFormValues(values);
       const request = deal
-        ? updateDeal({ id: deal.id, body: fields })
+        ? updateDeal({ id: deal.id, body: pickChangedFields(fields, deal) })
         : createDeal({ body: { ...fields, id: clientId, hostelId } });
       await request.unwrap();
       navigation.goBack();
@@ -49,11 +50,11 @@ const DealEditorScreen = ({ navigation, route }) => {
       <DealFields today={today} />
       {deal && (
         <DeleteContentButton
+          form={form}
           title={t("dealEditor.delete")}
           name={deal.title}
-          onDelete={() =>
-            deleteDeal({ id: deal.id }).unwrap().then(form.clearDraft)
-          }
+          message={t("content.deleteMessage")}
+          onDelete={() => deleteDeal({ id: deal.id }).unwrap()}
         />
       )}
     </FormScreen>

@@ -10,7 +10,7 @@ import SwitchField from "@components/form/SwitchField";
 import TextField from "@components/form/TextField";
 import RowGroup from "@components/RowGroup";
 import SectionHeader from "@components/SectionHeader";
-import DealCard from "@screens/common/extras/DealCard";
+import DealCard from "@screens/common/Extras/DealCard";
 import { formatFullDate } from "@utils/dates";
 import { getIntegerInputProps } from "../Content/integerInput";
 import { useManagedOffersQuery } from "../Offers/useManagedOffersQuery";

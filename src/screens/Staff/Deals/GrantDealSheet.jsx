@@ -10,7 +10,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useApiForm } from "@hooks/useApiForm";
-import DealOption from "@screens/common/extras/DealOption";
+import DealOption from "@screens/common/Extras/DealOption";
 import { showSuccessToast } from "@utils/toasts";
 
 const GrantDealForm = ({ stayId, onGranted }) => {

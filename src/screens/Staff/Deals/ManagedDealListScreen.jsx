@@ -7,7 +7,7 @@ import Icon from "@components/Icon";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import DealCard from "@screens/common/extras/DealCard";
+import DealCard from "@screens/common/Extras/DealCard";
 import { getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import ContentListScreen from "../Content/ContentListScreen";

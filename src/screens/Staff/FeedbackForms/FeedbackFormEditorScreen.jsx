@@ -1,24 +1,27 @@
-import isEqual from "lodash/isEqual";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Eye from "lucide-react-native/icons/eye";
 import {
   useCreateFeedbackFormMutation,
+  useDeleteFeedbackFormMutation,
   useUpdateFeedbackFormMutation,
 } from "@api";
-import Button from "@components/Button";
 import ChoiceField from "@components/form/ChoiceField";
 import FormScreen from "@components/form/FormScreen";
 import SwitchField from "@components/form/SwitchField";
 import IconButton from "@components/IconButton";
+import RowGroup from "@components/RowGroup";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import {
   getDisplayLabel,
   getStoredLabel,
 } from "@screens/common/Feedback/standardQuestions";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
+import DeleteContentButton from "@screens/Staff/Content/DeleteContentButton";
+import { pickChangedFields } from "@utils/changedFields";
 import routeNames from "@utils/routeNames";
 import { showSuccessToast } from "@utils/toasts";
-import DeleteFeedbackFormButton from "./DeleteFeedbackFormButton";
 import { FEEDBACK_TRIGGERS } from "./feedbackTriggers";
 import QuestionListField from "./QuestionListField";
 
@@ -40,6 +43,7 @@ const FeedbackFormEditorScreen = ({ navigation, route }) => {
   const hostelId = useCurrentHostel().id;
   const [createFeedbackForm] = useCreateFeedbackFormMutation();
   const [updateFeedbackForm] = useUpdateFeedbackFormMutation();
+  const [deleteFeedbackForm] = useDeleteFeedbackFormMutation();
   const feedbackForm = route.params?.feedbackForm;
   const savedValues = convertLabels(feedbackForm ?? NEW_FORM, getDisplayLabel);
 
@@ -47,26 +51,24 @@ const FeedbackFormEditorScreen = ({ navigation, route }) => {
     draftKey: `feedbackForm:${feedbackForm?.id ?? hostelId}`,
     defaultValues: savedValues,
     onSubmit: async (values, { clientId }) => {
-      const body = convertLabels(values, getStoredLabel);
+      const fields = convertLabels(values, getStoredLabel);
       const request = feedbackForm
-        ? updateFeedbackForm({ id: feedbackForm.id, body })
-        : createFeedbackForm({ body: { ...body, id: clientId, hostelId } });
+        ? updateFeedbackForm({
+            id: feedbackForm.id,
+            body: pickChangedFields(fields, feedbackForm),
+          })
+        : createFeedbackForm({ body: { ...fields, id: clientId, hostelId } });
       await request.unwrap();
       showSuccessToast(t("common.saved"));
       navigation.goBack();
     },
   });
-  const currentValues = form.watch();
-
-  function closeWithoutDraft() {
-    form.clearDraft();
-    navigation.goBack();
-  }
+  const trigger = useWatch({ control: form.control, name: "trigger" });
 
   function openPreview() {
     navigation.navigate(
       routeNames.feedbackFormPreview,
-      convertLabels(currentValues, getStoredLabel),
+      convertLabels(form.getValues(), getStoredLabel),
     );
   }
 
@@ -83,10 +85,11 @@ const FeedbackFormEditorScreen = ({ navigation, route }) => {
         />
       }
     >
+      <RestoredDraftNotice form={form} savedValues={savedValues} />
       <ChoiceField
         name="trigger"
         label={t("feedbackForms.trigger")}
-        description={t(`feedbackForms.schedules.${currentValues.trigger}`)}
+        description={t(`feedbackForms.schedules.${trigger}`)}
         options={FEEDBACK_TRIGGERS.map((value) => ({
           value,
           label: t(`feedback.triggers.${value}`),
@@ -94,22 +97,20 @@ const FeedbackFormEditorScreen = ({ navigation, route }) => {
         isSegmented
       />
       <QuestionListField />
-      <SwitchField
-        name="active"
-        label={t("feedbackForms.active")}
-        description={t("feedbackForms.activeDescription")}
-      />
-      {!isEqual(currentValues, savedValues) && (
-        <Button
-          title={t("feedbackForms.discard")}
-          variant="secondary"
-          onPress={closeWithoutDraft}
+      <RowGroup>
+        <SwitchField
+          name="active"
+          label={t("feedbackForms.active")}
+          description={t("feedbackForms.activeDescription")}
         />
-      )}
+      </RowGroup>
       {feedbackForm && (
-        <DeleteFeedbackFormButton
-          feedbackForm={feedbackForm}
-          onDeleted={closeWithoutDraft}
+        <DeleteContentButton
+          form={form}
+          title={t("feedbackForms.delete")}
+          name={t(`feedbackForms.names.${feedbackForm.trigger}`)}
+          message={t("feedbackForms.deleteMessage")}
+          onDelete={() => deleteFeedbackForm({ id: feedbackForm.id }).unwrap()}
         />
       )}
     </FormScreen>

@@ -57,6 +57,7 @@ const QuestionCard = ({ type, index, isLast, onMove, onRemove }) => {
         placeholder={t(`feedbackForms.placeholders.${type}`)}
         maxLength={MAX_LABEL_LENGTH}
         isRequired
+        isWrapping
       />
     </Card>
   );

@@ -29,7 +29,7 @@ const AnswerRow = ({ question, answer }) => {
     return <ListRow title={label} value={t("feedbackResponses.skipped")} />;
   }
   if (question.type === "rating") {
-    return <ListRow title={label} trailing={<ScoreStars score={answer} />} />;
+    return <ListRow title={label} badge={<ScoreStars score={answer} />} />;
   }
   return (
     <Column gap="xs" style={styles.textAnswer}>

@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import { spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Column from "@components/Column";
-import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import ScoreBadge from "@screens/common/Feedback/ScoreBadge";
 import { formatTimeAgo } from "@utils/dates";
@@ -29,20 +29,17 @@ const FeedbackResponseRow = ({ response }) => {
     >
       <Avatar name={name} />
       <Column isFlexible gap="xs">
-        <Row gap="sm">
-          <Column isFlexible>
-            <AppText weight="medium" numberOfLines={1}>
-              {name}
-            </AppText>
-            <AppText variant="small" color="textSecondary">
-              {joinDetails([
-                t(`feedback.triggers.${response.trigger}`),
-                formatTimeAgo(response.createdAt),
-              ])}
-            </AppText>
-          </Column>
-          <ScoreBadge score={response.overallScore} />
-        </Row>
+        <ActionRow action={<ScoreBadge score={response.overallScore} />}>
+          <AppText weight="medium" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {joinDetails([
+              t(`feedback.triggers.${response.trigger}`),
+              formatTimeAgo(response.createdAt),
+            ])}
+          </AppText>
+        </ActionRow>
         {Boolean(response.comment) && (
           <AppText numberOfLines={3}>
             {t("feedback.quote", { text: response.comment })}

@@ -11,7 +11,7 @@ import PersonHeader from "@components/PersonHeader";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import DetailSkeleton from "@components/states/DetailSkeleton";
-import QueryContent from "@components/states/QueryContent";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useCurrentHostel, useMe } from "@hooks/useAccount";
 import { useRefreshAll } from "@hooks/useRefreshAll";
 import ScoreBadge from "@screens/common/Feedback/ScoreBadge";
@@ -81,7 +81,7 @@ const GuestDetailScreen = ({ navigation, route }) => {
     stayId,
   });
   const refreshAll = useRefreshAll();
-  const stay = stayQuery.currentData;
+  const stay = getVisibleData(stayQuery);
   const alert = alertsQuery.currentData?.items[0];
 
   const joinQrButton = stay && stay.booking.status !== "cancelled" && (

@@ -26,7 +26,7 @@ const GuestStayRows = ({ stay, name }) => {
           icon={IdCard}
           title={t("checkInReview.title")}
           subtitle={checkIn?.fullName}
-          trailing={<CheckInStatusBadge status={checkIn?.status} />}
+          badge={<CheckInStatusBadge status={checkIn?.status} />}
           onPress={
             checkIn &&
             (() =>

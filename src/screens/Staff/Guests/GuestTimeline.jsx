@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
@@ -8,6 +9,7 @@ import IconTile from "@components/IconTile";
 import SectionHeader from "@components/SectionHeader";
 import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
+import TextButton from "@components/TextButton";
 import Touchable from "@components/Touchable";
 import { useMe } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
@@ -15,6 +17,9 @@ import { createThemedStyles } from "@hooks/useTheme";
 import { formatRelativeDate, formatTimeAgo, getLocalDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 import { describeTimelineEvent } from "./timelineDescriptions";
+
+// Keeps the rows below the timeline within reach.
+const RECENT_EVENT_COUNT = 5;
 
 function formatEventTime(occurredAt, { timezone, nowMs }) {
   const date = getLocalDate(timezone, occurredAt);
@@ -74,6 +79,12 @@ const TimelineRow = ({ event, stay, nowMs, isLast }) => {
 const GuestTimeline = ({ stay, timelineQuery }) => {
   const { t } = useTranslation();
   const nowMs = useCurrentTime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allEvents = timelineQuery.currentData?.events ?? [];
+  const events = isExpanded
+    ? allEvents
+    : allEvents.slice(0, RECENT_EVENT_COUNT);
+  const hiddenCount = allEvents.length - events.length;
 
   return (
     <Column gap="md">
@@ -82,7 +93,7 @@ const GuestTimeline = ({ stay, timelineQuery }) => {
         query={timelineQuery}
         skeleton={<RowListSkeleton rowCount={4} />}
       >
-        {({ events }) => (
+        {() => (
           <View>
             {events.map((event, index) => (
               <TimelineRow
@@ -93,6 +104,13 @@ const GuestTimeline = ({ stay, timelineQuery }) => {
                 isLast={index === events.length - 1}
               />
             ))}
+            {hiddenCount > 0 && (
+              <TextButton
+                title={t("guestTimeline.showEarlier", { hiddenCount })}
+                variant="small"
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
           </View>
         )}
       </QueryContent>

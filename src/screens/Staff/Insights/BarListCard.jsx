@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { radii } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import Column from "@components/Column";
@@ -20,17 +21,21 @@ const BarListCard = ({ title, bars }) => {
       <SectionHeader title={title} />
       {bars.map(({ key, label, detail, value, ratio, color }) => (
         <Column key={key} gap="xs" accessible>
-          <Row gap="sm">
-            <Column isFlexible>
-              <AppText variant="small">{label}</AppText>
-            </Column>
-            <AppText variant="caption" color="textSecondary">
-              {detail}
-            </AppText>
-            <AppText variant="small" weight="bold">
-              {value}
-            </AppText>
-          </Row>
+          <ActionRow
+            action={
+              <Row gap="sm">
+                <AppText variant="caption" color="textSecondary">
+                  {detail}
+                </AppText>
+                <AppText variant="small" weight="bold">
+                  {value}
+                </AppText>
+              </Row>
+            }
+            style={styles.labels}
+          >
+            <AppText variant="small">{label}</AppText>
+          </ActionRow>
           <View style={styles.track}>
             <View
               style={[
@@ -46,6 +51,7 @@ const BarListCard = ({ title, bars }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
+  labels: { rowGap: 0 },
   track: { borderRadius: radii.pill, backgroundColor: colors.surface },
   bar: { height: 8, borderRadius: radii.pill },
 }));

@@ -1,11 +1,14 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import IdCard from "lucide-react-native/icons/id-card";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import Smile from "lucide-react-native/icons/smile";
 import { useCreateExportLinkMutation } from "@api";
 import DateField from "@components/form/DateField";
-import FieldRow from "@components/form/FieldRow";
 import FormScreen from "@components/form/FormScreen";
+import OptionField from "@components/form/OptionField";
 import IconText from "@components/IconText";
 import Notice from "@components/Notice";
 import ApiUrlContext from "@context/ApiUrlContext";
@@ -13,7 +16,8 @@ import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { useDevice } from "@hooks/useDevice";
 import { addDays, formatFullDate, getLocalDate } from "@utils/dates";
-import ExportKindField from "./ExportKindField";
+
+const KIND_ICONS = { orders: ReceiptText, feedback: Smile, check_ins: IdCard };
 
 const DataExportScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -22,6 +26,13 @@ const DataExportScreen = ({ route }) => {
   const hostel = useCurrentHostel();
   const [createExportLink] = useCreateExportLinkMutation();
   const today = getLocalDate(hostel.timezone);
+
+  const kindOptions = Object.entries(KIND_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    title: t(`dataExport.kinds.${value}`),
+    subtitle: t(`dataExport.descriptions.${value}`),
+  }));
 
   const form = useApiForm({
     defaultValues: {
@@ -43,20 +54,11 @@ const DataExportScreen = ({ route }) => {
       title={t("dataExport.title")}
       submitTitle={t("dataExport.submit")}
     >
-      <ExportKindField />
-      <FieldRow>
-        <DateField
-          name="startDate"
-          label={t("dataExport.startDate")}
-          maxDate={today}
-          formatValue={formatFullDate}
-        />
-        <DateField
-          name="endDate"
-          label={t("dataExport.endDate")}
-          formatValue={formatFullDate}
-        />
-      </FieldRow>
+      <OptionField
+        name="kind"
+        label={t("dataExport.kind")}
+        options={kindOptions}
+      />
       {form.watch("kind") === "check_ins" && (
         <Notice
           tone="warning"
@@ -64,6 +66,17 @@ const DataExportScreen = ({ route }) => {
           message={t("dataExport.documentWarning")}
         />
       )}
+      <DateField
+        name="startDate"
+        label={t("dataExport.startDate")}
+        maxDate={today}
+        formatValue={formatFullDate}
+      />
+      <DateField
+        name="endDate"
+        label={t("dataExport.endDate")}
+        formatValue={formatFullDate}
+      />
       <IconText icon={FileSpreadsheet} text={t("dataExport.explanation")} />
     </FormScreen>
   );

@@ -5,25 +5,34 @@ import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { formatShortMoney } from "@utils/money";
 import routeNames from "@utils/routeNames";
 import { describeChange, formatReplyTime } from "./figureFormats";
 
 const NO_VALUE = "–";
 
-const FigureTile = ({ label, value, note, onPress }) => (
-  <Card onPress={onPress} style={styles.tile}>
-    <AppText variant="caption" color="textSecondary">
-      {label}
-    </AppText>
-    <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-      {value}
-    </AppText>
-    <AppText variant="caption" weight="medium" color={note.color}>
-      {note.text}
-    </AppText>
-  </Card>
-);
+const FigureTile = ({ label, value, note, onPress }) => {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Card
+      accessible
+      onPress={onPress}
+      style={[styles.tile, isLargeText && styles.fullWidth]}
+    >
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText variant="caption" weight="medium" color={note.color}>
+        {note.text}
+      </AppText>
+    </Card>
+  );
+};
 
 /** @param {{ insights: import("@api/generated/schema").Insights }} props */
 const FigureTiles = ({ insights: { current, previous } }) => {
@@ -105,6 +114,7 @@ const FigureTiles = ({ insights: { current, previous } }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  fullWidth: { flexBasis: "100%" },
   tile: { flexGrow: 1, flexBasis: "40%", gap: 0, padding: spacing.md },
 });
 

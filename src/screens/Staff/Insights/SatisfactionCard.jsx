@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Card from "@components/Card";
-import Column from "@components/Column";
 import Notice from "@components/Notice";
 import Row from "@components/Row";
 import TextButton from "@components/TextButton";
@@ -41,28 +41,29 @@ const SatisfactionCard = ({ insights: { current, previous, scoreSeries } }) => {
   }
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="small" color="textSecondary">
-            {t("insights.satisfaction")}
+      <ActionRow
+        action={
+          <TextButton
+            variant="small"
+            title={t("insights.answerCount", { count: current.responseCount })}
+            onPress={() => navigation.navigate(routeNames.feedbackResponseList)}
+          />
+        }
+      >
+        <AppText variant="small" color="textSecondary">
+          {t("insights.satisfaction")}
+        </AppText>
+        <Row gap="sm">
+          <AppText variant="display">
+            {formatScore(current.averageScore)}
           </AppText>
-          <Row gap="sm">
-            <AppText variant="display">
-              {formatScore(current.averageScore)}
-            </AppText>
-            {previous.averageScore !== null && (
-              <ScoreChangeBadge
-                change={current.averageScore - previous.averageScore}
-              />
-            )}
-          </Row>
-        </Column>
-        <TextButton
-          variant="small"
-          title={t("insights.answerCount", { count: current.responseCount })}
-          onPress={() => navigation.navigate(routeNames.feedbackResponseList)}
-        />
-      </Row>
+          {previous.averageScore !== null && (
+            <ScoreChangeBadge
+              change={current.averageScore - previous.averageScore}
+            />
+          )}
+        </Row>
+      </ActionRow>
       <ScoreChart series={scoreSeries} />
     </Card>
   );

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import Badge from "@components/Badge";
 import ListRow from "@components/ListRow";
 import { useCurrentHostel } from "@hooks/useAccount";
-import OfferImage from "@screens/common/extras/OfferImage";
-import { formatOfferPrice } from "@screens/common/extras/offerText";
+import OfferImage from "@screens/common/Extras/OfferImage";
+import { formatOfferPrice } from "@screens/common/Extras/offerText";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import ContentListScreen from "../Content/ContentListScreen";
@@ -29,9 +29,7 @@ const ManagedOfferRow = ({ offer, onPress }) => {
           t("offerEditor.perDay", { dailyCapacity: offer.dailyCapacity }),
         offer.featured && t("offerEditor.onHome"),
       ])}
-      trailing={
-        offer.active ? undefined : <Badge label={t("content.inactive")} />
-      }
+      badge={!offer.active && <Badge label={t("content.inactive")} />}
       onPress={onPress}
     />
   );

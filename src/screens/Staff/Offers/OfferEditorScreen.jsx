@@ -9,10 +9,11 @@ import FormScreen from "@components/form/FormScreen";
 import IconButton from "@components/IconButton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
+import { pickChangedFields } from "@utils/changedFields";
 import routeNames from "@utils/routeNames";
 import { showSuccessToast } from "@utils/toasts";
 import DeleteContentButton from "../Content/DeleteContentButton";
-import RestoredDraftNotice from "../Content/RestoredDraftNotice";
 import OfferFields from "./OfferFields";
 import { getOfferFormValues, parseOfferFormValues } from "./offerFormValues";
 
@@ -32,7 +33,7 @@ const OfferEditorScreen = ({ navigation, route }) => {
     async onSubmit(values, { clientId }) {
       const fields = parseOfferFormValues(values, currency);
       const request = offer
-        ? updateOffer({ id: offer.id, body: fields })
+        ? updateOffer({ id: offer.id, body: pickChangedFields(fields, offer) })
         : createOffer({ body: { ...fields, id: clientId, hostelId } });
       await request.unwrap();
       navigation.goBack();
@@ -62,11 +63,11 @@ const OfferEditorScreen = ({ navigation, route }) => {
       <OfferFields />
       {offer && (
         <DeleteContentButton
+          form={form}
           title={t("offerEditor.delete")}
           name={offer.title}
-          onDelete={() =>
-            deleteOffer({ id: offer.id }).unwrap().then(form.clearDraft)
-          }
+          message={t("content.deleteMessage")}
+          onDelete={() => deleteOffer({ id: offer.id }).unwrap()}
         />
       )}
     </FormScreen>

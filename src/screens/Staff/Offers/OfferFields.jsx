@@ -8,7 +8,7 @@ import TextField from "@components/form/TextField";
 import RowGroup from "@components/RowGroup";
 import { useCurrentHostel } from "@hooks/useAccount";
 import ContentImageField from "@screens/common/ContentImageField";
-import { OFFER_KINDS } from "@screens/common/extras/offerText";
+import { OFFER_KINDS } from "@screens/common/Extras/offerText";
 import { formatTypedAmount, parseTypedAmount } from "@utils/money";
 import { getIntegerInputProps } from "../Content/integerInput";
 

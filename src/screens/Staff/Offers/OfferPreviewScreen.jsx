@@ -3,8 +3,8 @@ import Eye from "lucide-react-native/icons/eye";
 import Notice from "@components/Notice";
 import Screen from "@components/screen/Screen";
 import { useCurrentHostel } from "@hooks/useAccount";
-import OfferOverview from "@screens/common/extras/OfferOverview";
-import PriceBar from "@screens/common/extras/PriceBar";
+import OfferOverview from "@screens/common/Extras/OfferOverview";
+import PriceBar from "@screens/common/Extras/PriceBar";
 
 /** Shows the editor's unsaved `route.params.offer` with the parts of the guest's screen. */
 const OfferPreviewScreen = ({ navigation, route }) => {

@@ -1,6 +1,6 @@
 import { useListManagedOffersQuery } from "@api";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { OFFER_PAGE_SIZE } from "@screens/common/extras/offerText";
+import { OFFER_PAGE_SIZE } from "@screens/common/Extras/offerText";
 
 export function useManagedOffersQuery() {
   return useListManagedOffersQuery({

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import sumBy from "lodash/sumBy";
 import Check from "lucide-react-native/icons/check";
 import { radii, sizes, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Badge from "@components/Badge";
@@ -16,10 +17,10 @@ import Touchable from "@components/Touchable";
 import { useAsyncAction } from "@hooks/useAsyncAction";
 import { useIsOffline } from "@hooks/useIsOffline";
 import { createThemedStyles } from "@hooks/useTheme";
-import OfferImage from "@screens/common/extras/OfferImage";
-import { formatOrderQuantity } from "@screens/common/extras/offerText";
-import { getOrderStage } from "@screens/common/extras/orderStage";
-import OrderStageBadge from "@screens/common/extras/OrderStageBadge";
+import OfferImage from "@screens/common/Extras/OfferImage";
+import { formatOrderQuantity } from "@screens/common/Extras/offerText";
+import { getOrderStage } from "@screens/common/Extras/orderStage";
+import OrderStageBadge from "@screens/common/Extras/OrderStageBadge";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import { useFulfillmentToggle } from "./useFulfillmentToggle";
@@ -104,12 +105,19 @@ const OfferOrdersCard = ({ orders }) => {
       <Row style={styles.header}>
         <OfferImage kind={offerKind} imageUrl={imageUrl} thumbnailSize={40} />
         <Column isFlexible>
-          <SectionHeader title={offerTitle} />
+          <ActionRow
+            action={
+              <Badge
+                tone="info"
+                label={t("staffOrder.bookedQuantity", {
+                  quantity: paidQuantity,
+                })}
+              />
+            }
+          >
+            <SectionHeader title={offerTitle} />
+          </ActionRow>
         </Column>
-        <Badge
-          tone="info"
-          label={t("staffOrder.bookedQuantity", { quantity: paidQuantity })}
-        />
       </Row>
       {orders.map((order) => (
         <GuestOrderRow key={order.id} order={order} />

@@ -19,8 +19,8 @@ import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent from "@components/states/QueryContent";
 import { useStaffMembership } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
-import { getOrderStage } from "@screens/common/extras/orderStage";
-import OrderSummaryCard from "@screens/common/extras/OrderSummaryCard";
+import { getOrderStage } from "@screens/common/Extras/orderStage";
+import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
 import { formatStayRange } from "@utils/dates";
 import { formatMoney } from "@utils/money";
 import routeNames from "@utils/routeNames";
@@ -109,7 +109,7 @@ const StaffOrderDetails = ({ order }) => {
           <ListRow
             icon={RefreshCw}
             title={t("staffOrder.pms")}
-            trailing={<PmsSyncBadge status={order.pmsSync} />}
+            badge={<PmsSyncBadge status={order.pmsSync} />}
           />
         )}
         <ListRow

@@ -17,7 +17,7 @@ import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { useSheet } from "@hooks/useSheet";
-import DayPicker from "@screens/common/extras/DayPicker";
+import DayPicker from "@screens/common/Extras/DayPicker";
 import { addDays, formatRelativeDate, getLocalDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 import OfferOrdersCard from "./OfferOrdersCard";

@@ -4,17 +4,22 @@ import { sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Touchable from "@components/Touchable";
 import { useFormField } from "@hooks/useFormField";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import RatingStar from "./RatingStar";
 import { SCORES } from "./scorePresentation";
 
 /** An optional rating. Pressing the selected star again clears it. */
 const RatingField = ({ name, label }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { value, onChange } = useFormField({ name });
 
   return (
     <View style={styles.row}>
-      <AppText weight="medium" style={styles.label}>
+      <AppText
+        weight="medium"
+        style={isLargeText ? styles.fullWidthLabel : styles.label}
+      >
         {label}
       </AppText>
       <View role="radiogroup" aria-label={label} style={styles.stars}>
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1, minWidth: 90, paddingRight: spacing.sm },
+  fullWidthLabel: { width: "100%" },
   stars: { flexDirection: "row", marginHorizontal: -spacing.sm },
   star: {
     width: sizes.touchTarget,

@@ -38,6 +38,7 @@ const ScoreOption = ({ score, isSelected, background, onPress }) => {
         color={isSelected ? "text" : "textSecondary"}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
       >
         {t(`feedback.scoreNames.${score}`)}
       </AppText>

@@ -3,7 +3,7 @@ import Row from "@components/Row";
 import RatingStar from "./RatingStar";
 import { SCORES } from "./scorePresentation";
 
-const ScoreStars = ({ score }) => {
+const ScoreStars = ({ score, size = 18 }) => {
   const { t } = useTranslation();
 
   return (
@@ -14,7 +14,7 @@ const ScoreStars = ({ score }) => {
       aria-label={t("feedback.score", { score })}
     >
       {SCORES.map((starScore) => (
-        <RatingStar key={starScore} size={18} isFilled={starScore <= score} />
+        <RatingStar key={starScore} size={size} isFilled={starScore <= score} />
       ))}
     </Row>
   );

@@ -5,6 +5,7 @@ import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
+import { useIsOffline } from "@hooks/useIsOffline";
 import { joinDetails } from "@utils/text";
 import ColumnMapping from "./ColumnMapping";
 import ImportCounts from "./ImportCounts";
@@ -15,6 +16,7 @@ const ImportPreview = ({ bookingImport }) => {
   const { t } = useTranslation();
   const { fileName, layout, preview, previewError, isPreviewing, isImporting } =
     bookingImport;
+  const isOffline = useIsOffline();
   const isBusy = isPreviewing || isImporting;
 
   return (
@@ -35,11 +37,12 @@ const ImportPreview = ({ bookingImport }) => {
               t("bookingImport.rowCount", { count: layout.rowCount }),
             ])
           }
-          trailing={
+          badge={
             !isBusy && (
               <TextButton
                 title={t("common.change")}
                 variant="small"
+                requiresConnection
                 onPress={bookingImport.pickFile}
               />
             )
@@ -59,7 +62,10 @@ const ImportPreview = ({ bookingImport }) => {
       )}
 
       {layout && (
-        <ColumnMapping bookingImport={bookingImport} isDisabled={isBusy} />
+        <ColumnMapping
+          bookingImport={bookingImport}
+          isDisabled={isBusy || isOffline}
+        />
       )}
       {preview && (
         <RowErrorList title={t("bookingImport.rowsToSkip")} result={preview} />

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
+import Illustration from "@components/Illustration";
+import PageIntro from "@components/PageIntro";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import EmptyState from "@components/states/EmptyState";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import ImportCounts from "./ImportCounts";
 import RowErrorList from "./RowErrorList";
@@ -15,8 +16,9 @@ const ImportResult = ({ result }) => {
 
   return (
     <ScreenScrollView>
-      <EmptyState
-        image="success"
+      <Illustration name="success" width={180} />
+      <PageIntro
+        align="center"
         title={title}
         message={t("bookingImport.resultMessage")}
       />

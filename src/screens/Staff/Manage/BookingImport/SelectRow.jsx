@@ -4,11 +4,11 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Icon from "@components/Icon";
+import OptionList from "@components/OptionList";
 import Row from "@components/Row";
 import Sheet from "@components/sheets/Sheet";
 import Touchable from "@components/Touchable";
 import { useSheet } from "@hooks/useSheet";
-import OptionList from "../OptionList";
 
 /** A label with its selected option, which opens the OptionList in a sheet. `isMissing` asks for a choice. */
 const SelectRow = ({
@@ -39,18 +39,16 @@ const SelectRow = ({
         onPress={sheet.open}
       >
         <Row gap="sm" style={styles.row}>
-          <AppText color="textSecondary" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText
-            weight="medium"
-            color={isMissing ? "error" : "text"}
-            align="right"
-            numberOfLines={2}
-            style={styles.value}
-          >
-            {valueText}
-          </AppText>
+          <Row justify="space-between" style={styles.texts}>
+            <AppText color="textSecondary">{label}</AppText>
+            <AppText
+              weight="medium"
+              color={isMissing ? "error" : "text"}
+              numberOfLines={2}
+            >
+              {valueText}
+            </AppText>
+          </Row>
           <Icon icon={ChevronDown} size={16} color="textSecondary" />
         </Row>
       </Touchable>
@@ -71,8 +69,8 @@ const SelectRow = ({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
-  label: { maxWidth: "50%" },
-  value: { flex: 1 },
+  // A value that does not fit moves below the label.
+  texts: { flex: 1, flexWrap: "wrap", rowGap: 0 },
 });
 
 export default SelectRow;

@@ -4,17 +4,11 @@ import AppText from "@components/AppText";
 import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Row from "@components/Row";
-import { useDevice } from "@hooks/useDevice";
-import { showSuccessToast } from "@utils/toasts";
+import { useCopyText } from "@hooks/useCopyText";
 
 const CopyableValue = ({ label, value }) => {
   const { t } = useTranslation();
-  const { clipboard } = useDevice();
-
-  function copyValue() {
-    clipboard.copyText(value);
-    showSuccessToast(t("common.copied"));
-  }
+  const copyText = useCopyText();
 
   return (
     <Row>
@@ -27,7 +21,7 @@ const CopyableValue = ({ label, value }) => {
       <IconButton
         icon={Copy}
         label={t("pmsConnection.copy", { label })}
-        onPress={copyValue}
+        onPress={() => copyText(value)}
       />
     </Row>
   );

@@ -13,6 +13,9 @@ const PmsUrlSheet = ({ sheet, currentUrl, onConnected }) => {
   const [connectPms] = useConnectPmsMutation();
 
   const form = useApiForm({
+    draftKey: `pmsUrl:${hostel.id}`,
+    // The URL can contain an access token.
+    isDraftSecure: true,
     defaultValues: { url: currentUrl ?? "" },
     async onSubmit({ url }) {
       const { secret } = await connectPms({

@@ -2,23 +2,22 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import identity from "lodash/identity";
-import isEqual from "lodash/isEqual";
 import { useGetHostelSettingsQuery, useUpdateHostelMutation } from "@api";
 import FormScreen from "@components/form/FormScreen";
-import Notice from "@components/Notice";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
-import TextButton from "@components/TextButton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
+import { pickChangedFields } from "@utils/changedFields";
 import { showSuccessToast } from "@utils/toasts";
 
 const HostelForm = ({
   title,
-  hostelId,
-  savedValues,
+  hostel,
+  selectValues,
   buildChanges,
   children,
 }) => {
@@ -27,41 +26,26 @@ const HostelForm = ({
   const route = useRoute();
   const [updateHostel] = useUpdateHostelMutation();
 
+  // A refetch must not turn a colleague's edit into a difference that this form then reverts.
+  const [savedValues] = useState(() => selectValues(hostel));
+
   const form = useApiForm({
-    draftKey: `${route.name}:${hostelId}`,
+    draftKey: `${route.name}:${hostel.id}`,
     defaultValues: savedValues,
     async onSubmit(values) {
-      await updateHostel({ id: hostelId, body: buildChanges(values) }).unwrap();
+      const body = pickChangedFields(
+        buildChanges(values, hostel),
+        buildChanges(savedValues, hostel),
+      );
+      await updateHostel({ id: hostel.id, body }).unwrap();
       showSuccessToast(t("common.saved"));
       navigation.goBack();
     },
   });
-  // Without a notice, a restored draft would look like the saved profile.
-  const [isDraftRestored, setIsDraftRestored] = useState(
-    () => !isEqual(form.getValues(), savedValues),
-  );
-
-  function discardDraft() {
-    form.reset(savedValues);
-    form.clearDraft();
-    setIsDraftRestored(false);
-  }
 
   return (
     <FormScreen form={form} title={title} submitTitle={t("common.save")}>
-      {isDraftRestored && (
-        <Notice
-          tone="warning"
-          message={t("settings.unsavedChanges")}
-          action={
-            <TextButton
-              title={t("settings.discard")}
-              color="warning"
-              onPress={discardDraft}
-            />
-          }
-        />
-      )}
+      <RestoredDraftNotice form={form} savedValues={savedValues} />
       {children}
     </FormScreen>
   );
@@ -70,7 +54,7 @@ const HostelForm = ({
 /**
  * Loads the hostel's settings and edits a part of them.
  * @param {(hostel: object) => object} props.selectValues Returns the form's values.
- * @param {(values: object, hostel: object) => object} [props.buildChanges] Returns the request body.
+ * @param {(values: object, hostel: object) => object} [props.buildChanges] Converts them to the fields of the request.
  * @param {(hostel: object) => React.ReactNode} props.children Returns the fields.
  */
 const HostelFormScreen = ({
@@ -96,9 +80,9 @@ const HostelFormScreen = ({
   return (
     <HostelForm
       title={title}
-      hostelId={hostel.id}
-      savedValues={selectValues(hostel)}
-      buildChanges={(values) => buildChanges(values, hostel)}
+      hostel={hostel}
+      selectValues={selectValues}
+      buildChanges={buildChanges}
     >
       {children(hostel)}
     </HostelForm>

@@ -1,11 +1,16 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
+import Card from "@components/Card";
 import TextField from "@components/form/TextField";
 import Notice from "@components/Notice";
-import { useDevice } from "@hooks/useDevice";
+import { useExternalApps } from "@hooks/useExternalApps";
+import { MAX_SCORE } from "@screens/common/Feedback/scorePresentation";
+import ScoreStars from "@screens/common/Feedback/ScoreStars";
 import HostelFormScreen from "./HostelFormScreen";
 
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/]+\.\S+$/i;
@@ -22,14 +27,30 @@ const buildChanges = (values) => ({
   reviewUrl: normalizeUrl(values.reviewUrl),
 });
 
+const ReviewIntroCard = () => {
+  const { t } = useTranslation();
+
+  return (
+    <Card tone="info" style={styles.intro}>
+      <ScoreStars score={MAX_SCORE} size={32} />
+      <AppText variant="title" role="heading" aria-level={2} align="center">
+        {t("setup.steps.reviewUrl.description")}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {t("reviewUrl.intro")}
+      </AppText>
+    </Card>
+  );
+};
+
 const ReviewUrlFields = () => {
   const { t } = useTranslation();
-  const { links } = useDevice();
+  const { openUrl } = useExternalApps();
   const reviewUrl = useWatch({ name: "reviewUrl" });
 
   return (
     <>
-      <AppText color="textSecondary">{t("reviewUrl.intro")}</AppText>
+      <ReviewIntroCard />
       <TextField
         name="reviewUrl"
         label={t("reviewUrl.label")}
@@ -46,9 +67,10 @@ const ReviewUrlFields = () => {
         icon={ExternalLink}
         variant="secondary"
         isDisabled={!isWebUrl(reviewUrl)}
-        onPress={() => links.openUrl(normalizeUrl(reviewUrl))}
+        onPress={() => openUrl(normalizeUrl(reviewUrl))}
       />
       <Notice
+        tone="neutral"
         title={t("reviewUrl.policyTitle")}
         message={t("reviewUrl.policyMessage")}
       />
@@ -69,5 +91,9 @@ const ReviewUrlEditorScreen = () => {
     </HostelFormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  intro: { alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xl },
+});
 
 export default ReviewUrlEditorScreen;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Check from "lucide-react-native/icons/check";
-import { useCompleteSetupStepMutation } from "@api";
+import { useSkipSetupStepMutation } from "@api";
 import Button from "@components/Button";
 import Card from "@components/Card";
 import Column from "@components/Column";
@@ -15,41 +15,46 @@ import RowListSkeleton from "@components/states/RowListSkeleton";
 import TextButton from "@components/TextButton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import SetupProgress from "./SetupProgress";
-import { SETUP_STEPS } from "./setupSteps";
+import { isStepPending, SETUP_STEPS } from "./setupSteps";
 import { useSetupChecklist } from "./useSetupChecklist";
 
-const StepRow = ({ step: { name, isCompleted }, onPress }) => {
+function getStepPresentation({ name, isCompleted, isSkipped }) {
+  const { icon } = SETUP_STEPS[name];
+  if (isCompleted) {
+    return { icon: Check, tone: "success", subtitleKey: "common.done" };
+  }
+  if (isSkipped) {
+    return { icon, tone: "neutral", subtitleKey: "setup.skipped" };
+  }
+  return { icon, tone: "info", subtitleKey: `setup.steps.${name}.description` };
+}
+
+const StepRow = ({ step, onPress }) => {
   const { t } = useTranslation();
   const hostel = useCurrentHostel();
-  const [completeSetupStep] = useCompleteSetupStepMutation();
-  const title = t(`setup.steps.${name}.title`);
+  const [skipSetupStep] = useSkipSetupStepMutation();
+  const { icon, tone, subtitleKey } = getStepPresentation(step);
+  const title = t(`setup.steps.${step.name}.title`);
 
   return (
     <Row gap="sm">
       <Column isFlexible>
         <ListRow
-          leading={
-            isCompleted ? (
-              <IconTile icon={Check} tone="success" />
-            ) : (
-              <IconTile icon={SETUP_STEPS[name].icon} />
-            )
-          }
+          leading={<IconTile icon={icon} tone={tone} />}
           title={title}
-          subtitle={t(
-            isCompleted ? "common.done" : `setup.steps.${name}.description`,
-          )}
+          subtitle={t(subtitleKey)}
           trailing={null}
           onPress={onPress}
         />
       </Column>
-      {!isCompleted && (
+      {isStepPending(step) && (
         <TextButton
           title={t("setup.skip")}
           accessibilityLabel={t("setup.skipStep", { step: title })}
           variant="small"
+          requiresConnection
           onPress={() =>
-            completeSetupStep({ id: hostel.id, stepName: name }).unwrap()
+            skipSetupStep({ id: hostel.id, stepName: step.name }).unwrap()
           }
         />
       )}

@@ -3,14 +3,16 @@ import AppText from "@components/AppText";
 import Column from "@components/Column";
 import ProgressBar from "@components/ProgressBar";
 import Row from "@components/Row";
+import { isStepPending } from "./setupSteps";
 
 const SetupProgress = ({ title, steps, trailing }) => {
   const { t } = useTranslation();
-  const completedCount = steps.filter((step) => step.isCompleted).length;
+  // Skipped steps count, so that the bar can fill.
+  const completedCount = steps.length - steps.filter(isStepPending).length;
 
   return (
     <Column gap="md">
-      <Row gap="xs">
+      <Row gap="sm">
         <Column isFlexible>
           <AppText variant="heading">{title}</AppText>
         </Column>

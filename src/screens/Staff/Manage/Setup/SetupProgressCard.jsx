@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { sizes, spacing } from "@assets/scales";
+import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
-import Column from "@components/Column";
 import Icon from "@components/Icon";
-import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import routeNames from "@utils/routeNames";
 import SetupProgress from "./SetupProgress";
@@ -38,26 +37,27 @@ const SetupProgressCard = () => {
           }
         />
       </Touchable>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="small" color="textSecondary">
-            {t("setup.next", { step: t(`setup.steps.${nextStep.name}.title`) })}
-          </AppText>
-        </Column>
-        <Button
-          title={t("common.continue")}
-          isSmall
-          onPress={() =>
-            navigation.navigate(SETUP_STEPS[nextStep.name].routeName)
-          }
-        />
-      </Row>
+      <ActionRow
+        action={
+          <Button
+            title={t("common.continue")}
+            isSmall
+            onPress={() =>
+              navigation.navigate(SETUP_STEPS[nextStep.name].routeName)
+            }
+          />
+        }
+      >
+        <AppText variant="small" color="textSecondary">
+          {t("setup.next", { step: t(`setup.steps.${nextStep.name}.title`) })}
+        </AppText>
+      </ActionRow>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
   progress: { minHeight: sizes.touchTarget },
 });
 

@@ -14,3 +14,5 @@ export const SETUP_STEPS = {
   reviewUrl: { icon: Star, routeName: routeNames.reviewUrlEditor },
   poster: { icon: QrCodeIcon, routeName: routeNames.poster },
 };
+
+export const isStepPending = (step) => !step.isCompleted && !step.isSkipped;

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import Mail from "lucide-react-native/icons/mail";
 import { useCreateInviteMutation, useRevokeInviteMutation } from "@api";
 import { spacing } from "@assets/scales";
+import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
+import Column from "@components/Column";
 import IconTile from "@components/IconTile";
-import ListRow from "@components/ListRow";
 import Row from "@components/Row";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import { useCurrentHostel } from "@hooks/useAccount";
@@ -37,13 +38,17 @@ const InviteCard = ({ invite: { id, hostelId, email, role, expiresAt } }) => {
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        leading={
-          <IconTile icon={Mail} tone={isExpired ? "warning" : "info"} isRound />
-        }
-        title={email}
-        subtitle={joinDetails([t(`roles.${role}`), validity])}
-      />
+      <Row>
+        <IconTile icon={Mail} tone={isExpired ? "warning" : "info"} isRound />
+        <Column isFlexible>
+          <AppText weight="medium" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {joinDetails([t(`roles.${role}`), validity])}
+          </AppText>
+        </Column>
+      </Row>
       <Row gap="sm" style={styles.buttons}>
         <Button
           title={t("team.resend")}
@@ -73,7 +78,7 @@ const InviteCard = ({ invite: { id, hostelId, email, role, expiresAt } }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
   buttons: { flexWrap: "wrap" },
   button: { flexGrow: 1 },
 });

@@ -1,29 +1,18 @@
 import { useTranslation } from "react-i18next";
-import FieldFrame from "@components/form/FieldFrame";
-import { useFormField } from "@hooks/useFormField";
-import OptionList from "../OptionList";
+import OptionField from "@components/form/OptionField";
 
 const ROLES = ["staff", "manager"];
 
 const RoleField = () => {
   const { t } = useTranslation();
-  const field = useFormField({ name: "role", isRequired: true });
+
   const options = ROLES.map((role) => ({
     value: role,
     title: t(`roles.${role}`),
     subtitle: t(`team.roleDescriptions.${role}`),
   }));
 
-  return (
-    <FieldFrame field={field} label={t("team.role")}>
-      <OptionList
-        label={t("team.role")}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
-  );
+  return <OptionField name="role" label={t("team.role")} options={options} />;
 };
 
 export default RoleField;

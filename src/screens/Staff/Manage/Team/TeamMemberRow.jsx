@@ -35,7 +35,12 @@ const TeamMemberRow = ({ member }) => {
         <AppText weight="medium" numberOfLines={2}>
           {isCurrentUser ? t("team.currentUser", { name }) : name}
         </AppText>
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {member.email}
         </AppText>
         <Row gap="xs">

@@ -1,6 +1,4 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Icon from "@components/Icon";
+import RadioIndicator from "@components/RadioIndicator";
 import DealCard from "./DealCard";
 
 /** A DealCard that is one choice of a radio group. */
@@ -10,11 +8,7 @@ const DealOption = ({ isSelected, ...cardProps }) => (
     aria-checked={isSelected}
     tone={isSelected ? "warning" : undefined}
     trailing={
-      <Icon
-        icon={isSelected ? CircleCheck : Circle}
-        size={22}
-        color={isSelected ? "warning" : "textSecondary"}
-      />
+      <RadioIndicator isSelected={isSelected} selectedColor="warning" />
     }
     {...cardProps}
   />

@@ -1,9 +1,9 @@
-import Check from "lucide-react-native/icons/check";
-import Icon from "@components/Icon";
-import ListRow from "@components/ListRow";
-import RowGroup from "@components/RowGroup";
+import IconTile from "./IconTile";
+import ListRow from "./ListRow";
+import RadioIndicator from "./RadioIndicator";
+import RowGroup from "./RowGroup";
 
-/** Selects one of `options`, each `{ value, title, subtitle? }`. */
+/** Selects one of `options`, each `{ value, title, subtitle?, icon? }`. */
 const OptionList = ({ label, options, value, onChange }) => (
   <RowGroup role="radiogroup" aria-label={label}>
     {options.map((option) => (
@@ -11,14 +11,10 @@ const OptionList = ({ label, options, value, onChange }) => (
         key={String(option.value)}
         role="radio"
         aria-checked={option.value === value}
+        leading={option.icon && <IconTile icon={option.icon} />}
         title={option.title}
         subtitle={option.subtitle}
-        trailing={
-          <Icon
-            icon={Check}
-            color={option.value === value ? "info" : "transparent"}
-          />
-        }
+        trailing={<RadioIndicator isSelected={option.value === value} />}
         onPress={() => onChange(option.value)}
       />
     ))}
