@@ -6,6 +6,7 @@ import { ForbiddenError, NotFoundError } from "../../http/errors.js";
  * @typedef {object} Caller The signed-in user and everything that decides their access, loaded once per request.
  * @property {string} userId
  * @property {string} sessionId
+ * @property {string} tokenHash
  * @property {Date} sessionExpiresAt
  * @property {string | null} pushToken
  * @property {{ id, email, displayName, locale, campaignsEnabled, communityRulesAccepted, createdAt }} user

@@ -1,4 +1,8 @@
-import { and, eq, gt, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
+import {
+  defineBatchLoader,
+  selectArrayPlaceholder,
+} from "../../db/batchLoader.js";
 import { equalsAny } from "../../db/conditions.js";
 import { definePreparedQuery } from "../../db/preparedQuery.js";
 import { bookings } from "../../db/schema/bookings.js";
@@ -31,9 +35,10 @@ const staysJson = sql`(
 )`;
 
 // Every authenticated request runs this, so the session and its access share one statement.
-const selectCaller = definePreparedQuery("select_caller", (db) =>
+const selectCallers = definePreparedQuery("select_callers", (db) =>
   db
     .select({
+      tokenHash: sessions.tokenHash,
       userId: sessions.userId,
       sessionId: sessions.id,
       sessionExpiresAt: sessions.expiresAt,
@@ -45,12 +50,16 @@ const selectCaller = definePreparedQuery("select_caller", (db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
-        gt(sessions.expiresAt, sql.placeholder("now")),
-      ),
+      sql`${sessions.tokenHash} = any(${selectArrayPlaceholder("tokenHashes", "text")})`,
     ),
 );
+
+const loadCallerRow = defineBatchLoader(async (db, tokenHashes) => {
+  const rows = await selectCallers(db, { tokenHashes });
+  return tokenHashes.map((tokenHash) =>
+    rows.find((row) => row.tokenHash === tokenHash),
+  );
+});
 
 function addAccessFields(stay, now) {
   const accessEndsAt = getAccessEndsAt(stay);
@@ -60,18 +69,18 @@ function addAccessFields(stay, now) {
     now,
   });
   return {
-    ...stay,
-    joinedAt: new Date(stay.joinedAt),
     accessEndsAt,
     accessStatus,
+    ...stay,
+    joinedAt: new Date(stay.joinedAt),
   };
 }
 
 /** @returns {Promise<import("./access.rules.js").Caller | null>} Null when `token` has no valid session. */
 export async function findCaller({ db, clock }, token) {
+  const row = await loadCallerRow(db, hashToken(token));
   const now = clock.now();
-  const [row] = await selectCaller(db, { tokenHash: hashToken(token), now });
-  if (!row) {
+  if (!row || row.sessionExpiresAt <= now) {
     return null;
   }
   return { ...row, stays: row.stays.map((stay) => addAccessFields(stay, now)) };
