@@ -33,3 +33,18 @@ export async function launchFromNotification(page) {
   });
   await page.reload();
 }
+
+/** Restarts the app as if its first reminder for `targetType` had been pressed. */
+export async function launchFromReminder(page, targetType) {
+  const reminderHandle = await page.waitForFunction(
+    (type) =>
+      JSON.parse(sessionStorage.getItem("scheduledNotifications"))?.find(
+        ({ target }) => target.type === type,
+      ),
+    targetType,
+  );
+  await reminderHandle.evaluate((reminder) =>
+    sessionStorage.setItem("initialNotification", JSON.stringify(reminder)),
+  );
+  await page.reload();
+}
