@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { addDays, addDuration, getInstant } from "../../src/calendar.js";
+import { addDays, getInstant } from "../../src/calendar.js";
 import { sendCampaign } from "../../src/modules/campaigns/campaignDelivery.service.js";
 import { createCampaign } from "../../test/factories/campaigns.js";
 import { getResponseBody } from "../../test/factories/users.js";
 
 // Priya also arrives today, without a push token.
 const GUESTS_WITH_PUSH_TOKEN = ["tom", "lucas", "jonas", "yuna"];
+const UNREAD_NOTIFICATION_COUNT = 2;
 
 /** Does not wait for the job, which a live runner could start after the clock has moved on. */
 async function publishCampaign(hostel, fields) {
@@ -13,13 +14,11 @@ async function publishCampaign(hostel, fields) {
   await sendCampaign(hostel.server.context, { campaignId: id });
 }
 
-async function markNotificationsReadUntil(user, instant) {
+async function markOlderNotificationsRead(user) {
   const { items } = await getResponseBody(
     user.get("/notifications", { limit: 200 }),
   );
-  const ids = items
-    .filter(({ createdAt }) => new Date(createdAt) < instant)
-    .map(({ id }) => id);
+  const ids = items.slice(UNREAD_NOTIFICATION_COUNT).map(({ id }) => id);
   await getResponseBody(user.post("/notifications/read", { ids }));
 }
 
@@ -27,7 +26,6 @@ export async function seedCampaigns({
   hostel,
   staff,
   guests,
-  now,
   today,
   setTimeAgo,
 }) {
@@ -84,6 +82,6 @@ export async function seedCampaigns({
   });
 
   for (const user of [hostel.manager, staff, ...Object.values(guests)]) {
-    await markNotificationsReadUntil(user, addDuration(now, { minutes: -20 }));
+    await markOlderNotificationsRead(user);
   }
 }
