@@ -99,8 +99,10 @@ const StreetMap = ({
 
   useEffect(() => {
     const baseUrl = `${window.location.origin}/preview/map`;
-    map?.setStyle(createMapStyle({ baseUrl, colorScheme }));
-  }, [colorScheme, map]);
+    map?.setStyle(
+      createMapStyle({ baseUrl, colorScheme, center: initialCamera.center }),
+    );
+  }, [colorScheme, initialCamera, map]);
 
   return (
     <div ref={containerRef} data-map-state={mapState} style={CONTAINER_STYLE}>

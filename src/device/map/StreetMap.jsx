@@ -25,7 +25,11 @@ const StreetMap = ({
   onCameraChange,
 }) => (
   <MapLibreMap
-    mapStyle={createMapStyle({ baseUrl: "asset://map", colorScheme })}
+    mapStyle={createMapStyle({
+      baseUrl: "asset://map",
+      colorScheme,
+      center: initialCamera.center,
+    })}
     // A SurfaceView ignores rounded corners and the opacity of a screen transition.
     androidView="texture"
     attribution={false}

@@ -1,4 +1,6 @@
 import coverage from "@assets/map/coverage.json";
+import { isInBundledMap } from "@utils/positions";
+import { createGridGeometry } from "./mapGrid";
 import {
   createAreaLayers,
   createLabelLayers,
@@ -7,11 +9,35 @@ import {
 } from "./mapLayers";
 import mapPalettes from "./mapPalettes";
 
-/** Returns the MapLibre style. `baseUrl` is the address of the directory that scripts/unpackMap.mjs writes. */
-export function createMapStyle({ baseUrl, colorScheme }) {
-  const palette = mapPalettes[colorScheme];
+const GRID_ID = "grid";
+// Further out, the grid's lines would merge.
+const MIN_GRID_ZOOM = 12;
+
+function addGrid(style, { center, palette }) {
+  const source = { type: "geojson", data: createGridGeometry(center) };
+  const layer = {
+    id: GRID_ID,
+    type: "line",
+    source: GRID_ID,
+    minzoom: MIN_GRID_ZOOM,
+    paint: { "line-color": palette.grid, "line-dasharray": [2, 3] },
+  };
 
   return {
+    ...style,
+    sources: { ...style.sources, [GRID_ID]: source },
+    layers: [...style.layers, layer],
+  };
+}
+
+/**
+ * Returns the MapLibre style, with a grid when `center` is outside the bundled map.
+ * `baseUrl` is the address of the directory that scripts/unpackMap.mjs writes.
+ */
+export function createMapStyle({ baseUrl, colorScheme, center }) {
+  const palette = mapPalettes[colorScheme];
+
+  const style = {
     version: 8,
     glyphs: `${baseUrl}/glyphs/{fontstack}/{range}.pbf`,
     sources: {
@@ -34,4 +60,5 @@ export function createMapStyle({ baseUrl, colorScheme }) {
       ...createLabelLayers(palette),
     ],
   };
+  return isInBundledMap(center) ? style : addGrid(style, { center, palette });
 }
