@@ -6,7 +6,11 @@ import { hostels } from "../../db/schema/hostels.js";
 import { invites } from "../../db/schema/team.js";
 import { runTransaction } from "../../db/transaction.js";
 import { sendEmail } from "../../email/sendEmail.js";
-import { ConflictError, NotFoundError } from "../../http/errors.js";
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+} from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { getTranslator } from "../../i18n.js";
 import { enqueueJob } from "../../jobs/jobQueue.js";
@@ -15,6 +19,7 @@ import { assertManagerAccess } from "../access/access.rules.js";
 import { findUserByEmail } from "../users/users.service.js";
 import {
   grantMembership,
+  lockManagers,
   propagateMembershipChange,
 } from "./memberships.service.js";
 
@@ -69,6 +74,17 @@ export async function acceptPendingInvites(context, tx, user) {
   }
 }
 
+/** Checks the role again under a lock, so that a concurrent removal or demotion cannot miss the new invite. */
+async function assertCurrentManager(tx, { userId, hostelId }) {
+  const managerIds = await lockManagers(tx, hostelId);
+  if (!managerIds.includes(userId)) {
+    throw new ForbiddenError(
+      "MANAGER_ROLE_REQUIRED",
+      `userId=${userId} is no longer a manager of hostelId=${hostelId}`,
+    );
+  }
+}
+
 /** Replaces an earlier invite to the same address. Takes effect at once when the address has an account. */
 export async function createInvite(
   context,
@@ -78,6 +94,7 @@ export async function createInvite(
   await context.rateLimiter.consume(INVITES_PER_HOSTEL, hostelId);
 
   return runTransaction(context.db, async (tx) => {
+    await assertCurrentManager(tx, { userId: caller.userId, hostelId });
     if (
       await isRepeatedCreate(tx, {
         table: invites,

@@ -1,5 +1,5 @@
-import { and, eq } from "drizzle-orm";
-import { memberships } from "../../db/schema/team.js";
+import { and, eq, isNull } from "drizzle-orm";
+import { invites, memberships } from "../../db/schema/team.js";
 import { users } from "../../db/schema/users.js";
 import { runAfterCommit, runTransaction } from "../../db/transaction.js";
 import { ConflictError, NotFoundError } from "../../http/errors.js";
@@ -50,11 +50,8 @@ export async function grantMembership(tx, { userId, hostelId, role }) {
     });
 }
 
-/**
- * Throws LAST_MANAGER when `userId` is the only manager of `hostelId`.
- * The managers' rows stay locked until `tx` ends, so two managers cannot both leave at once.
- */
-export async function assertNotLastManager(tx, { userId, hostelId }) {
+/** Returns the managers' user ids. Their rows stay locked until `tx` ends. */
+export async function lockManagers(tx, hostelId) {
   const managers = await tx
     .select({ userId: memberships.userId })
     .from(memberships)
@@ -63,14 +60,34 @@ export async function assertNotLastManager(tx, { userId, hostelId }) {
     )
     .orderBy(memberships.userId)
     .for("update");
+  return managers.map(({ userId }) => userId);
+}
 
-  if (managers.length === 1 && managers[0].userId === userId) {
+/** Throws LAST_MANAGER when `userId` is the only manager of `hostelId`. */
+export async function assertNotLastManager(tx, { userId, hostelId }) {
+  // Without the lock, two managers could both leave at once.
+  const managerIds = await lockManagers(tx, hostelId);
+
+  if (managerIds.length === 1 && managerIds[0] === userId) {
     throw new ConflictError(
       "LAST_MANAGER",
       `userId=${userId} is the only manager of hostelId=${hostelId}`,
       { hostelId },
     );
   }
+}
+
+/** A former manager could otherwise regain the role through a pending invite to their second address. */
+async function revokeSentInvites(tx, { userId, hostelId }) {
+  await tx
+    .delete(invites)
+    .where(
+      and(
+        eq(invites.hostelId, hostelId),
+        eq(invites.createdBy, userId),
+        isNull(invites.acceptedAt),
+      ),
+    );
 }
 
 export function listTeamMembers({ db }, { caller, hostelId, cursor, limit }) {
@@ -90,6 +107,7 @@ export function updateTeamMember(context, { caller, hostelId, userId, role }) {
   return runTransaction(context.db, async (tx) => {
     if (role !== "manager") {
       await assertNotLastManager(tx, { userId, hostelId });
+      await revokeSentInvites(tx, { userId, hostelId });
     }
 
     const condition = matchesMembership({ userId, hostelId });
@@ -113,6 +131,7 @@ export function removeTeamMember(context, { caller, hostelId, userId }) {
 
   return runTransaction(context.db, async (tx) => {
     await assertNotLastManager(tx, { userId, hostelId });
+    await revokeSentInvites(tx, { userId, hostelId });
     await tx.delete(memberships).where(matchesMembership({ userId, hostelId }));
     propagateMembershipChange(context, tx, { userId, hostelId });
   });

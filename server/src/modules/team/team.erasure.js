@@ -1,7 +1,10 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { invites } from "../../db/schema/team.js";
 
-/** An invite holds an email address and no reference to its user. */
-export async function eraseUserData(context, tx, { email }) {
+/** Deletes the invites to the user's address, and the pending invites that the user sent. */
+export async function eraseUserData(context, tx, { userId, email }) {
   await tx.delete(invites).where(eq(invites.email, email));
+  await tx
+    .delete(invites)
+    .where(and(eq(invites.createdBy, userId), isNull(invites.acceptedAt)));
 }
