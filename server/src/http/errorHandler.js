@@ -3,13 +3,26 @@ import {
   NotFoundError,
   PayloadTooLargeError,
   RateLimitError,
+  UnauthenticatedError,
   ValidationError,
 } from "./errors.js";
 
 // SQLSTATE class 22 covers values that PostgreSQL cannot store, such as NUL in text.
 const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
 
-function convertToApiError(error) {
+const FOREIGN_KEY_VIOLATION = "23503";
+
+/** True when the caller's account was deleted after authentication. `detail` names the missing key. */
+function isCallerDeleted({ cause }, caller) {
+  return (
+    caller !== undefined &&
+    cause?.code === FOREIGN_KEY_VIOLATION &&
+    cause.constraint.endsWith("_users_id_fk") &&
+    cause.detail.includes(caller.userId)
+  );
+}
+
+function convertToApiError(error, caller) {
   if (error instanceof ApiError) {
     return error;
   }
@@ -34,6 +47,9 @@ function convertToApiError(error) {
       {},
     );
   }
+  if (isCallerDeleted(error, caller)) {
+    return new UnauthenticatedError();
+  }
   return new ApiError(
     500,
     "INTERNAL_ERROR",
@@ -50,7 +66,7 @@ export function handleUnknownRoute(request) {
 
 export function createErrorHandler(logger) {
   return (error, request, response, next) => {
-    const apiError = convertToApiError(error);
+    const apiError = convertToApiError(error, response.locals.caller);
     if (apiError.status >= 500) {
       logger.error(
         { error, operationId: response.locals.operationId },

@@ -46,7 +46,12 @@ async function lockAccount(tx, userId) {
     .from(memberships)
     .where(eq(memberships.userId, userId))
     .orderBy(memberships.hostelId);
-  return { email: user.email, stays: userStays, memberships: userMemberships };
+  return {
+    userId,
+    email: user.email,
+    stays: userStays,
+    memberships: userMemberships,
+  };
 }
 
 /** Returns the staff and companions whose apps may have cached the account's data. */
@@ -63,7 +68,26 @@ async function listRelatedUserIds(tx, account) {
   return [...new Set(userIds)];
 }
 
-/** Calls `eraseUserData` of every *.erasure.js file and deletes the user, all in one transaction. */
+/** Waits for every open transaction that added a reference to the user, and blocks new ones until `tx` ends. */
+async function blockUserReferences(tx, userId) {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("update");
+}
+
+/** Calls `eraseUserData` of every *.erasure.js file. */
+async function eraseAccountData(context, tx, account) {
+  const { userId, email } = account;
+  const stayIds = account.stays.map(({ id }) => id);
+
+  for (const { eraseUserData } of erasureFiles) {
+    await eraseUserData(context, tx, { userId, email, stayIds });
+  }
+}
+
+/** Erases the account's data and deletes the user, all in one transaction. */
 export function deleteAccount(context, { userId }) {
   return runTransaction(context.db, async (tx) => {
     const account = await lockAccount(tx, userId);
@@ -74,14 +98,11 @@ export function deleteAccount(context, { userId }) {
       await assertNotLastManager(tx, { userId, hostelId });
     }
 
-    const stayIds = account.stays.map(({ id }) => id);
-    for (const { eraseUserData } of erasureFiles) {
-      await eraseUserData(context, tx, {
-        userId,
-        email: account.email,
-        stayIds,
-      });
-    }
+    // The first pass takes the locks that a write takes before it references the user, which avoids a deadlock.
+    // The second erases what such writes committed in the meantime.
+    await eraseAccountData(context, tx, account);
+    await blockUserReferences(tx, userId);
+    await eraseAccountData(context, tx, account);
     await deleteUser(tx, userId);
 
     const relatedUserIds = await listRelatedUserIds(tx, account);

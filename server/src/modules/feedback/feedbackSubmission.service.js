@@ -6,6 +6,7 @@ import { feedbackForms, feedbackResponses } from "../../db/schema/feedback.js";
 import { runTransaction } from "../../db/transaction.js";
 import { ConflictError, FieldError, NotFoundError } from "../../http/errors.js";
 import { getOwnActiveStay } from "../access/access.rules.js";
+import { assertUserExists } from "../users/users.service.js";
 import { openAlert } from "./alertDelivery.service.js";
 import {
   findInvalidAnswerId,
@@ -109,6 +110,7 @@ export function submitFeedback(
       overallScore,
       answers: omitBy(answers, isNil),
     });
+    await assertUserExists(tx, caller.userId);
     if (response.unhappy) {
       await openAlert(context, tx, {
         guest: caller.user,

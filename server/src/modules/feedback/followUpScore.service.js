@@ -4,6 +4,7 @@ import { hostels } from "../../db/schema/hostels.js";
 import { runTransaction } from "../../db/transaction.js";
 import { ConflictError, NotFoundError } from "../../http/errors.js";
 import { getOwnActiveStay } from "../access/access.rules.js";
+import { assertUserExists } from "../users/users.service.js";
 import { openAlert } from "./alertDelivery.service.js";
 import { getReviewUrl, isUnhappyScore } from "./feedback.rules.js";
 import { announceFeedbackChange } from "./feedbackChanges.js";
@@ -68,6 +69,7 @@ export function submitFollowUpScore(
     }
 
     if (alert.followUpScore === null) {
+      await assertUserExists(tx, caller.userId);
       await recordFollowUpScore(context, tx, {
         guest: caller.user,
         alert,

@@ -11,12 +11,13 @@ export async function deleteStayPhotos(db, stayIds) {
 }
 
 /** Deletes the guest's private photos. Content images belong to the hostel. */
-export async function eraseUserData(context, tx, { stayIds }) {
+export async function eraseUserData(context, tx, { userId, stayIds }) {
   await deleteStayPhotos(tx, stayIds);
 
   // An upload is authenticated before its body is read, so a slow one can store its photo after this commit.
   await enqueueJob(context, tx, {
     name: "deleteStayPhotos",
+    key: userId,
     payload: { stayIds },
     runAt: addDuration(context.clock.now(), MAX_UPLOAD_DURATION),
   });

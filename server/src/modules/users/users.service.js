@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { users } from "../../db/schema/users.js";
 import { runTransaction } from "../../db/transaction.js";
+import { UnauthenticatedError } from "../../http/errors.js";
 import { setPushToken } from "./sessions.service.js";
 
 export async function findUserByEmail(db, email) {
@@ -34,6 +35,21 @@ export function updateUser(
     }
     return { ...caller.user, ...changes, pushToken };
   });
+}
+
+/**
+ * Takes the lock of a foreign key, for a write of personal data that does not reference the user.
+ * Call it after the write's other locks, because an account deletion locks the user's other rows first.
+ */
+export async function assertUserExists(tx, userId) {
+  const [user] = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("key share");
+  if (!user) {
+    throw new UnauthenticatedError();
+  }
 }
 
 /** Foreign keys delete the user's sessions and memberships, and anonymise their stays. */
