@@ -3,7 +3,7 @@ import { addDuration } from "../../calendar.js";
 import { activities, activityMembers } from "../../db/schema/activities.js";
 import { messages } from "../../db/schema/threads.js";
 import { users } from "../../db/schema/users.js";
-import { runAfterCommit } from "../../db/transaction.js";
+import { runAfterCommit, runTransaction } from "../../db/transaction.js";
 import { NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { getHostelRoom } from "../../realtime/rooms.js";
@@ -104,18 +104,35 @@ export async function loadActivity(
   return serializeActivity(row, { caller, now: clock.now() });
 }
 
-/** Locks first and reads in a second statement, which sees the members that the lock's last holder added. */
-export async function lockActivity(
+/**
+ * Calls `assertAccess(caller, hostelId)`, then runs `callback(tx, { activity, thread, access })`
+ * in a transaction that holds the activity's row lock.
+ */
+export async function runActivityTransaction(
   context,
-  tx,
-  { caller, access, activityId },
+  { caller, activityId, assertAccess },
+  callback,
 ) {
-  await tx
-    .select({ id: activities.id })
-    .from(activities)
-    .where(eq(activities.id, activityId))
-    .for("no key update");
-  return loadActivity(context, tx, { caller, access, activityId });
+  const { thread, access } = await loadActivityAccess(context, {
+    caller,
+    activityId,
+  });
+  assertAccess(caller, thread.hostelId);
+
+  return runTransaction(context.db, async (tx) => {
+    await tx
+      .select({ id: activities.id })
+      .from(activities)
+      .where(eq(activities.id, activityId))
+      .for("no key update");
+    // A second statement sees the members that the lock's last holder added.
+    const activity = await loadActivity(context, tx, {
+      caller,
+      access,
+      activityId,
+    });
+    return callback(tx, { activity, thread, access });
+  });
 }
 
 export async function getActivity(context, { caller, activityId }) {

@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm";
 import { activities } from "../../db/schema/activities.js";
-import { runTransaction } from "../../db/transaction.js";
 import { ForbiddenError } from "../../http/errors.js";
 import {
   assertContentAccess,
@@ -11,8 +10,7 @@ import { findMessage } from "../threads/messages.service.js";
 import { announceThreadUpdate } from "../threads/threads.service.js";
 import {
   announceActivityUpdate,
-  loadActivityAccess,
-  lockActivity,
+  runActivityTransaction,
 } from "./activities.service.js";
 import { notifyActivityClosed } from "./activityNotifications.js";
 
@@ -21,7 +19,7 @@ const OPEN_STATUSES = ["scheduled", "started"];
 async function closeActivity(
   context,
   tx,
-  { caller, activity, changes, messageKey },
+  { actorId, activity, changes, messageKey },
 ) {
   const { id, hostelId, status } = activity;
   await tx.update(activities).set(changes).where(eq(activities.id, id));
@@ -29,7 +27,7 @@ async function closeActivity(
   if (OPEN_STATUSES.includes(status)) {
     await notifyActivityClosed(context, tx, {
       activity,
-      actorId: caller.userId,
+      actorId,
       messageKey,
     });
   }
@@ -37,57 +35,47 @@ async function closeActivity(
   announceThreadUpdate(context, tx, { id, kind: "activity", hostelId });
 }
 
-export async function cancelActivity(context, { caller, activityId }) {
-  const { thread, access } = await loadActivityAccess(context, {
-    caller,
-    activityId,
-  });
-  assertContentAccess(caller, thread.hostelId);
-
-  await runTransaction(context.db, async (tx) => {
-    const activity = await lockActivity(context, tx, {
-      caller,
-      access,
-      activityId,
-    });
-    if (activity.creatorId !== caller.userId) {
-      throw new ForbiddenError(
-        "ACTIVITY_CREATOR_REQUIRED",
-        `userId=${caller.userId} did not create activityId=${activityId}`,
-      );
-    }
-
-    await closeActivity(context, tx, {
-      caller,
-      activity,
-      changes: { cancelledAt: context.clock.now() },
-      messageKey: "community.activityCancelled",
-    });
+/** Notifies every member except the creator. */
+export function applyActivityCancellation(context, tx, activity) {
+  return closeActivity(context, tx, {
+    actorId: activity.creatorId,
+    activity,
+    changes: { cancelledAt: context.clock.now() },
+    messageKey: "community.activityCancelled",
   });
 }
 
+export function cancelActivity(context, { caller, activityId }) {
+  return runActivityTransaction(
+    context,
+    { caller, activityId, assertAccess: assertContentAccess },
+    async (tx, { activity }) => {
+      if (activity.creatorId !== caller.userId) {
+        throw new ForbiddenError(
+          "ACTIVITY_CREATOR_REQUIRED",
+          `userId=${caller.userId} did not create activityId=${activityId}`,
+        );
+      }
+      await applyActivityCancellation(context, tx, activity);
+    },
+  );
+}
+
 /** Also hides the activity's card, which resolves the reports about it. */
-export async function removeActivity(context, { caller, activityId }) {
-  const { thread, access } = await loadActivityAccess(context, {
-    caller,
-    activityId,
-  });
-  assertStaffAccess(caller, thread.hostelId);
+export function removeActivity(context, { caller, activityId }) {
+  return runActivityTransaction(
+    context,
+    { caller, activityId, assertAccess: assertStaffAccess },
+    async (tx, { activity, thread }) => {
+      const message = await findMessage(tx, activity.cardMessageId);
 
-  await runTransaction(context.db, async (tx) => {
-    const activity = await lockActivity(context, tx, {
-      caller,
-      access,
-      activityId,
-    });
-    const message = await findMessage(tx, activity.cardMessageId);
-
-    await applyMessageHide(context, tx, { thread, message });
-    await closeActivity(context, tx, {
-      caller,
-      activity,
-      changes: { hidden: true },
-      messageKey: "community.activityRemoved",
-    });
-  });
+      await applyMessageHide(context, tx, { thread, message });
+      await closeActivity(context, tx, {
+        actorId: caller.userId,
+        activity,
+        changes: { hidden: true },
+        messageKey: "community.activityRemoved",
+      });
+    },
+  );
 }

@@ -8,41 +8,46 @@ import {
   announceActivityUpdate,
   loadActivity,
   loadActivityAccess,
-  lockActivity,
+  runActivityTransaction,
 } from "./activities.service.js";
+
+async function addMember(context, tx, { activity, userId }) {
+  assertActivityJoinable(activity);
+
+  await tx
+    .insert(activityMembers)
+    .values({ activityId: activity.id, userId, joinedAt: context.clock.now() });
+  announceActivityUpdate(context, tx, activity);
+}
+
+export async function removeMember(context, tx, { activity, userId }) {
+  await tx
+    .delete(activityMembers)
+    .where(
+      and(
+        eq(activityMembers.activityId, activity.id),
+        eq(activityMembers.userId, userId),
+      ),
+    );
+  announceActivityUpdate(context, tx, activity);
+}
 
 /** Joining twice changes nothing. */
 export async function joinActivity(context, { caller, activityId }) {
-  const { thread, access } = await loadActivityAccess(context, {
-    caller,
-    activityId,
-  });
-  assertContentAccess(caller, thread.hostelId);
-
-  await runTransaction(context.db, async (tx) => {
-    // Without the lock, concurrent joins would all count the same remaining capacity.
-    const activity = await lockActivity(context, tx, {
-      caller,
-      access,
-      activityId,
-    });
-    if (activity.isMember) {
-      return;
-    }
-    assertActivityJoinable(activity);
-
-    await tx
-      .insert(activityMembers)
-      .values({
-        activityId,
-        userId: caller.userId,
-        joinedAt: context.clock.now(),
-      });
-    announceActivityUpdate(context, tx, activity);
-  });
+  // Without the row lock, concurrent joins would all count the same remaining capacity.
+  const joinedActivity = await runActivityTransaction(
+    context,
+    { caller, activityId, assertAccess: assertContentAccess },
+    async (tx, { activity, access }) => {
+      if (!activity.isMember) {
+        await addMember(context, tx, { activity, userId: caller.userId });
+      }
+      return loadActivity(context, tx, { caller, access, activityId });
+    },
+  );
 
   await context.realtime.extendAccess([caller.userId]);
-  return loadActivity(context, context.db, { caller, access, activityId });
+  return joinedActivity;
 }
 
 export async function leaveActivity(context, { caller, activityId }) {
@@ -62,15 +67,7 @@ export async function leaveActivity(context, { caller, activityId }) {
       );
     }
 
-    await tx
-      .delete(activityMembers)
-      .where(
-        and(
-          eq(activityMembers.activityId, activityId),
-          eq(activityMembers.userId, caller.userId),
-        ),
-      );
-    announceActivityUpdate(context, tx, activity);
+    await removeMember(context, tx, { activity, userId: caller.userId });
   });
 
   context.realtime.refreshAccess([caller.userId]);

@@ -1,54 +1,27 @@
-import { and, eq, exists, ne, notExists, or } from "drizzle-orm";
-import { getLocalDate } from "../../calendar.js";
+import { and, eq, ne, notExists } from "drizzle-orm";
 import { activities, activityMembers } from "../../db/schema/activities.js";
-import { bookings } from "../../db/schema/bookings.js";
-import { hostels } from "../../db/schema/hostels.js";
 import { userBlocks } from "../../db/schema/moderation.js";
-import { stays } from "../../db/schema/stays.js";
-import { memberships } from "../../db/schema/team.js";
 import { messages, threads } from "../../db/schema/threads.js";
 import { notifyUsers } from "../notifications/notifications.service.js";
-import { isActiveStay, selectUnreadCount } from "../threads/threads.sql.js";
+import { selectUnreadCount } from "../threads/threads.sql.js";
+import { buildMemberAccessCondition } from "./activities.conditions.js";
 
 const memberId = activityMembers.userId;
 
 /** Lists the members who meet `condition` and still have access to the hostel. */
-async function listRecipientIds({ clock }, tx, { activity, condition }) {
+async function listRecipientIds(context, tx, { activity, condition }) {
   const { id, hostelId } = activity;
-  const [{ timezone }] = await tx
-    .select({ timezone: hostels.timezone })
-    .from(hostels)
-    .where(eq(hostels.id, hostelId));
-
-  const activeStays = tx
-    .select({ id: stays.id })
-    .from(stays)
-    .innerJoin(bookings, eq(bookings.id, stays.bookingId))
-    .where(
-      and(
-        eq(stays.userId, memberId),
-        eq(stays.hostelId, hostelId),
-        isActiveStay(getLocalDate(clock.now(), timezone)),
-      ),
-    );
-  const staffMemberships = tx
-    .select()
-    .from(memberships)
-    .where(
-      and(eq(memberships.userId, memberId), eq(memberships.hostelId, hostelId)),
-    );
+  const hasHostelAccess = await buildMemberAccessCondition(
+    context,
+    tx,
+    hostelId,
+  );
 
   const rows = await tx
     .select({ userId: memberId })
     .from(activityMembers)
     .innerJoin(threads, eq(threads.id, activityMembers.activityId))
-    .where(
-      and(
-        eq(threads.id, id),
-        or(exists(activeStays), exists(staffMemberships)),
-        condition,
-      ),
-    );
+    .where(and(eq(threads.id, id), hasHostelAccess, condition));
   return rows.map(({ userId }) => userId);
 }
 

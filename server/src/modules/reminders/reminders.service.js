@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { DateTime } from "luxon";
 import { addDuration, getInstant } from "../../calendar.js";
 import { equalsAny } from "../../db/conditions.js";
@@ -6,11 +6,12 @@ import { activities, activityMembers } from "../../db/schema/activities.js";
 import { hostels } from "../../db/schema/hostels.js";
 import { getTranslator } from "../../i18n.js";
 import { listActiveStays } from "../access/access.rules.js";
+import { isScheduledActivity } from "../activities/activities.conditions.js";
 import { listStayFeedbackPrompts } from "../feedback/feedbackPrompts.service.js";
 import { getNotificationPreferences } from "../notifications/notificationPreferences.service.js";
 import { listUserStays } from "../stays/stays.service.js";
 
-// Check-in opens at midnight, which is no time for a notification.
+// Check-in opens at midnight, so its reminder is delayed until the morning.
 const CHECK_IN_REMINDER_TIME = "10:00";
 const ACTIVITY_LEAD_MINUTES = 60;
 // iOS keeps at most 64 scheduled notifications per app.
@@ -64,9 +65,7 @@ async function listActivityReminders({ db, clock }, caller) {
       and(
         eq(activityMembers.userId, caller.userId),
         equalsAny(activities.hostelId, hostelIds),
-        eq(activities.hidden, false),
-        isNull(activities.cancelledAt),
-        gt(activities.startsAt, clock.now()),
+        isScheduledActivity(clock.now()),
       ),
     );
 

@@ -3,18 +3,14 @@ import { getLocalDate } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { checkIns } from "../../db/schema/checkIns.js";
 import { hostels } from "../../db/schema/hostels.js";
-import { joinTokens, stays } from "../../db/schema/stays.js";
+import { stays } from "../../db/schema/stays.js";
 import { users } from "../../db/schema/users.js";
-import { runTransaction } from "../../db/transaction.js";
 import { NotFoundError } from "../../http/errors.js";
-import { getStaffRoom } from "../../realtime/rooms.js";
 import {
-  assertStaffAccess,
   assertStayOwnerOrStaffAccess,
   getAccessEndsAt,
   getAccessStatus,
 } from "../access/access.rules.js";
-import { listBookingUserIds } from "../access/access.service.js";
 import { hostelSummaryFields } from "../hostels/hostels.service.js";
 import { getCheckInOpensOn, isCheckInOpen } from "./stays.rules.js";
 
@@ -114,24 +110,4 @@ export async function getStay(context, { caller, stayId }) {
   const stay = await loadStay(context, stayId);
   assertStayOwnerOrStaffAccess(caller, { stayId, hostelId: stay.hostelId });
   return stay;
-}
-
-/** Ends the guest's access. The row remains, so that the account cannot rejoin by reference. */
-export async function removeStay(context, { caller, stayId }) {
-  const { db, clock, realtime } = context;
-  const { hostelId, bookingId } = await loadStay(context, stayId);
-  assertStaffAccess(caller, hostelId);
-
-  const bookingUserIds = await listBookingUserIds(db, [bookingId]);
-  await runTransaction(db, async (tx) => {
-    await tx
-      .update(stays)
-      .set({ removedAt: clock.now() })
-      .where(and(eq(stays.id, stayId), isNull(stays.removedAt)));
-    // The removed guest may have kept a join token.
-    await tx.delete(joinTokens).where(eq(joinTokens.bookingId, bookingId));
-  });
-
-  realtime.refreshAccess(bookingUserIds);
-  realtime.invalidateTags(getStaffRoom(hostelId), ["bookings"]);
 }
