@@ -1,7 +1,7 @@
 import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 
-export class ConfigError extends Error {}
+class ConfigError extends Error {}
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const baseUrl = httpUrl.transform((url) => url.replace(/\/$/, ""));

@@ -15,7 +15,7 @@ import {
 } from "./platformSignIn.rules.js";
 import { sendSignInCode } from "./signInCodes.service.js";
 
-// Loose, because all guests of a hostel share its Wi-Fi address.
+// maxCount is high, because all guests on a hostel's Wi-Fi share one IP address.
 const PLATFORM_SIGN_INS_PER_IP = {
   name: "platformSignInsPerIp",
   maxCount: 2000,

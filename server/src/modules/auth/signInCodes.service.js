@@ -14,7 +14,7 @@ const CODES_PER_EMAIL = {
   maxCount: 10,
   windowSeconds: 3600,
 };
-// Loose, because all guests of a hostel share its Wi-Fi address.
+// maxCount is high, because all guests on a hostel's Wi-Fi share one IP address.
 const CODES_PER_IP = {
   name: "codesPerIp",
   maxCount: 2000,

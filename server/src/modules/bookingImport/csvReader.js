@@ -36,7 +36,7 @@ export function readCsvRows(bytes) {
     newline: "\n",
     preview: MAX_READ_ROW_COUNT,
   });
-  // An unbalanced quote swallows the rows after it.
+  // After an unbalanced quote, the remaining rows are parsed as one cell.
   const quoteError = errors.find(({ type }) => type === "Quotes");
   if (quoteError) {
     const rowNumber = quoteError.row + 1;

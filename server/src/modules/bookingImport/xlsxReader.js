@@ -30,7 +30,7 @@ function getUnpackedMegabytes(bytes) {
 
 /**
  * Parses in a worker with a heap limit. The parser pads every row to the widest one,
- * so a small file with one far-off cell would otherwise exhaust the server's memory.
+ * so a small file with one cell at a high column index would otherwise exhaust the server's memory.
  * @returns {Promise<{ name: string, rows: string[][] }[]>}
  */
 export async function readXlsxSheets(bytes) {

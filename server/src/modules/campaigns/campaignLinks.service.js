@@ -5,14 +5,14 @@ import { deals } from "../../db/schema/deals.js";
 import { offers } from "../../db/schema/offers.js";
 import { FieldError } from "../../http/errors.js";
 import { assertManagerAccess } from "../access/access.rules.js";
+import { publicDealCondition } from "../deals/deals.conditions.js";
 
 const isLinkableOffer = and(eq(offers.active, true), isNull(offers.deletedAt));
 
 // Any other deal needs a grant, which part of an audience would lack.
 const isLinkableDeal = (date) =>
   and(
-    eq(deals.trigger, "manual"),
-    eq(deals.isPrivate, false),
+    publicDealCondition,
     eq(deals.active, true),
     isNull(deals.deletedAt),
     gte(deals.validUntil, date),

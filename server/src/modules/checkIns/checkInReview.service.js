@@ -1,5 +1,5 @@
 import { and, eq } from "drizzle-orm";
-import { pick } from "lodash-es";
+import pick from "lodash-es/pick.js";
 import { checkIns } from "../../db/schema/checkIns.js";
 import { stays } from "../../db/schema/stays.js";
 import { runTransaction } from "../../db/transaction.js";

@@ -13,13 +13,14 @@ import { getStaffRoom, getStayRoom } from "../../realtime/rooms.js";
 import { getAccessEndsAt } from "../access/access.rules.js";
 import { notifyUsers } from "../notifications/notifications.service.js";
 import { enqueuePmsEvent } from "../pms/pmsQueue.service.js";
+import { publicDealCondition } from "./deals.conditions.js";
 import { isDealExpired } from "./deals.rules.js";
 import {
   listGrantableDeals,
   selectStayDealPairs,
 } from "./stayDeals.service.js";
 
-async function announceGrant(context, tx, { deal, grantId }) {
+async function propagateGrant(context, tx, { deal, grantId }) {
   const {
     id: dealId,
     hostelId,
@@ -78,7 +79,7 @@ async function insertGrant(context, tx, { id, deal, grantedBy }) {
     .onConflictDoNothing()
     .returning();
   if (grant) {
-    await announceGrant(context, tx, { deal, grantId: grant.id });
+    await propagateGrant(context, tx, { deal, grantId: grant.id });
   }
   return grant;
 }
@@ -162,8 +163,7 @@ export async function grantCheckOutDeals(context, tx, { bookingIds } = {}) {
   // The SQL date range covers every time zone. isCheckOutGrantDue applies the exact one.
   const utcDate = getLocalDate(now, "utc");
   const isPublicFutureBookingDeal = and(
-    eq(deals.trigger, "manual"),
-    eq(deals.isPrivate, false),
+    publicDealCondition,
     eq(deals.forFutureBooking, true),
   );
 

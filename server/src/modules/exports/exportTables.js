@@ -1,5 +1,5 @@
 import { and, between, eq, gte, lt, sql } from "drizzle-orm";
-import { uniq } from "lodash-es";
+import uniq from "lodash-es/uniq.js";
 import { addDays, getInstant } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { checkIns } from "../../db/schema/checkIns.js";

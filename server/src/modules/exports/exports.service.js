@@ -1,5 +1,5 @@
 import { and, eq, gt, lte } from "drizzle-orm";
-import { kebabCase } from "lodash-es";
+import kebabCase from "lodash-es/kebabCase.js";
 import Papa from "papaparse";
 import { addDuration, countDays } from "../../calendar.js";
 import { exportLinks } from "../../db/schema/exportLinks.js";
@@ -46,14 +46,12 @@ export async function createExportLink({ db, clock }, { caller, ...fields }) {
   const token = generateToken();
   const expiresAt = addDuration(clock.now(), LINK_LIFETIME);
   await db.delete(exportLinks).where(lte(exportLinks.expiresAt, clock.now()));
-  await db
-    .insert(exportLinks)
-    .values({
-      ...fields,
-      tokenHash: hashToken(token),
-      sessionId: caller.sessionId,
-      expiresAt,
-    });
+  await db.insert(exportLinks).values({
+    ...fields,
+    tokenHash: hashToken(token),
+    sessionId: caller.sessionId,
+    expiresAt,
+  });
   return { path: `/exports/${token}`, expiresAt };
 }
 

@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
-import { isNil, omitBy } from "lodash-es";
+import isNil from "lodash-es/isNil.js";
+import omitBy from "lodash-es/omitBy.js";
 import { getLocalDate } from "../../calendar.js";
 import { isRepeatedCreate } from "../../db/idempotency.js";
 import { feedbackForms, feedbackResponses } from "../../db/schema/feedback.js";

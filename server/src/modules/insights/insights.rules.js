@@ -1,4 +1,5 @@
-import { range, sumBy } from "lodash-es";
+import range from "lodash-es/range.js";
+import sumBy from "lodash-es/sumBy.js";
 import {
   addDays,
   addDuration,

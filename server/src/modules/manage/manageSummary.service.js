@@ -1,13 +1,15 @@
-import { and, avg, count, eq, gte, isNull, max, min } from "drizzle-orm";
-import { addDays, getInstant, getLocalDate } from "../../calendar.js";
+import { and, count, eq, isNull, max, min } from "drizzle-orm";
+import { getLocalDate } from "../../calendar.js";
 import { bookingImportFormats } from "../../db/schema/bookingImports.js";
 import { campaigns } from "../../db/schema/campaigns.js";
 import { deals } from "../../db/schema/deals.js";
-import { feedbackForms, feedbackResponses } from "../../db/schema/feedback.js";
+import { feedbackForms } from "../../db/schema/feedback.js";
 import { offers } from "../../db/schema/offers.js";
 import { orders } from "../../db/schema/orders.js";
 import { tips } from "../../db/schema/tips.js";
 import { assertStaffAccess } from "../access/access.rules.js";
+import { getSatisfactionFigures } from "../insights/feedbackFigures.js";
+import { getPeriods } from "../insights/insights.rules.js";
 
 const FEEDBACK_PERIOD_DAYS = 30;
 
@@ -30,24 +32,13 @@ async function findLastImportedAt(db, hostelId) {
   return lastImportedAt;
 }
 
-async function summarizeFeedback(db, { hostelId, today, timezone }) {
-  const startsAt = getInstant({
-    date: addDays(today, 1 - FEEDBACK_PERIOD_DAYS),
-    timezone,
+async function summarizeFeedback(db, { hostelId, now, timezone }) {
+  const periods = getPeriods({ now, dayCount: FEEDBACK_PERIOD_DAYS, timezone });
+  const { responseCount, averageScore } = await getSatisfactionFigures(db, {
+    ...periods.current,
+    hostelId,
   });
-  const [summary] = await db
-    .select({
-      responseCount: count(),
-      averageScore: avg(feedbackResponses.overallScore).mapWith(Number),
-    })
-    .from(feedbackResponses)
-    .where(
-      and(
-        eq(feedbackResponses.hostelId, hostelId),
-        gte(feedbackResponses.createdAt, startsAt),
-      ),
-    );
-  return summary;
+  return { responseCount, averageScore };
 }
 
 async function countContent(db, hostelId) {
@@ -74,12 +65,13 @@ async function summarizeCampaigns(db, hostelId) {
 
 export async function getManageSummary({ db, clock }, { caller, hostelId }) {
   const { timezone } = assertStaffAccess(caller, hostelId);
-  const today = getLocalDate(clock.now(), timezone);
+  const now = clock.now();
+  const today = getLocalDate(now, timezone);
 
   return {
     todayOrderCount: await countPaidOrders(db, { hostelId, today }),
     lastImportedAt: await findLastImportedAt(db, hostelId),
-    feedback: await summarizeFeedback(db, { hostelId, today, timezone }),
+    feedback: await summarizeFeedback(db, { hostelId, now, timezone }),
     contentCounts: await countContent(db, hostelId),
     campaigns: await summarizeCampaigns(db, hostelId),
   };

@@ -40,6 +40,12 @@ export function selectPmsSyncStatus(sourceIdColumn) {
   return sql`${newestItemStatus}`;
 }
 
+function announceQueueChange({ realtime }, tx, hostelId) {
+  runAfterCommit(tx, () =>
+    realtime.invalidateTags(getStaffRoom(hostelId), ["pms"]),
+  );
+}
+
 export function scheduleDelivery(context, tx, { itemId, runAt }) {
   return enqueueJob(context, tx, {
     name: "deliverPmsSyncItem",
@@ -79,9 +85,7 @@ export async function enqueuePmsEvent(
     .returning({ id: pmsSyncItems.id });
   if (item) {
     await scheduleDelivery(context, tx, { itemId: item.id });
-    runAfterCommit(tx, () =>
-      context.realtime.invalidateTags(getStaffRoom(hostelId), ["pms"]),
-    );
+    announceQueueChange(context, tx, hostelId);
   }
 }
 
@@ -156,9 +160,7 @@ export function retryPmsSyncItem(context, { caller, itemId }) {
       );
     if (rowCount > 0) {
       await scheduleDelivery(context, tx, { itemId });
-      runAfterCommit(tx, () =>
-        context.realtime.invalidateTags(getStaffRoom(hostelId), ["pms"]),
-      );
+      announceQueueChange(context, tx, hostelId);
     }
     return loadSyncItem(tx, itemId);
   });

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 import { isRepeatedCreate } from "../../db/idempotency.js";
 import { replyTemplates } from "../../db/schema/requests.js";
-import { runTransaction } from "../../db/transaction.js";
+import { acquireAdvisoryLock, runTransaction } from "../../db/transaction.js";
 import { ConflictError, NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { assertStaffAccess } from "../access/access.rules.js";
@@ -60,6 +60,7 @@ export function createReplyTemplate(
       return loadTemplate(tx, id);
     }
 
+    await acquireAdvisoryLock(tx, `replyTemplates:${hostelId}`);
     const templateCount = await tx.$count(replyTemplates, isInHostel);
     if (templateCount >= MAX_TEMPLATES_PER_HOSTEL) {
       throw new ConflictError(
@@ -67,15 +68,13 @@ export function createReplyTemplate(
         `hostelId=${hostelId} has ${templateCount} reply templates`,
       );
     }
-    await tx
-      .insert(replyTemplates)
-      .values({
-        id,
-        hostelId,
-        text,
-        createdBy: caller.userId,
-        createdAt: clock.now(),
-      });
+    await tx.insert(replyTemplates).values({
+      id,
+      hostelId,
+      text,
+      createdBy: caller.userId,
+      createdAt: clock.now(),
+    });
     return loadTemplate(tx, id);
   });
 }

@@ -15,7 +15,8 @@ const FAILURES_PER_USER = {
   lockSeconds: 900,
   errorCode: "JOIN_LOCKED",
 };
-// These two stop guessing from many accounts. They are loose, because a group shares a reference and a hostel shares an address.
+// The next two limits stop brute force from many accounts.
+// maxCount is high, because a group shares a reference and a hostel's guests share an IP address.
 const FAILURES_PER_REFERENCE = {
   name: "joinFailuresPerReference",
   maxCount: 60,

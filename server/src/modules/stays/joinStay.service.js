@@ -17,11 +17,7 @@ import {
 } from "./bookingLookup.js";
 import { loadStay } from "./stays.service.js";
 
-export async function insertStay(
-  { clock },
-  tx,
-  { userId, hostelId, bookingId },
-) {
+async function insertStay({ clock }, tx, { userId, hostelId, bookingId }) {
   const [stay] = await tx
     .insert(stays)
     .values({ userId, hostelId, bookingId, joinedAt: clock.now() })
@@ -99,7 +95,7 @@ async function addGuestToBooking(context, tx, { user, matchingBookings }) {
   const [{ hostelId, isApprovedByStaff }] = matchingBookings;
   const bookingIds = matchingBookings.map(({ id }) => id);
 
-  // Without the lock, two guests could both see one free guest slot and both join.
+  // Without the lock, concurrent joins would read the same stay count and exceed guestCount.
   await acquireAdvisoryLock(tx, `stays:${hostelId}`);
 
   const existingStay = await findExistingStay(tx, {

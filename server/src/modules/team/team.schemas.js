@@ -2,7 +2,7 @@ import { z } from "zod";
 import { staffRole } from "../../db/schema/team.js";
 import { Email, Id, Instant } from "../../http/schemas.js";
 
-export const StaffRole = z.enum(staffRole.enumValues);
+const StaffRole = z.enum(staffRole.enumValues);
 
 export const InviteInput = z.object({
   id: Id.optional(),

@@ -1,4 +1,4 @@
-import { sortBy } from "lodash-es";
+import sortBy from "lodash-es/sortBy.js";
 import { assertStaffAccess } from "../access/access.rules.js";
 import { loadStay } from "../stays/stays.service.js";
 import { EVENT_LOADERS } from "./timelineEvents.js";

@@ -10,7 +10,7 @@ import { users } from "../../db/schema/users.js";
 import { getComment } from "../feedback/feedback.rules.js";
 import { selectPmsSyncStatus } from "../pms/pmsQueue.service.js";
 
-// A whole conversation would push every other event off the screen.
+// Without a limit, messages would outnumber all other events.
 const MESSAGE_COUNT = 3;
 
 const actorFields = { actorId: users.id, actorName: users.displayName };

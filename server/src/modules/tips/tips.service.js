@@ -41,7 +41,7 @@ async function lockTip(tx, tipId) {
   return tip;
 }
 
-function invalidateTips({ realtime }, tx, hostelId) {
+function announceTipChange({ realtime }, tx, hostelId) {
   runAfterCommit(tx, () =>
     realtime.invalidateTags(getHostelRoom(hostelId), ["tips"]),
   );
@@ -71,7 +71,7 @@ export function createTip(context, { caller, ...fields }) {
       return lockTip(tx, id);
     }
 
-    // Without the lock, concurrent creates would each count the same last free slot.
+    // Without the lock, concurrent creates would read the same tipCount and exceed the limit.
     await acquireAdvisoryLock(tx, `tips:${hostelId}`);
     const tipCount = await tx.$count(tips, isInHostel);
     assertBelowTipLimit({ hostelId, tipCount });
@@ -85,7 +85,7 @@ export function createTip(context, { caller, ...fields }) {
         createdAt: context.clock.now(),
       })
       .returning(tipFields);
-    invalidateTips(context, tx, hostelId);
+    announceTipChange(context, tx, hostelId);
     return tip;
   });
 }
@@ -110,7 +110,7 @@ export function updateTip(context, { caller, tipId, changes }) {
       .set(fields)
       .where(eq(tips.id, id))
       .returning(tipFields);
-    invalidateTips(context, tx, hostelId);
+    announceTipChange(context, tx, hostelId);
     return tip;
   });
 }
@@ -121,6 +121,6 @@ export function deleteTip(context, { caller, tipId }) {
     assertManagerAccess(caller, hostelId);
 
     await tx.delete(tips).where(eq(tips.id, tipId));
-    invalidateTips(context, tx, hostelId);
+    announceTipChange(context, tx, hostelId);
   });
 }
