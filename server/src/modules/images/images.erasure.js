@@ -11,13 +11,16 @@ export async function deleteStayPhotos(db, stayIds) {
 }
 
 /** Deletes the guest's private photos. Content images belong to the hostel. */
-export async function eraseUserData(context, tx, { userId, stayIds }) {
+export async function eraseUserData(context, tx, { stayIds }) {
+  if (stayIds.length === 0) {
+    return;
+  }
   await deleteStayPhotos(tx, stayIds);
 
   // An upload is authenticated before its body is read, so a slow one can store its photo after this commit.
   await enqueueJob(context, tx, {
     name: "deleteStayPhotos",
-    key: userId,
+    key: stayIds[0],
     payload: { stayIds },
     runAt: addDuration(context.clock.now(), MAX_UPLOAD_DURATION),
   });
