@@ -1,18 +1,24 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useCreateTipMutation, useUpdateTipMutation } from "@api";
+import {
+  useCreateTipMutation,
+  useDeleteTipMutation,
+  useUpdateTipMutation,
+} from "@api";
 import defaultTipImages from "@assets/tipImages";
 import ChoiceField from "@components/form/ChoiceField";
 import FormScreen from "@components/form/FormScreen";
 import TextField from "@components/form/TextField";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
+import { pickChangedFields } from "@utils/changedFields";
 import { getPosition } from "@utils/positions";
 import { showSuccessToast } from "@utils/toasts";
 import ContentImageField from "../../common/ContentImageField";
 import PositionField from "../../common/PositionField";
+import RestoredDraftNotice from "../../common/RestoredDraftNotice";
 import { listTipCategoryOptions } from "../../common/Tips/tipCategories";
-import DeleteTipButton from "./DeleteTipButton";
+import DeleteContentButton from "../Content/DeleteContentButton";
 
 function getFormValues(tip) {
   return {
@@ -25,6 +31,10 @@ function getFormValues(tip) {
   };
 }
 
+function parseFormValues({ position, ...values }) {
+  return { ...values, lat: position?.lat ?? null, lng: position?.lng ?? null };
+}
+
 /** Edits `route.params.tip`, or creates a tip without it. */
 const TipEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -32,15 +42,18 @@ const TipEditorScreen = ({ navigation, route }) => {
   const hostelId = useCurrentHostel().id;
   const [createTip] = useCreateTipMutation();
   const [updateTip] = useUpdateTipMutation();
+  const [deleteTip] = useDeleteTipMutation();
+  const savedValues = getFormValues(tip);
 
   const form = useApiForm({
     draftKey: `tip:${tip?.id ?? hostelId}`,
-    defaultValues: getFormValues(tip),
-    async onSubmit({ position, ...values }, { clientId }) {
-      const body = { ...values, lat: null, lng: null, ...position };
+    defaultValues: savedValues,
+    async onSubmit(values, { clientId }) {
+      const fields = parseFormValues(values);
+      const changes = pickChangedFields(fields, parseFormValues(savedValues));
       const request = tip
-        ? updateTip({ id: tip.id, body })
-        : createTip({ body: { ...body, id: clientId, hostelId } });
+        ? updateTip({ id: tip.id, body: changes })
+        : createTip({ body: { ...fields, id: clientId, hostelId } });
       await request.unwrap();
       showSuccessToast(t("common.saved"));
       navigation.goBack();
@@ -48,20 +61,13 @@ const TipEditorScreen = ({ navigation, route }) => {
   });
   const category = useWatch({ control: form.control, name: "category" });
 
-  function handleDeleted() {
-    form.clearDraft();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       form={form}
       title={t(tip ? "tipEditor.editTitle" : "tipEditor.newTitle")}
       submitTitle={t(tip ? "common.save" : "tipEditor.publish")}
-      headerActions={
-        tip && <DeleteTipButton tip={tip} onDeleted={handleDeleted} />
-      }
     >
+      <RestoredDraftNotice form={form} savedValues={savedValues} />
       <ContentImageField
         name="imageUrl"
         defaultImage={defaultTipImages[category]}
@@ -102,6 +108,15 @@ const TipEditorScreen = ({ navigation, route }) => {
         hint={t("common.optional")}
         description={t("tipEditor.positionDescription")}
       />
+      {tip && (
+        <DeleteContentButton
+          form={form}
+          title={t("tipEditor.delete")}
+          name={tip.title}
+          message={t("tipEditor.deleteMessage")}
+          onDelete={() => deleteTip({ id: tip.id }).unwrap()}
+        />
+      )}
     </FormScreen>
   );
 };
