@@ -26,9 +26,11 @@ test("tips", async ({ demo, openApp, capture, t }) => {
   const page = await openApp(demo.guests.tom);
   await openTab(page, t("local.title"));
   await capture(page, "local-list");
+  await selectOption(page, t("tip.categories.other"));
   await pressButton(page, /Getting around/);
   await capture(page, "local-tip-no-position");
   await pressButton(page, t("common.back"));
+  await selectOption(page, t("common.all"));
   await pressButton(page, /Plaza Independencia/);
   await waitForIdleMap(page);
   await capture(page, "local-tip");
@@ -117,7 +119,7 @@ test("tip editor", async ({ demo, openApp, capture, t }) => {
   const page = await openApp(demo.hostel.manager);
   await openManagedTipList(page, t);
   await capture(page, "local-managed-list");
-  await pressButton(page, /Corner coffee bar/);
+  await pressButton(page, /Punta Carretas lighthouse/);
   await capture(page, "local-editor");
   await getText(
     page,
