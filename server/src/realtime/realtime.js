@@ -99,6 +99,10 @@ export async function createRealtime(context, roomResolvers) {
 
     attach(httpServer) {
       io.attach(httpServer);
+      // Each connection would otherwise keep its upgrade request in memory.
+      io.engine.on("connection", (connection) => {
+        connection.request = null;
+      });
     },
 
     /** Closes every socket and the attached HTTP server, and waits for requests in progress. */

@@ -11,7 +11,7 @@ const SequenceParameter = z
   .transform(Number)
   .pipe(Sequence);
 
-export const MessageText = requiredText(2000);
+const MessageText = requiredText(2000);
 
 export const MessageInput = z.object({ id: Id.optional(), text: MessageText });
 
