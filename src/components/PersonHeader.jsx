@@ -4,12 +4,15 @@ import Avatar from "./Avatar";
 import Column from "./Column";
 import Row from "./Row";
 
+// A longer name uses smaller type.
+const MAX_TITLE_LENGTH = 24;
+
 const PersonHeader = ({ name, subtitle, subtitleLineCount = 2, trailing }) => (
   <Row>
     <Avatar name={name} size={60} />
     <Column isFlexible>
       <ActionRow action={trailing}>
-        <AppText variant="title" numberOfLines={3}>
+        <AppText variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}>
           {name}
         </AppText>
         <AppText

@@ -121,7 +121,7 @@ export function listChatRecipients(
         isActiveStay(getLocalDate(clock.now(), timezone)),
         search ? matchesGuestSearch(search) : undefined,
       ),
-      sortBy: { departure: bookings.departure, id: stays.id },
+      sortBy: { guestName: users.displayName, id: stays.id },
       cursor,
       limit,
     },
