@@ -37,7 +37,7 @@ const getNumberedMessages = (page) => getButton(page, /^Message \d+$/);
 const buildTexts = (start, end) =>
   range(start, end + 1).map((number) => `Message ${number}`);
 
-test("acceptance check 11: the third guest sees Activity full at a cap of 2", async ({
+test("acceptance 11: the third guest sees Activity full at a cap of 2", async ({
   hostel,
   openApp,
 }) => {

@@ -34,7 +34,7 @@ async function openStaffChat(page) {
   await pressButton(page, /Ana Lopez/);
 }
 
-test("acceptance check 12: offline, Inbox shows cached messages, a disabled Send and the banner", async ({
+test("acceptance 12: offline, Inbox shows cached messages, a disabled Send and the banner", async ({
   hostel,
   openApp,
 }) => {
