@@ -97,16 +97,14 @@ export async function createBookingNote(
       return;
     }
 
-    await tx
-      .insert(bookingNotes)
-      .values({
-        id,
-        hostelId,
-        bookingId,
-        authorId: caller.userId,
-        text,
-        createdAt: clock.now(),
-      });
+    await tx.insert(bookingNotes).values({
+      id,
+      hostelId,
+      bookingId,
+      authorId: caller.userId,
+      text,
+      createdAt: clock.now(),
+    });
     await enqueuePmsEvent(context, tx, {
       hostelId,
       bookingId,

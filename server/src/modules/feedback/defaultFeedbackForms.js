@@ -28,14 +28,12 @@ const DEFAULT_FORMS = [
 ];
 
 export async function insertDefaultFeedbackForms({ clock }, tx, hostelId) {
-  await tx
-    .insert(feedbackForms)
-    .values(
-      DEFAULT_FORMS.map((form) => ({
-        ...form,
-        hostelId,
-        active: true,
-        createdAt: clock.now(),
-      })),
-    );
+  await tx.insert(feedbackForms).values(
+    DEFAULT_FORMS.map((form) => ({
+      ...form,
+      hostelId,
+      active: true,
+      createdAt: clock.now(),
+    })),
+  );
 }

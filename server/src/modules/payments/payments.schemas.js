@@ -7,12 +7,10 @@ export const PaymentAttempt = z
   .object({
     id: Id,
     checkoutUrl: z.string(),
-    returnUrl: z
-      .string()
-      .meta({
-        description:
-          "The checkout page redirects here when the guest has completed it.",
-      }),
+    returnUrl: z.string().meta({
+      description:
+        "The checkout page redirects here when the guest has completed it.",
+    }),
   })
   .meta({ id: "PaymentAttempt" });
 

@@ -34,12 +34,9 @@ export const GuestRequest = z
     room: z.string().nullable(),
     category: RequestCategory,
     text: z.string(),
-    photoUrl: z
-      .string()
-      .nullable()
-      .meta({
-        description: "A path relative to the API. It needs the session.",
-      }),
+    photoUrl: z.string().nullable().meta({
+      description: "A path relative to the API. It needs the session.",
+    }),
     status: z.enum(requestStatus.enumValues),
     claimedBy: Id.nullable(),
     claimedByName: z.string().nullable(),

@@ -43,11 +43,9 @@ export const MessagePage = createPageSchema(Message)
       description:
         "When it changes, discard the cached messages and load them again.",
     }),
-    isStaffView: z
-      .boolean()
-      .meta({
-        description: "True for staff. The app does not persist such a page.",
-      }),
+    isStaffView: z.boolean().meta({
+      description: "True for staff. The app does not persist such a page.",
+    }),
     postRestriction: z.enum(POST_RESTRICTIONS).nullable(),
     recipientReceipt: z
       .object({ lastReadSequence: Sequence, readAt: Instant })
