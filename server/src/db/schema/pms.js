@@ -59,6 +59,7 @@ export const pmsSyncItems = pgTable(
     uniqueIndex().on(table.sourceId, table.eventType),
     index().on(table.hostelId, table.status, table.createdAt, table.id),
     index().on(table.hostelId, table.createdAt, table.id),
+    index().on(table.hostelId, table.syncedAt),
     index().on(table.stayId),
     index()
       .on(table.nextAttemptAt)

@@ -1,6 +1,7 @@
-import { and, count, eq, gte } from "drizzle-orm";
+import { and, count, eq, gte, isNotNull, sql } from "drizzle-orm";
 import { getInstant, getLocalDate } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
+import { hostels } from "../../db/schema/hostels.js";
 import { pmsConnections, pmsSyncItems } from "../../db/schema/pms.js";
 import { requests } from "../../db/schema/requests.js";
 import { assertStaffAccess } from "../access/access.rules.js";
@@ -11,56 +12,50 @@ import {
 } from "../checkIns/checkIns.service.js";
 import { REQUEST_FILTERS } from "../requests/requests.service.js";
 
-async function getPmsSummary(db, { hostelId, startOfToday }) {
-  const countItems = (status, condition) =>
+function getPmsSummaryFields(db, { hostelId, startOfToday }) {
+  const countItems = (condition) =>
     db.$count(
       pmsSyncItems,
-      and(
-        eq(pmsSyncItems.hostelId, hostelId),
-        eq(pmsSyncItems.status, status),
-        condition,
-      ),
+      and(eq(pmsSyncItems.hostelId, hostelId), condition),
     );
 
-  const [connectionCount, pendingCount, failedCount, syncedTodayCount] =
-    await Promise.all([
-      db.$count(pmsConnections, eq(pmsConnections.hostelId, hostelId)),
-      countItems("pending"),
-      countItems("failed"),
-      countItems("synced", gte(pmsSyncItems.syncedAt, startOfToday)),
-    ]);
   return {
-    isConnected: connectionCount > 0,
-    pendingCount,
-    failedCount,
-    syncedTodayCount,
+    isConnected: isNotNull(pmsConnections.hostelId),
+    pendingCount: countItems(eq(pmsSyncItems.status, "pending")),
+    failedCount: countItems(eq(pmsSyncItems.status, "failed")),
+    syncedTodayCount: countItems(gte(pmsSyncItems.syncedAt, startOfToday)),
   };
 }
 
+/** Every staff phone refetches this on most changes, so its counts are subqueries of one statement. */
 export async function getDashboard({ db, clock }, { caller, hostelId }) {
   const { timezone } = assertStaffAccess(caller, hostelId);
   const today = getLocalDate(clock.now(), timezone);
+  const pendingCheckInCount = selectCheckIns(db, { count: count() }).where(
+    isListedCheckIn({ hostelId, status: "submitted" }),
+  );
 
-  const [arrivalCount, [{ pendingCheckInCount }], openRequestCount, pms] =
-    await Promise.all([
-      db.$count(
+  const [counts] = await db
+    .select({
+      arrivalCount: db.$count(
         bookings,
         and(
           eq(bookings.hostelId, hostelId),
           BOOKING_FILTERS.arriving_today(today),
         ),
       ),
-      selectCheckIns(db, { pendingCheckInCount: count() }).where(
-        isListedCheckIn({ hostelId, status: "submitted" }),
-      ),
-      db.$count(
+      pendingCheckInCount: sql`${pendingCheckInCount}`.mapWith(Number),
+      openRequestCount: db.$count(
         requests,
         and(eq(requests.hostelId, hostelId), REQUEST_FILTERS.active()),
       ),
-      getPmsSummary(db, {
+      pms: getPmsSummaryFields(db, {
         hostelId,
         startOfToday: getInstant({ date: today, timezone }),
       }),
-    ]);
-  return { today, arrivalCount, pendingCheckInCount, openRequestCount, pms };
+    })
+    .from(hostels)
+    .leftJoin(pmsConnections, eq(pmsConnections.hostelId, hostels.id))
+    .where(eq(hostels.id, hostelId));
+  return { today, ...counts };
 }
