@@ -695,6 +695,7 @@ CREATE INDEX "payments_next_refund_attempt_at_index" ON "payments" USING btree (
 CREATE UNIQUE INDEX "pms_sync_items_source_id_event_type_index" ON "pms_sync_items" USING btree ("source_id","event_type");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_hostel_id_status_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_hostel_id_created_at_id_index" ON "pms_sync_items" USING btree ("hostel_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pms_sync_items_hostel_id_synced_at_index" ON "pms_sync_items" USING btree ("hostel_id","synced_at");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_stay_id_index" ON "pms_sync_items" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "pms_sync_items_next_attempt_at_index" ON "pms_sync_items" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "reply_templates_hostel_id_created_at_id_index" ON "reply_templates" USING btree ("hostel_id","created_at","id");--> statement-breakpoint

@@ -49,7 +49,8 @@ test("a guest's open socket receives the messages of all four thread kinds", asy
 test.for(Object.keys(ACCESS_ENDINGS))(
   "the open socket of a guest who is %s receives no community event",
   async (ending, { hostel, ana, mia }) => {
-    const activity = await createActivity(ana);
+    const activity = await createActivity(mia, { hostelId: hostel.id });
+    await joinActivity(ana, activity);
     const socket = await connectSocket(server, ana);
     await Promise.all([
       waitForEvent(socket, "access:update"),
