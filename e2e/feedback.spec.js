@@ -103,13 +103,19 @@ test("an unhappy guest is offered the chat with reception", async ({
   await expect(page.getByRole("radio", { name: /Chat/ })).toBeChecked();
 });
 
-test("a comment survives a restart", async ({ hostel, openApp }) => {
+test("a comment typed just before a restart is kept", async ({
+  hostel,
+  openApp,
+}) => {
   const page = await openApp(await createGuest(hostel));
   await pressButton(page, /^Give feedback/);
+  await getField(page, "What could we do better?").click();
+  // No timer may fire between the edit and the restart.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
   await fillField(page, "What could we do better?", "More hooks");
-  await pressButton(page, "Back");
 
   await page.reload();
+  await page.clock.resume();
   await pressButton(page, /^Give feedback/);
 
   await expect(getField(page, "What could we do better?")).toHaveValue(

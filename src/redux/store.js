@@ -37,6 +37,15 @@ function listenToDevice(store, device) {
   );
 }
 
+/** redux-persist writes on a timer, which does not run in the background, where the system may end the process. */
+function flushOnBackground(persistor) {
+  AppState.addEventListener("change", (appState) => {
+    if (appState !== "active") {
+      persistor.flush();
+    }
+  });
+}
+
 export function createAppStore({ device, apiUrl, httpClient }) {
   const extraArgument = { httpClient, device };
   const listenerMiddleware = createListenerMiddleware({ extra: extraArgument });
@@ -55,7 +64,9 @@ export function createAppStore({ device, apiUrl, httpClient }) {
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
   });
+  const persistor = persistStore(store);
   listenToDevice(store, device);
+  flushOnBackground(persistor);
 
-  return { store, persistor: persistStore(store) };
+  return { store, persistor };
 }
