@@ -1,6 +1,6 @@
+import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
-import AxeBuilder from "@axe-core/playwright";
 import { createInstance } from "i18next";
 import merge from "lodash/merge.js";
 import { seedDemo } from "../../server/dev/demo/seedDemo.js";
@@ -9,17 +9,12 @@ import {
   expect,
   startServerWithPreview,
 } from "../support/fixtures.js";
+import { getButton } from "../support/phone.js";
+import { listSeriousViolations, listSmallTargets } from "./accessibility.js";
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, "../..");
 // The other projects have the roles and colours of the first.
 const AXE_PROJECTS = ["light-390", "dark-430"];
-const SERIOUS_IMPACTS = ["serious", "critical"];
-// A phone has no tab key, and its modals have no name. The dropdown library's modal cannot be given one.
-const BROWSER_ONLY_RULES = [
-  "aria-hidden-focus",
-  "scrollable-region-focusable",
-  "aria-dialog-name",
-];
 
 function readCatalog(language) {
   const directory = path.join(PROJECT_DIRECTORY, "src/locales", language);
@@ -34,16 +29,8 @@ function readCatalog(language) {
   );
 }
 
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .disableRules(BROWSER_ONLY_RULES)
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-    );
+function getLoadingIndicators(page) {
+  return page.locator("[role=progressbar]:not([aria-valuenow]):visible");
 }
 
 export const test = baseTest.extend({
@@ -76,14 +63,12 @@ export const test = baseTest.extend({
     );
   },
 
-  /** `capture(page, name)` saves build/screenshots/<project>/<name>.png and checks the screen with axe. */
+  /** `capture(page, name)` saves build/screenshots/<project>/<name>.<route>.png and checks the screen's accessibility. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   capture: async ({}, provide, testInfo) => {
     await provide(async (page, name, { isLoading = false } = {}) => {
       if (!isLoading) {
-        await expect(
-          page.locator("[role=progressbar]:not([aria-valuenow]):visible"),
-        ).toHaveCount(0);
+        await expect(getLoadingIndicators(page)).toHaveCount(0);
       }
       await page.waitForFunction(
         () =>
@@ -96,14 +81,47 @@ export const test = baseTest.extend({
           .soft(await listSeriousViolations(page), `axe on ${name}`)
           .toEqual([]);
       }
+      expect
+        .soft(await listSmallTargets(page), `touch targets on ${name}`)
+        .toEqual([]);
+
+      // React Navigation sets the document title to the name of the focused route.
+      const routeName = await page.title();
       await page.screenshot({
         path: path.join(
           PROJECT_DIRECTORY,
           "build/screenshots",
           testInfo.project.name,
-          `${name}.png`,
+          `${name}.${routeName}.png`,
         ),
       });
+    });
+  },
+
+  /**
+   * `captureLoadStates(page, name, { url, open })` runs `open` while the requests that match `url` hang, then fails them.
+   * It captures `<name>-loading` and `<name>-error`, and presses the retry button, which leaves the screen loaded.
+   */
+  captureLoadStates: async ({ capture, t }, provide) => {
+    await provide(async (page, name, { url, open }) => {
+      const failureController = new AbortController();
+      const failure = once(failureController.signal, "abort");
+      await page.route(url, async (route) => {
+        await failure;
+        await route.fulfill({ status: 500, json: { code: "INTERNAL_ERROR" } });
+      });
+
+      await open();
+      await getLoadingIndicators(page).first().waitFor();
+      await capture(page, `${name}-loading`, { isLoading: true });
+
+      failureController.abort();
+      const retryButton = getButton(page, t("common.retry")).first();
+      await retryButton.waitFor();
+      await capture(page, `${name}-error`);
+
+      await page.unroute(url);
+      await retryButton.click();
     });
   },
 });

@@ -59,3 +59,14 @@ export function setOffline(page, isOffline) {
 export function listOpenedUrls(page) {
   return page.evaluate(() => window.openedUrls);
 }
+
+/** Restarts the app without its cached API responses, so that prefetched screens load again. */
+export async function restartWithoutCache(page) {
+  const appUrl = page.url();
+  // The app writes its cache as it closes, so the cache is removed from another page of its origin.
+  await page.goto(new URL("/health", appUrl).href);
+  await page.evaluate(() =>
+    sessionStorage.removeItem("storage:persist:apiCache"),
+  );
+  await page.goto(appUrl);
+}
