@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useIsFocused } from "@react-navigation/native";
 import CameraOff from "lucide-react-native/icons/camera-off";
@@ -14,7 +14,7 @@ const REPEAT_INTERVAL_MS = 3000;
 const QrScanner = ({ onScan }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { QrCamera } = useDevice();
+  const { links, QrCamera } = useDevice();
   const isFocused = useIsFocused();
   const lastScanRef = useRef({});
 
@@ -33,7 +33,7 @@ const QrScanner = ({ onScan }) => {
     <TextButton
       title={t("common.settings")}
       color="warning"
-      onPress={() => Linking.openSettings()}
+      onPress={links.openSettings}
     />
   );
 

@@ -12,4 +12,7 @@ export const links = {
 
   /** Opens `url` in the system browser or the app that handles it. */
   openUrl: (url) => Linking.openURL(url),
+
+  /** Opens the app's page in the system settings. */
+  openSettings: () => Linking.openSettings(),
 };

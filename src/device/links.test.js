@@ -47,3 +47,9 @@ test("passes a URL to the system", async () => {
 
   expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/review");
 });
+
+test("opens the app's page in the system settings", async () => {
+  await links.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});

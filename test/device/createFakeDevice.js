@@ -48,7 +48,11 @@ export function createFakeDevice() {
     connectivity: createFakeConnectivity(),
     filePicker: createFakeFilePicker(),
     launchScreen: { hide: jest.fn() },
-    links: { subscribe: () => () => {}, openUrl: jest.fn(async () => {}) },
+    links: {
+      subscribe: () => () => {},
+      openUrl: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+    },
     locale: { findBestLanguage: jest.fn(() => "en") },
     location: createFakeLocation(),
     notifications: createFakeNotifications(),

@@ -9,4 +9,7 @@ export const links = {
   async openUrl(url) {
     window.open(url, "_blank", "noopener");
   },
+
+  // A page cannot open the browser's site settings.
+  async openSettings() {},
 };
