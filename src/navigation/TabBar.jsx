@@ -1,10 +1,17 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { radii, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
 import { createThemedStyles } from "@hooks/useTheme";
+
+/** The bar overlaps the screen by its corner radius, so that a screen can draw behind the corners. */
+export const TAB_BAR_OVERLAP = radii.sheet;
+
+// iOS has no trait for the tab and tablist roles. VoiceOver announces the children of a tabbar as tabs.
+const BAR_ROLE_PROPS =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 const TabBarItem = ({
   tab: { icon, labelKey, Badge },
@@ -47,20 +54,26 @@ const TabBarItem = ({
 const TabBar = ({ state, navigation, insets, tabsByName }) => {
   const styles = useStyles();
 
+  function openTab({ key, name, params }) {
+    // On the selected tab, this event scrolls its screen to the top.
+    navigation.emit({ type: "tabPress", target: key });
+    navigation.navigate(name, params);
+  }
+
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
       ]}
     >
-      {state.routes.map(({ key, name, params }, index) => (
+      {state.routes.map((route, index) => (
         <TabBarItem
-          key={key}
-          tab={tabsByName[name]}
+          key={route.key}
+          tab={tabsByName[route.name]}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(name, params)}
+          onPress={() => openTab(route)}
         />
       ))}
     </View>
@@ -70,6 +83,7 @@ const TabBar = ({ state, navigation, insets, tabsByName }) => {
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: "row",
+    marginTop: -TAB_BAR_OVERLAP,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.accent,

@@ -1,8 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useAvailableRoutes } from "./routes";
-import TabBar from "./TabBar";
+import TabBar, { TAB_BAR_OVERLAP } from "./TabBar";
 
 const Tab = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  sceneStyle: { paddingBottom: TAB_BAR_OVERLAP },
+};
 
 const TabNavigator = () => {
   const tabRoutes = useAvailableRoutes().filter((route) => route.tab);
@@ -12,7 +17,7 @@ const TabNavigator = () => {
 
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       tabBar={(tabBarProps) => (
         <TabBar {...tabBarProps} tabsByName={tabsByName} />
       )}

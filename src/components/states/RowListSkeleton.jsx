@@ -3,14 +3,15 @@ import Column from "../Column";
 import Row from "../Row";
 import Skeleton from "./Skeleton";
 
-const RowListSkeleton = ({ rowCount = 6 }) => (
+/** Each row starts with an avatar, or with a square picture of `thumbnailSize`. */
+const RowListSkeleton = ({ rowCount = 6, thumbnailSize }) => (
   <Column gap="xl">
     {Array.from({ length: rowCount }, (item, index) => (
       <Row key={index}>
         <Skeleton
-          width={sizes.touchTarget}
-          height={sizes.touchTarget}
-          radius={radii.pill}
+          width={thumbnailSize ?? sizes.touchTarget}
+          height={thumbnailSize ?? sizes.touchTarget}
+          radius={thumbnailSize ? radii.input : radii.pill}
         />
         <Column gap="sm" isFlexible>
           <Skeleton width="55%" />
