@@ -50,3 +50,9 @@ export function hideMessage(staff, message) {
 export function reportMessage(user, messageId, reason = "spam") {
   return getResponseBody(user.put(`/messages/${messageId}/report`, { reason }));
 }
+
+export function muteGuest(staff, guest) {
+  return getResponseBody(
+    staff.put(`/hostels/${guest.stay.hostelId}/mutes/${guest.id}`),
+  );
+}

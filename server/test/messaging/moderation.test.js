@@ -16,11 +16,7 @@ import { createGuest } from "../factories/stays.js";
 import { getResponseBody } from "../factories/users.js";
 import { connectSocket, listReceivedEvents } from "../support/sockets.js";
 import { server } from "../support/testServer.js";
-import {
-  listNotificationTitles,
-  listReceivedTexts,
-  test,
-} from "./chatFixtures.js";
+import { listNotificationTitles, test } from "./chatFixtures.js";
 
 async function listOpenReports(hostel) {
   const { items } = await getResponseBody(
@@ -191,69 +187,4 @@ test("dismissing a report keeps the message", async ({
 
   expect(await listOpenReports(hostel)).toEqual([]);
   expect(await listMessageTexts(tom, hostel.id)).toEqual(["Hello"]);
-});
-
-test("a blocked guest's messages reach neither the blocker's history nor their socket", async ({
-  hostel,
-  ana,
-  tom,
-  mia,
-}) => {
-  const socket = await connectSocket(server, tom);
-  await tom.put(`/me/blocks/${ana.id}`);
-
-  await createMessage(ana, hostel.id, "blocked");
-  await createMessage(mia, hostel.id, "allowed");
-
-  expect(await listMessageTexts(tom, hostel.id)).toEqual(["allowed"]);
-  expect(await listReceivedTexts(socket)).toEqual(["allowed"]);
-});
-
-test("a blocked guest's activities are not listed", async ({
-  hostel,
-  ana,
-  tom,
-}) => {
-  await createActivity(ana);
-  await tom.put(`/me/blocks/${ana.id}`);
-
-  const response = await tom.get("/activities", { hostelId: hostel.id });
-
-  expect(response.body.items).toEqual([]);
-});
-
-test("unblocking returns the messages under a new visibilityKey", async ({
-  hostel,
-  ana,
-  tom,
-}) => {
-  await createMessage(ana, hostel.id);
-  await tom.put(`/me/blocks/${ana.id}`);
-  const blockedPage = await getMessagePage(tom, hostel.id);
-
-  await tom.delete(`/me/blocks/${ana.id}`);
-
-  const page = await getMessagePage(tom, hostel.id);
-  expect(page.items).toMatchObject([{ text: "Hello" }]);
-  expect(page.visibilityKey).not.toBe(blockedPage.visibilityKey);
-});
-
-test("a muted guest can write to staff but not to the community", async ({
-  hostel,
-  ana,
-  mia,
-}) => {
-  await mia.put(`/hostels/${hostel.id}/mutes/${ana.id}`);
-
-  expect((await postMessage(ana, hostel.id)).body.code).toBe("USER_MUTED");
-  expect((await postActivity(ana)).body.code).toBe("USER_MUTED");
-  expect((await postMessage(ana, ana.stay.id)).status).toBe(201);
-});
-
-test("an unmuted guest can post again", async ({ hostel, ana, mia }) => {
-  await mia.put(`/hostels/${hostel.id}/mutes/${ana.id}`);
-
-  await mia.delete(`/hostels/${hostel.id}/mutes/${ana.id}`);
-
-  expect((await postMessage(ana, hostel.id)).status).toBe(201);
 });

@@ -20,3 +20,22 @@ export async function sendDuringWrite({ db }, { write, request }) {
   });
   return responsePromise;
 }
+
+/**
+ * Starts `requests` in order and blocks their writes to `tables` until each one waits for a lock.
+ * A check that no lock protects then runs before any of the writes. Returns the responses.
+ */
+export async function sendConcurrently({ db }, { tables, requests }) {
+  const responsePromises = [];
+
+  await runTransaction(db, async (tx) => {
+    await tx.execute(sql`lock ${sql.join(tables, sql`, `)} in share mode`);
+    for (const request of requests) {
+      responsePromises.push(Promise.resolve(request));
+      await expect
+        .poll(() => countLockWaiters(db))
+        .toBe(responsePromises.length);
+    }
+  });
+  return Promise.all(responsePromises);
+}

@@ -56,9 +56,13 @@ export const userMutes = pgTable(
   {
     hostelId: foreignId(hostels).notNull(),
     userId: foreignId(users).notNull(),
+    // Both are null for a mute that version 1.0.0 stored.
+    mutedBy: foreignId(users, "set null"),
+    mutedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.hostelId, table.userId] }),
     index().on(table.userId),
+    index().on(table.mutedBy),
   ],
 );

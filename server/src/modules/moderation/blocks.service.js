@@ -1,6 +1,7 @@
 import { and, eq, ne } from "drizzle-orm";
 import { userBlocks } from "../../db/schema/moderation.js";
 import { users } from "../../db/schema/users.js";
+import { acquireAdvisoryLock, runTransaction } from "../../db/transaction.js";
 import { ConflictError, NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 
@@ -21,6 +22,24 @@ export function listBlockedUsers({ db }, { caller, cursor, limit }) {
   });
 }
 
+/** Does not count `blockedUserId`, so that a repeated block succeeds at the limit. */
+async function assertBelowBlockLimit(tx, { userId, blockedUserId }) {
+  await acquireAdvisoryLock(tx, `blocks:${userId}`);
+  const blockCount = await tx.$count(
+    userBlocks,
+    and(
+      eq(userBlocks.userId, userId),
+      ne(userBlocks.blockedUserId, blockedUserId),
+    ),
+  );
+  if (blockCount >= MAX_BLOCKS_PER_USER) {
+    throw new ConflictError(
+      "TOO_MANY_BLOCKS",
+      `userId=${userId} has blocked ${blockCount} users`,
+    );
+  }
+}
+
 export async function blockUser({ db, realtime }, { caller, blockedUserId }) {
   const { userId } = caller;
   const otherUserCount = await db.$count(
@@ -33,18 +52,14 @@ export async function blockUser({ db, realtime }, { caller, blockedUserId }) {
       `userId=${blockedUserId} is not another user`,
     );
   }
-  const blockCount = await db.$count(userBlocks, eq(userBlocks.userId, userId));
-  if (blockCount >= MAX_BLOCKS_PER_USER) {
-    throw new ConflictError(
-      "TOO_MANY_BLOCKS",
-      `userId=${userId} has blocked ${blockCount} users`,
-    );
-  }
 
-  await db
-    .insert(userBlocks)
-    .values({ userId, blockedUserId })
-    .onConflictDoNothing();
+  await runTransaction(db, async (tx) => {
+    await assertBelowBlockLimit(tx, { userId, blockedUserId });
+    await tx
+      .insert(userBlocks)
+      .values({ userId, blockedUserId })
+      .onConflictDoNothing();
+  });
   await realtime.extendAccess([userId]);
 }
 

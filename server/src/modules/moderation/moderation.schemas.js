@@ -33,3 +33,11 @@ export const MuteParams = IdParams.extend({ userId: Id });
 export const RestrictedUser = z
   .object({ id: Id, displayName: z.string() })
   .meta({ id: "RestrictedUser" });
+
+export const MutedUser = RestrictedUser.extend({
+  room: z.string().nullable().meta({
+    description: "The room of the guest's latest booking at the hostel.",
+  }),
+  mutedByName: z.string().nullable(),
+  mutedAt: Instant.nullable(),
+}).meta({ id: "MutedUser" });

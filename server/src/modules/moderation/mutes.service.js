@@ -1,4 +1,6 @@
-import { and, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { bookings } from "../../db/schema/bookings.js";
 import { userMutes } from "../../db/schema/moderation.js";
 import { stays } from "../../db/schema/stays.js";
 import { users } from "../../db/schema/users.js";
@@ -7,13 +9,30 @@ import { selectPage } from "../../http/pagination.js";
 import { getStaffRoom, getUserRoom } from "../../realtime/rooms.js";
 import { assertStaffAccess } from "../access/access.rules.js";
 
+const moderators = alias(users, "moderators");
+
 export function listMutedUsers({ db }, { caller, hostelId, cursor, limit }) {
   assertStaffAccess(caller, hostelId);
 
+  const latestRoom = db
+    .select({ room: bookings.room })
+    .from(stays)
+    .innerJoin(bookings, eq(bookings.id, stays.bookingId))
+    .where(and(eq(stays.userId, users.id), eq(stays.hostelId, hostelId)))
+    .orderBy(desc(bookings.arrival))
+    .limit(1);
   const query = db
-    .select({ id: users.id, displayName: users.displayName })
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      room: sql`${latestRoom}`,
+      mutedByName: moderators.displayName,
+      mutedAt: userMutes.mutedAt,
+    })
     .from(userMutes)
-    .innerJoin(users, eq(users.id, userMutes.userId));
+    .innerJoin(users, eq(users.id, userMutes.userId))
+    .leftJoin(moderators, eq(moderators.id, userMutes.mutedBy));
+
   return selectPage(query, {
     where: eq(userMutes.hostelId, hostelId),
     sortBy: { id: userMutes.userId },
@@ -28,7 +47,7 @@ function announceMuteChange({ realtime }, { hostelId, userId }) {
 }
 
 export async function muteUser(context, { caller, hostelId, userId }) {
-  const { db } = context;
+  const { db, clock } = context;
   assertStaffAccess(caller, hostelId);
   const stayCount = await db.$count(
     stays,
@@ -41,7 +60,10 @@ export async function muteUser(context, { caller, hostelId, userId }) {
     );
   }
 
-  await db.insert(userMutes).values({ hostelId, userId }).onConflictDoNothing();
+  await db
+    .insert(userMutes)
+    .values({ hostelId, userId, mutedBy: caller.userId, mutedAt: clock.now() })
+    .onConflictDoNothing();
   announceMuteChange(context, { hostelId, userId });
 }
 

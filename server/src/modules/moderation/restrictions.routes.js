@@ -2,7 +2,7 @@ import { defineOperation } from "../../http/defineOperation.js";
 import { createPageSchema, PageQuery } from "../../http/pagination.js";
 import { IdParams } from "../../http/schemas.js";
 import { blockUser, listBlockedUsers, unblockUser } from "./blocks.service.js";
-import { MuteParams, RestrictedUser } from "./moderation.schemas.js";
+import { MutedUser, MuteParams, RestrictedUser } from "./moderation.schemas.js";
 import { listMutedUsers, muteUser, unmuteUser } from "./mutes.service.js";
 
 export const operations = [
@@ -45,7 +45,7 @@ export const operations = [
     tags: ["mutes"],
     params: IdParams,
     query: PageQuery,
-    response: createPageSchema(RestrictedUser),
+    response: createPageSchema(MutedUser),
     handle: (context, { caller, params, query }) =>
       listMutedUsers(context, { caller, hostelId: params.id, ...query }),
   }),
