@@ -51,8 +51,8 @@ export function requestNotificationPermission() {
   };
 }
 
-/** The background fetch task: displays missed notifications and refreshes the reminders. */
-export function syncNotifications() {
+/** Displays missed notifications and refreshes the reminders. */
+function syncNotifications() {
   return async (dispatch, getState, { device }) => {
     if (!selectIsDeliveryEnabled(getState())) {
       return;
@@ -81,7 +81,7 @@ function waitForRehydration(persistor) {
   });
 }
 
-/** Runs syncNotifications with no screen mounted. The system may end the process once it resolves. */
+/** The background fetch task, which needs no mounted screen. It flushes the state, because the system may end the process once it resolves. */
 export async function syncNotificationsHeadless({ store, persistor }) {
   await waitForRehydration(persistor);
   await store.dispatch(syncNotifications()).finally(persistor.flush);

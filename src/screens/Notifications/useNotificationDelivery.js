@@ -6,7 +6,6 @@ import { useSocketEvent } from "@hooks/useSocketEvent";
 import {
   receiveNotifications,
   selectIsDeliveryEnabled,
-  syncNotifications,
 } from "@redux/notificationSync";
 import { selectToken } from "@redux/slices/sessionSlice";
 
@@ -46,12 +45,6 @@ export function useNotificationDelivery() {
       device.notifications.cancelThread(openThreadId);
     }
   }, [device, openThreadId]);
-
-  useEffect(() => {
-    if (isEnabled) {
-      device.backgroundFetch.start(() => dispatch(syncNotifications()));
-    }
-  }, [device, dispatch, isEnabled]);
 
   useEffect(() => {
     if (!isSignedIn) {
