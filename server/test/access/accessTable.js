@@ -196,6 +196,7 @@ const NOTIFICATIONS = {
   updateCampaign: MANAGER,
   cancelCampaign: MANAGER,
   retryCampaign: MANAGER,
+  withdrawCampaign: MANAGER,
   countCampaignAudience: MANAGER,
   getCampaignLinkOptions: MANAGER,
   listAnnouncements: ACTIVE_OWNER,

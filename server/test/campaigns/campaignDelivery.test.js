@@ -9,6 +9,7 @@ import {
   getCampaign,
   insertArrivingGuests,
   listPushedTokens,
+  postCampaignWithdrawal,
 } from "../factories/campaigns.js";
 import { createHostel } from "../factories/hostels.js";
 import { server } from "../support/testServer.js";
@@ -53,6 +54,19 @@ test("sends nothing before sendAt", async () => {
   await runSendJob(campaign);
 
   expect(listPushedTokens(server, campaign)).toEqual([]);
+});
+
+test("a job that runs before sendAt on a lagging clock runs again without the cron", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuestWithPushToken(hostel);
+  const campaign = await createCampaign(hostel);
+  server.clock.setTime("2030-03-14T11:59:30-03:00");
+  await server.runJobs();
+
+  await server.setTime(campaign.sendAt);
+  await server.runJobs();
+
+  expect(listPushedTokens(server, campaign)).toEqual([guest.pushToken]);
 });
 
 test("two job runners send each recipient one notification", async () => {
@@ -195,4 +209,17 @@ test("refuses to retry a sent campaign", async () => {
 
   expect(response.status).toBe(409);
   expect(response.body.code).toBe("CAMPAIGN_NOT_FAILED");
+});
+
+test("refuses to retry a withdrawn campaign", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuestWithPushToken(hostel);
+  const campaign = await createCampaign(hostel);
+  await runSendJob(campaign, createFailingSend(guest.pushToken));
+  await postCampaignWithdrawal(hostel, campaign);
+
+  const response = await hostel.manager.post(`/campaigns/${campaign.id}/retry`);
+
+  expect(response.status).toBe(409);
+  expect(response.body.code).toBe("CAMPAIGN_WITHDRAWN");
 });

@@ -35,6 +35,10 @@ export async function createSentCampaign(hostel, fields) {
   return getCampaign(hostel, campaign);
 }
 
+export function postCampaignWithdrawal(hostel, { id }) {
+  return hostel.manager.post(`/campaigns/${id}/withdraw`);
+}
+
 export function createGuestWithPushToken(hostel, fields) {
   return createGuest(hostel, { pushToken: randomUUID(), ...fields });
 }
@@ -42,7 +46,7 @@ export function createGuestWithPushToken(hostel, fields) {
 /** Returns the token of each push that was recorded for `campaign`. */
 export function listPushedTokens(server, campaign) {
   return server.pushMessages
-    .filter(({ data }) => data.target.id === campaign.id)
+    .filter(({ data }) => data.target.campaignId === campaign.id)
     .map(({ token }) => token);
 }
 

@@ -39,6 +39,8 @@ export const campaigns = pgTable(
     status: campaignStatus().notNull().default("scheduled"),
     // Set when the audience is resolved. The campaign can no longer change.
     startedAt: instant(),
+    // Set when a manager removes the announcement from the guests' apps.
+    withdrawnAt: instant(),
     audienceCount: integer().notNull().default(0),
     skippedCount: integer().notNull().default(0),
     failedCount: integer().notNull().default(0),

@@ -1,4 +1,4 @@
-import { and, eq, gte } from "drizzle-orm";
+import { and, eq, gte, isNull } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import {
   campaignAudienceMembers,
@@ -34,6 +34,7 @@ export function listAnnouncements(
       eq(campaignAudienceMembers.userId, caller.userId),
       eq(campaigns.hostelId, stay.hostelId),
       gte(campaigns.startedAt, stay.joinedAt),
+      isNull(campaigns.withdrawnAt),
     ),
     sortBy: { sendAt: campaigns.sendAt, id: campaigns.id },
     direction: "desc",

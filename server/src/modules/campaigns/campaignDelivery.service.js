@@ -19,12 +19,21 @@ import { resolveAudience } from "./campaignAudience.service.js";
 import { selectCampaignsWithLink } from "./campaignLinks.service.js";
 import { getFinalStatus, isOverdue } from "./campaigns.rules.js";
 
-const isDue = (now) =>
+export const isCampaignDue = (now) =>
   and(eq(campaigns.status, "scheduled"), lte(campaigns.sendAt, now));
 
 export function announceCampaignChange({ realtime }, tx, hostelId) {
   runAfterCommit(tx, () =>
     realtime.invalidateTags(getStaffRoom(hostelId), ["campaigns"]),
+  );
+}
+
+export function invalidateAnnouncements({ realtime }, tx, hostelId) {
+  runAfterCommit(tx, () =>
+    realtime.invalidateTags(getHostelRoom(hostelId), [
+      "announcements",
+      "notifications",
+    ]),
   );
 }
 
@@ -47,18 +56,18 @@ export function enqueueDueCampaigns(context) {
     const dueCampaigns = await tx
       .select({ id: campaigns.id })
       .from(campaigns)
-      .where(isDue(context.clock.now()));
+      .where(isCampaignDue(context.clock.now()));
     for (const campaign of dueCampaigns) {
       await enqueueCampaign(context, tx, campaign);
     }
   });
 }
 
-async function lockDueCampaign({ clock }, tx, campaignId) {
+async function lockCampaign(tx, campaignId) {
   const [campaign] = await tx
     .select()
     .from(campaigns)
-    .where(and(eq(campaigns.id, campaignId), isDue(clock.now())))
+    .where(eq(campaigns.id, campaignId))
     .for("update");
   return campaign;
 }
@@ -76,13 +85,15 @@ async function loadTarget(tx, { campaignId, today }) {
 }
 
 function insertAudienceMembers(tx, { campaignId, userIds }) {
+  // The row lock skips an account that is being deleted.
   const memberQuery = tx
     .select({
       userId: users.id,
       campaignId: sql`${campaignId}`.as("campaign_id"),
     })
     .from(users)
-    .where(equalsAny(users.id, userIds));
+    .where(equalsAny(users.id, userIds))
+    .for("key share");
   return tx.insert(campaignAudienceMembers).select(memberQuery);
 }
 
@@ -107,32 +118,40 @@ async function publishCampaign(context, tx, campaign) {
   await insertAudienceMembers(tx, { campaignId, userIds: memberIds });
   await insertNotifications(context, tx, {
     userIds: subscriberIds,
-    content: { hostelId, kind: "campaign", title, body, target },
+    content: {
+      hostelId,
+      kind: "campaign",
+      title,
+      body,
+      target: { ...target, campaignId },
+    },
     broadcastId: campaignId,
   });
   await saveCampaignChanges(context, tx, {
     campaign,
     changes: { startedAt: now, audienceCount: memberIds.length, skippedCount },
   });
-  runAfterCommit(tx, () =>
-    context.realtime.invalidateTags(getHostelRoom(hostelId), [
-      "announcements",
-      "notifications",
-    ]),
-  );
+  invalidateAnnouncements(context, tx, hostelId);
 }
 
 /** Returns whether the campaign has deliveries to send. The row lock lets only one runner publish it. */
 function startCampaign(context, campaignId) {
   return runTransaction(context.db, async (tx) => {
-    const campaign = await lockDueCampaign(context, tx, campaignId);
-    if (!campaign) {
+    const campaign = await lockCampaign(tx, campaignId);
+    if (campaign?.status !== "scheduled") {
       return false;
     }
     if (campaign.startedAt) {
       return true;
     }
-    if (isOverdue({ sendAt: campaign.sendAt, now: context.clock.now() })) {
+
+    const now = context.clock.now();
+    if (campaign.sendAt > now) {
+      // The job runs early when this process's clock lags the database's or another process's.
+      await enqueueCampaign(context, tx, campaign);
+      return false;
+    }
+    if (isOverdue({ sendAt: campaign.sendAt, now })) {
       await saveCampaignChanges(context, tx, {
         campaign,
         changes: { status: "failed" },
@@ -148,11 +167,7 @@ function startCampaign(context, campaignId) {
 /** Every runner counts again when it is done, so the last one stores the final result. */
 function finishCampaign(context, campaignId) {
   return runTransaction(context.db, async (tx) => {
-    const [campaign] = await tx
-      .select()
-      .from(campaigns)
-      .where(eq(campaigns.id, campaignId))
-      .for("update");
+    const campaign = await lockCampaign(tx, campaignId);
     const failedCount = await countFailedRecipients(tx, campaignId);
     const status = getFinalStatus({ ...campaign, failedCount });
 

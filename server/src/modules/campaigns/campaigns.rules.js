@@ -32,6 +32,30 @@ export function assertNotStarted({ id, startedAt }) {
   }
 }
 
+export function assertRetryable({ id, status, withdrawnAt }) {
+  if (withdrawnAt) {
+    throw new ConflictError(
+      "CAMPAIGN_WITHDRAWN",
+      `campaignId=${id} has withdrawnAt=${withdrawnAt.toISOString()}`,
+    );
+  }
+  if (status !== "failed") {
+    throw new ConflictError(
+      "CAMPAIGN_NOT_FAILED",
+      `campaignId=${id} has status=${status}`,
+    );
+  }
+}
+
+export function assertSendingFinished({ id, status, startedAt }) {
+  if (!startedAt || status === "scheduled") {
+    throw new ConflictError(
+      "CAMPAIGN_NOT_SENT",
+      `campaignId=${id} with status=${status} has not finished sending`,
+    );
+  }
+}
+
 /** After an outage, the text and the audience of a late campaign may both be wrong, so a manager decides. */
 export function isOverdue({ sendAt, now }) {
   return now > addDuration(sendAt, MAX_SEND_DELAY);

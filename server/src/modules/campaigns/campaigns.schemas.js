@@ -33,6 +33,7 @@ export const Campaign = z
     startedAt: Instant.nullable().meta({
       description: "Null while the campaign can be edited or cancelled.",
     }),
+    withdrawnAt: Instant.nullable(),
     recipientCount: z.int(),
     skippedCount: z.int(),
     failedCount: z.int(),

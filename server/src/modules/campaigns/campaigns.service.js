@@ -1,22 +1,32 @@
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import { isRepeatedCreate } from "../../db/idempotency.js";
 import { campaigns } from "../../db/schema/campaigns.js";
 import { runTransaction } from "../../db/transaction.js";
-import { ConflictError, NotFoundError } from "../../http/errors.js";
+import { NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { assertManagerAccess } from "../access/access.rules.js";
-import { requeueFailedDeliveries } from "../notifications/broadcasts.service.js";
+import {
+  deleteCampaignNotifications,
+  requeueFailedDeliveries,
+} from "../notifications/broadcasts.service.js";
 import {
   announceCampaignChange,
   enqueueCampaign,
+  invalidateAnnouncements,
+  isCampaignDue,
   saveCampaignChanges,
 } from "./campaignDelivery.service.js";
 import {
   assertLinkAvailable,
   selectCampaignsWithLink,
 } from "./campaignLinks.service.js";
-import { assertNotStarted, assertSendAtInRange } from "./campaigns.rules.js";
+import {
+  assertNotStarted,
+  assertRetryable,
+  assertSendAtInRange,
+  assertSendingFinished,
+} from "./campaigns.rules.js";
 
 const CAMPAIGNS_PER_HOSTEL = {
   name: "campaignsPerHostel",
@@ -34,11 +44,9 @@ function selectCampaigns({ clock }, db, timezone) {
     audience: campaigns.audience,
     sendAt: campaigns.sendAt,
     status: campaigns.status,
-    isSending: and(
-      eq(campaigns.status, "scheduled"),
-      lte(campaigns.sendAt, now),
-    ),
+    isSending: isCampaignDue(now),
     startedAt: campaigns.startedAt,
+    withdrawnAt: campaigns.withdrawnAt,
     recipientCount: sql`${campaigns.audienceCount} - ${campaigns.skippedCount} - ${campaigns.failedCount}`,
     skippedCount: campaigns.skippedCount,
     failedCount: campaigns.failedCount,
@@ -70,7 +78,7 @@ async function loadManagedCampaign(db, { caller, campaignId, locksRow }) {
   return { ...campaign, timezone };
 }
 
-/** The lock orders an edit, cancellation or retry against the start of sending. */
+/** The lock orders a manager's change against the start and the end of sending. */
 const lockManagedCampaign = (tx, input) =>
   loadManagedCampaign(tx, { ...input, locksRow: true });
 
@@ -187,12 +195,7 @@ export function cancelCampaign(context, { caller, campaignId }) {
 export function retryCampaign(context, { caller, campaignId }) {
   return runTransaction(context.db, async (tx) => {
     const campaign = await lockManagedCampaign(tx, { caller, campaignId });
-    if (campaign.status !== "failed") {
-      throw new ConflictError(
-        "CAMPAIGN_NOT_FAILED",
-        `campaignId=${campaignId} has status=${campaign.status}`,
-      );
-    }
+    assertRetryable(campaign);
 
     await requeueFailedDeliveries(tx, campaignId);
     await saveCampaignChanges(context, tx, {
@@ -200,6 +203,21 @@ export function retryCampaign(context, { caller, campaignId }) {
       changes: { status: "scheduled", sendAt: context.clock.now() },
     });
     await enqueueCampaign(context, tx, { id: campaignId });
+    return loadCampaign(context, tx, campaign);
+  });
+}
+
+export function withdrawCampaign(context, { caller, campaignId }) {
+  return runTransaction(context.db, async (tx) => {
+    const campaign = await lockManagedCampaign(tx, { caller, campaignId });
+    assertSendingFinished(campaign);
+
+    await deleteCampaignNotifications(tx, campaignId);
+    await saveCampaignChanges(context, tx, {
+      campaign,
+      changes: { withdrawnAt: campaign.withdrawnAt ?? context.clock.now() },
+    });
+    invalidateAnnouncements(context, tx, campaign.hostelId);
     return loadCampaign(context, tx, campaign);
   });
 }

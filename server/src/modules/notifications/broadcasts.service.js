@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/conditions.js";
+import { campaignAudienceMembers } from "../../db/schema/campaigns.js";
 import {
   notifications,
   pushDeliveries,
@@ -96,4 +97,20 @@ export async function requeueFailedDeliveries(tx, broadcastId) {
     .update(pushDeliveries)
     .set({ status: "queued" })
     .where(hasStatus(broadcastId, "failed"));
+}
+
+export async function deleteCampaignNotifications(tx, campaignId) {
+  // `target` has no index, so the audience narrows the search.
+  const memberQuery = tx
+    .select({ userId: campaignAudienceMembers.userId })
+    .from(campaignAudienceMembers)
+    .where(eq(campaignAudienceMembers.campaignId, campaignId));
+  await tx
+    .delete(notifications)
+    .where(
+      and(
+        inArray(notifications.userId, memberQuery),
+        sql`${notifications.target} ->> 'campaignId' = ${campaignId}`,
+      ),
+    );
 }

@@ -20,6 +20,7 @@ export const notificationFields = {
   title: notifications.title,
   body: notifications.body,
   target: notifications.target,
+  isStaffOnly: notifications.isStaffOnly,
   readAt: notifications.readAt,
   createdAt: notifications.createdAt,
 };

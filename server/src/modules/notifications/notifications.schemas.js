@@ -9,6 +9,7 @@ const NotificationTarget = z
     id: Id,
     stayId: Id.nullish(),
     threadId: Id.nullish(),
+    campaignId: Id.optional(),
   })
   .meta({ id: "NotificationTarget" });
 
@@ -22,6 +23,7 @@ export const NotificationContent = z.object({
 
 export const Notification = NotificationContent.extend({
   id: Id,
+  isStaffOnly: z.boolean(),
   readAt: Instant.nullable(),
   createdAt: Instant,
 }).meta({

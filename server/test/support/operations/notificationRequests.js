@@ -24,8 +24,9 @@ const addCampaign = ({ hostel }) => createCampaign(hostel, SCHEDULED_FIELDS);
 const addNotification = ({ server, guest }) => notifyGuest(server, guest);
 
 async function addSentCampaign({ server, hostel }) {
-  const { id } = await createCampaign(hostel);
-  await sendCampaign(server.context, { campaignId: id });
+  const campaign = await createCampaign(hostel);
+  await sendCampaign(server.context, { campaignId: campaign.id });
+  return campaign;
 }
 
 async function addFailedCampaign(scenario) {
@@ -54,6 +55,7 @@ export const notificationRequests = {
   }),
   cancelCampaign: defineStaffRequest(addCampaign),
   retryCampaign: defineStaffRequest(addFailedCampaign),
+  withdrawCampaign: defineStaffRequest(addSentCampaign),
   countCampaignAudience: ({ hostelId }) => ({
     query: { hostelId, audience: "arriving_today" },
   }),

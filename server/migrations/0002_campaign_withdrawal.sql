@@ -1,0 +1,1 @@
+ALTER TABLE "campaigns" ADD COLUMN "withdrawn_at" timestamp (3) with time zone;
