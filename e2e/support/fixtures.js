@@ -18,6 +18,10 @@ function prepareWindow(deviceSettings) {
   Object.entries(deviceSettings).forEach(([key, value]) =>
     sessionStorage.setItem(key, value),
   );
+  if (sessionStorage.getItem("shouldRemoveCache")) {
+    sessionStorage.removeItem("shouldRemoveCache");
+    sessionStorage.removeItem("storage:persist:apiCache");
+  }
   window.openedUrls = [];
   window.open = (url) => window.openedUrls.push(url);
 }

@@ -62,11 +62,7 @@ export function listOpenedUrls(page) {
 
 /** Restarts the app without its cached API responses, so that prefetched screens load again. */
 export async function restartWithoutCache(page) {
-  const appUrl = page.url();
-  // The app writes its cache as it closes, so the cache is removed from another page of its origin.
-  await page.goto(new URL("/health", appUrl).href);
-  await page.evaluate(() =>
-    sessionStorage.removeItem("storage:persist:apiCache"),
-  );
-  await page.goto(appUrl);
+  // The app writes its cache as it closes, so prepareWindow in fixtures.js removes it at the next start.
+  await page.evaluate(() => sessionStorage.setItem("shouldRemoveCache", true));
+  await page.reload();
 }
