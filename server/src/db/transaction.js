@@ -1,14 +1,12 @@
 import { sql } from "drizzle-orm";
 import { createDb } from "./pool.js";
 
+const DEADLOCK_DETECTED = "40P01";
+
 const commitCallbacksByTransaction = new WeakMap();
 
-/**
- * Runs `callback(tx)` in a READ COMMITTED transaction. The callback must query through `tx` only:
- * a query on the pool can wait forever for a connection that other transactions hold.
- * Drizzle's `db.transaction` is not used on the pool, because it leaks the connection when BEGIN fails.
- */
-export async function runTransaction(db, callback) {
+/** Drizzle's `db.transaction` is not used on the pool, because it leaks the connection when BEGIN fails. */
+async function attemptTransaction(db, callback) {
   const commitCallbacks = [];
   const client = await db.$client.connect();
 
@@ -21,6 +19,22 @@ export async function runTransaction(db, callback) {
 
   commitCallbacks.forEach((commitCallback) => commitCallback());
   return result;
+}
+
+/**
+ * Runs `callback(tx)` in a READ COMMITTED transaction. The callback must query through `tx` only:
+ * a query on the pool can wait forever for a connection that other transactions hold.
+ * It runs once more when PostgreSQL aborts it to end a deadlock, so other effects belong in runAfterCommit.
+ */
+export async function runTransaction(db, callback) {
+  try {
+    return await attemptTransaction(db, callback);
+  } catch (error) {
+    if (error.cause?.code !== DEADLOCK_DETECTED) {
+      throw error;
+    }
+    return attemptTransaction(db, callback);
+  }
 }
 
 /** Calls the synchronous `callback` once `tx` has committed, and never after a rollback. */

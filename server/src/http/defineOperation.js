@@ -8,6 +8,7 @@
  * @param {string} operation.summary
  * @param {string[]} operation.tags The app's cache tags: what a GET reads, or what another method changes.
  * @param {boolean} [operation.isPublic] Skips the session check.
+ * @param {Function} [operation.isCompletedForToken] `(context, token) => boolean`, for a token without a session. True answers `status` instead of 401.
  * @param {object} [operation.params] Zod schema, as are `query`, `body` and `response`.
  * @param {"json" | "form" | "multipart" | "webhook"} [operation.bodyFormat]
  * @param {number} [operation.maxFileMegabytes] Required for "multipart".

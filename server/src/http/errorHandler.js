@@ -12,14 +12,22 @@ const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
 
 const FOREIGN_KEY_VIOLATION = "23503";
 
-/** True when the caller's account was deleted after authentication. `detail` names the missing key. */
-function isCallerDeleted({ cause }, caller) {
+/** True when a write referenced an account that was deleted during the request. */
+function isDeletedUserError({ cause }) {
   return (
-    caller !== undefined &&
     cause?.code === FOREIGN_KEY_VIOLATION &&
-    cause.constraint.endsWith("_users_id_fk") &&
-    cause.detail.includes(caller.userId)
+    cause.constraint.endsWith("_users_id_fk")
   );
+}
+
+/** `detail` names the missing key. */
+function convertDeletedUserError({ cause }, caller) {
+  return caller && cause.detail.includes(caller.userId)
+    ? new UnauthenticatedError()
+    : new NotFoundError(
+        "USER_NOT_FOUND",
+        "The request refers to a user who was deleted",
+      );
 }
 
 function convertToApiError(error, caller) {
@@ -47,8 +55,8 @@ function convertToApiError(error, caller) {
       {},
     );
   }
-  if (isCallerDeleted(error, caller)) {
-    return new UnauthenticatedError();
+  if (isDeletedUserError(error)) {
+    return convertDeletedUserError(error, caller);
   }
   return new ApiError(
     500,

@@ -57,7 +57,7 @@ function listOperationMiddleware(context, operation) {
 
   const middleware = [setOperationId];
   if (!operation.isPublic) {
-    middleware.push(createAuthentication(context));
+    middleware.push(createAuthentication(context, operation));
   }
   if (operation.body) {
     middleware.push(BODY_FORMATS[operation.bodyFormat].createParser(operation));

@@ -41,6 +41,12 @@ export const sessions = pgTable(
   ],
 );
 
+// The sessions that an account had when it was deleted. A row identifies nobody and grants no access.
+export const deletedAccountSessions = pgTable("deleted_account_sessions", {
+  tokenHash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
 // One row per address, so a new code replaces the previous one.
 export const signInCodes = pgTable("sign_in_codes", {
   emailHash: text().primaryKey(),

@@ -1,6 +1,7 @@
 import { defineOperation } from "../../http/defineOperation.js";
 import { DeletionForm } from "./accountDeletion.schemas.js";
 import { deleteAccount } from "./accountDeletion.service.js";
+import { isDeletedAccountToken } from "./deletedSessions.service.js";
 import { showDeletionPage, submitDeletionForm } from "./deletionPage.js";
 
 export const operations = [
@@ -10,6 +11,7 @@ export const operations = [
     operationId: "deleteMe",
     summary: "Delete the caller's account and erase its personal data",
     tags: ["accountDeletion"],
+    isCompletedForToken: isDeletedAccountToken,
     handle: (context, { caller }) =>
       deleteAccount(context, { userId: caller.userId }),
   }),

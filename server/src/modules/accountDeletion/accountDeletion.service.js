@@ -15,6 +15,7 @@ import {
 import { importModuleFiles } from "../moduleFiles.js";
 import { assertNotLastManager } from "../team/memberships.service.js";
 import { deleteUser, findUserByEmail } from "../users/users.service.js";
+import { recordDeletedSessions } from "./deletedSessions.service.js";
 
 const erasureFiles = await importModuleFiles(".erasure.js");
 
@@ -103,6 +104,7 @@ export function deleteAccount(context, { userId }) {
     await eraseAccountData(context, tx, account);
     await blockUserReferences(tx, userId);
     await eraseAccountData(context, tx, account);
+    await recordDeletedSessions(tx, userId);
     await deleteUser(tx, userId);
 
     const relatedUserIds = await listRelatedUserIds(tx, account);

@@ -15,11 +15,13 @@ export async function findOrCreateUser(
   tx,
   { email, locale, authSubject },
 ) {
-  await tx
+  // The update changes nothing. Its row lock waits for a deletion of the account, after which the insert applies.
+  const [user] = await tx
     .insert(users)
     .values({ email, locale, authSubject, createdAt: clock.now() })
-    .onConflictDoNothing();
-  return findUserByEmail(tx, email);
+    .onConflictDoUpdate({ target: users.email, set: { locale: users.locale } })
+    .returning();
+  return user;
 }
 
 export function updateUser(
