@@ -25,6 +25,14 @@ export function createWorkerLogger(logger) {
   );
 }
 
+/**
+ * graphile-worker does not await the query that stores a job's result, so a database outage makes it an unhandled rejection.
+ * The process stays healthy, and releaseExpiredJobLocks runs that job again.
+ */
+export function isJobResultWriteError(error) {
+  return /\bbatch(Complete|Fail)Jobs\b/.test(error?.stack);
+}
+
 function createTask(context, job) {
   return async (payload) => {
     try {

@@ -9,6 +9,12 @@ export async function terminateConnections({ databaseName }) {
   return rowCount;
 }
 
+export function setConnectionsAllowed({ databaseName }, isAllowed) {
+  return runAdminQuery(
+    `alter database ${databaseName} allow_connections ${isAllowed}`,
+  );
+}
+
 /** Stands in for 20 minutes of waiting: far less than the 4 hours after which graphile-worker releases a lock itself. */
 export async function skipRetryDelays({ db }) {
   const shift = "interval '20 minutes'";

@@ -8,7 +8,11 @@ import {
   createDeployment,
   suspendNextResponse,
 } from "../operations/deployment.js";
-import { skipRetryDelays } from "./databaseFaults.js";
+import {
+  setConnectionsAllowed,
+  skipRetryDelays,
+  terminateConnections,
+} from "./databaseFaults.js";
 
 // Each test forces one interleaving that the scenario in invariants.test.js reaches only by chance.
 let deployment;
@@ -64,6 +68,25 @@ test("a process keeps running jobs after it loses the connection that completes 
     await expect.poll(terminateBlockedConnections).toBeGreaterThan(0);
   });
 
+  await inviteStaff("leo@example.com");
+
+  await expect
+    .poll(() => deployment.smtp.listEmailsTo("leo@example.com"))
+    .toHaveLength(1);
+});
+
+test("a process keeps running jobs after one fails during a database outage", async () => {
+  const resumeEmail = await startEmailJob("mia@example.com");
+  let logText = "";
+  serverProcess.child.stdout.on("data", (chunk) => (logText += chunk));
+
+  await setConnectionsAllowed(deployment, false);
+  await terminateConnections(deployment);
+  deployment.smtp.isDown = true;
+  resumeEmail();
+  await expect.poll(() => logText).toContain("Job result was not stored");
+  deployment.smtp.isDown = false;
+  await setConnectionsAllowed(deployment, true);
   await inviteStaff("leo@example.com");
 
   await expect

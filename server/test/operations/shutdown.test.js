@@ -21,7 +21,9 @@ let serverProcess;
 
 beforeEach(async () => {
   deployment = await createDeployment();
-  serverProcess = await deployment.startProcess();
+  serverProcess = await deployment.startProcess({
+    NODE_OPTIONS: "--import ./test/operations/rejectOnSignal.js",
+  });
 });
 afterEach(() => deployment.stop());
 
@@ -41,8 +43,8 @@ function waitUntilPortClosed() {
     .toBe("ECONNREFUSED");
 }
 
-/** Sends SIGTERM while a request on a keep-alive connection waits for the SMTP server. */
-async function stopDuringRequest() {
+/** Sends `signal` while a request on a keep-alive connection waits for the SMTP server. */
+async function stopDuringRequest(signal = "SIGTERM") {
   const emailSuspended = suspendNextResponse(deployment.smtp);
   const request = fetch(`${deployment.url}/auth/code`, {
     method: "POST",
@@ -51,7 +53,7 @@ async function stopDuringRequest() {
   });
   const resumeEmail = await emailSuspended;
 
-  const exited = serverProcess.stop("SIGTERM");
+  const exited = serverProcess.stop(signal);
   await waitUntilPortClosed();
   resumeEmail();
   return { response: await request, exitCode: await exited };
@@ -62,6 +64,13 @@ test("SIGTERM completes a request in progress before the process exits", async (
 
   expect(response.status).toBe(204);
   expect(exitCode).toBe(0);
+});
+
+test("an unhandled rejection completes a request in progress and exits with status 1", async () => {
+  const { response, exitCode } = await stopDuringRequest("SIGUSR2");
+
+  expect(response.status).toBe(204);
+  expect(exitCode).toBe(1);
 });
 
 test("a response after SIGTERM ends its keep-alive connection", async () => {
