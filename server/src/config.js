@@ -1,11 +1,18 @@
 import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 
-class ConfigError extends Error {}
-
 const httpUrl = z.url({ protocol: /^https?$/ });
 const baseUrl = httpUrl.transform((url) => url.replace(/\/$/, ""));
 const port = z.coerce.number().int().min(0).max(65535);
+const appSecret = z.string().min(32);
+const webhookSecret = z
+  .string()
+  .refine(
+    (secret) =>
+      /^whsec_./.test(secret) &&
+      z.regexes.base64.test(secret.replace("whsec_", "")),
+    "expected whsec_ followed by base64",
+  );
 const ipAddressList = z
   .string()
   .transform((list) => list.split(",").map((address) => address.trim()))
@@ -53,18 +60,19 @@ const DatabaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, "expected a postgres:// URL"),
 });
 
-const ServerSettings = DatabaseSettings.extend({
+const StorageSettings = DatabaseSettings.extend({
+  APP_SECRET: appSecret,
+  FALLBACK_APP_SECRET: appSecret.optional(),
+});
+
+const ServerSettings = StorageSettings.extend({
   HOST: z.string().default("127.0.0.1"),
   PORT: port.default(3000),
   PUBLIC_URL: baseUrl,
-  APP_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes("@"),
   PAYMENT_GATEWAY_URL: baseUrl.optional(),
-  PAYMENT_GATEWAY_SECRET: z
-    .string()
-    .regex(/^whsec_[A-Za-z0-9+/]+={0,2}$/, "expected whsec_ followed by base64")
-    .optional(),
+  PAYMENT_GATEWAY_SECRET: webhookSecret.optional(),
   PMS_ALLOWED_IPS: ipAddressList.default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
@@ -96,7 +104,7 @@ function parseSettings(schema, environment) {
       ({ path, message }) =>
         `Setting ${path[0]} is missing or invalid: ${message}`,
     );
-    throw new ConfigError(lines.join("\n"));
+    throw new Error(lines.join("\n"));
   }
   return result.data;
 }
@@ -105,17 +113,26 @@ export function loadDatabaseUrl(environment) {
   return parseSettings(DatabaseSettings, environment).DATABASE_URL;
 }
 
-/** Throws ConfigError with the name of each missing or invalid variable in `environment`. */
+/** Returns the part of the configuration that reads and writes encrypted columns. */
+export function loadStorageConfig(environment) {
+  const settings = parseSettings(StorageSettings, environment);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    appSecret: settings.APP_SECRET,
+    fallbackAppSecret: settings.FALLBACK_APP_SECRET,
+  };
+}
+
+/** Throws an error with the name of each missing or invalid variable in `environment`. */
 export function loadConfig(environment) {
   const settings = parseSettings(ServerSettings, environment);
 
   return {
-    databaseUrl: settings.DATABASE_URL,
+    ...loadStorageConfig(environment),
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
-    appSecret: settings.APP_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     paymentGatewayUrl: settings.PAYMENT_GATEWAY_URL,

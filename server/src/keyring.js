@@ -8,6 +8,7 @@ import {
 } from "node:crypto";
 
 const CIPHER = "aes-256-gcm";
+const CIPHER_OPTIONS = { authTagLength: 16 };
 const CIPHERTEXT_VERSION = "v1";
 const IV_BYTE_COUNT = 12;
 
@@ -20,42 +21,48 @@ export function hashToken(token) {
   return hash("sha256", token);
 }
 
-/** Returns keyed hashing and column encryption, each with its own key derived from `appSecret`. */
-export function createKeyring(appSecret) {
-  const deriveKey = (purpose) =>
-    Buffer.from(hkdfSync("sha256", appSecret, "topbunk", purpose, 32));
-  const hashKey = deriveKey("hash");
-  const encryptionKey = deriveKey("encryption");
+function deriveKey(secret, purpose) {
+  return Buffer.from(hkdfSync("sha256", secret, "topbunk", purpose, 32));
+}
+
+function encryptText(key, plaintext) {
+  const iv = randomBytes(IV_BYTE_COUNT);
+  const cipher = createCipheriv(CIPHER, key, iv, CIPHER_OPTIONS);
+  const data = Buffer.concat([cipher.update(plaintext), cipher.final()]);
+  const parts = [iv, cipher.getAuthTag(), data].map((part) =>
+    part.toString("base64url"),
+  );
+  return [CIPHERTEXT_VERSION, ...parts].join(".");
+}
+
+function decryptText(key, ciphertext) {
+  const [, ...parts] = ciphertext.split(".");
+  const [iv, authTag, data] = parts.map((part) =>
+    Buffer.from(part, "base64url"),
+  );
+  const decipher = createDecipheriv(CIPHER, key, iv, CIPHER_OPTIONS);
+  decipher.setAuthTag(authTag);
+  return Buffer.concat([decipher.update(data), decipher.final()]).toString();
+}
+
+/**
+ * Returns keyed hashing and column encryption, each with its own key derived from `appSecret`.
+ * The optional `fallbackAppSecret` only decrypts.
+ */
+export function createKeyring(appSecret, fallbackAppSecret = appSecret) {
+  const hashKey = deriveKey(appSecret, "hash");
+  const encryptionKey = deriveKey(appSecret, "encryption");
+  const fallbackKey = deriveKey(fallbackAppSecret, "encryption");
 
   return {
-    hash(text) {
-      return createHmac("sha256", hashKey).update(text).digest("hex");
-    },
-
-    encrypt(plaintext) {
-      const iv = randomBytes(IV_BYTE_COUNT);
-      const cipher = createCipheriv(CIPHER, encryptionKey, iv);
-      const data = Buffer.concat([
-        cipher.update(plaintext, "utf8"),
-        cipher.final(),
-      ]);
-      const parts = [iv, cipher.getAuthTag(), data].map((part) =>
-        part.toString("base64url"),
-      );
-      return [CIPHERTEXT_VERSION, ...parts].join(".");
-    },
-
+    hash: (text) => createHmac("sha256", hashKey).update(text).digest("hex"),
+    encrypt: (plaintext) => encryptText(encryptionKey, plaintext),
     decrypt(ciphertext) {
-      const [, ...parts] = ciphertext.split(".");
-      const [iv, authTag, data] = parts.map((part) =>
-        Buffer.from(part, "base64url"),
-      );
-      const decipher = createDecipheriv(CIPHER, encryptionKey, iv).setAuthTag(
-        authTag,
-      );
-      return Buffer.concat([decipher.update(data), decipher.final()]).toString(
-        "utf8",
-      );
+      try {
+        return decryptText(encryptionKey, ciphertext);
+      } catch {
+        return decryptText(fallbackKey, ciphertext);
+      }
     },
   };
 }

@@ -8,6 +8,7 @@ import { createRateLimiter } from "./http/rateLimiter.js";
 import { startJobRunner } from "./jobs/jobRunner.js";
 import { createKeyring } from "./keyring.js";
 import { startMetricsServer } from "./metrics/metricsServer.js";
+import { assertStoredValuesDecrypt } from "./modules/encryption/encryption.service.js";
 import { jobs, roomResolvers } from "./modules/index.js";
 import { createRealtime } from "./realtime/realtime.js";
 
@@ -27,7 +28,9 @@ export async function startServer({ createPushSender, ...dependencies }) {
   await assertDatabaseMigrated(pool);
 
   const db = createDb(pool);
-  const keyring = createKeyring(config.appSecret);
+  const keyring = createKeyring(config.appSecret, config.fallbackAppSecret);
+  await assertStoredValuesDecrypt({ db, keyring });
+
   const realtime = await createRealtime(
     { config, db, clock, logger },
     roomResolvers,

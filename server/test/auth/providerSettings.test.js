@@ -62,6 +62,8 @@ test("refuses the Apple relay without Apple's settings", async () => {
 test.each([
   ["APPLE_KEY_ID", ""],
   ["APPLE_PRIVATE_KEY", "not a key"],
+  ["FALLBACK_APP_SECRET", "too short"],
+  ["PAYMENT_GATEWAY_SECRET", "whsec_abcde"],
   ["TERMS_URL", "javascript:alert(1)"],
 ])("start-up names the setting %s with value %j", (name, value) => {
   expect(() => loadConfigWith({ [name]: value })).toThrow(
