@@ -22,7 +22,6 @@ export async function sendEmail(
     text: [intro, highlight, table, outro].filter(Boolean).join("\n\n"),
     html: templates.render("layout", {
       locale,
-      subject,
       intro,
       highlight,
       rows,

@@ -128,6 +128,15 @@ test("answers 503 when the SMTP server rejects the email", async () => {
   expect(response.body.code).toBe("MAIL_UNAVAILABLE");
 });
 
+test("10 emails that the SMTP server rejects do not lock the address", async () => {
+  const email = generateEmail();
+  server.smtp.isDown = true;
+  await Promise.all(Array.from({ length: 10 }, () => requestCode(email)));
+  server.smtp.isDown = false;
+
+  expect((await client.post("/auth/code", { email })).status).toBe(204);
+});
+
 test("signing out revokes the token", async () => {
   const user = await createUser(server);
 

@@ -27,6 +27,18 @@ const WRONG_CODES_PER_EMAIL = {
   errorCode: "SIGN_IN_LOCKED",
 };
 
+function sendCodeEmail(context, { email, locale, messageKey, code }) {
+  const t = getTranslator(locale);
+  return sendEmail(context, {
+    to: email,
+    locale,
+    subject: t(`${messageKey}.subject`, { code }),
+    intro: t(`${messageKey}.intro`, { minutes: CODE_VALIDITY_MINUTES }),
+    highlight: code,
+    outro: t(`${messageKey}.outro`),
+  });
+}
+
 /** Emails a new code, which voids the previous one. `messageKey` is the locale key of the email's text. */
 export async function sendSignInCode(
   context,
@@ -50,15 +62,13 @@ export async function sendSignInCode(
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
 
-  const t = getTranslator(locale);
-  await sendEmail(context, {
-    to: email,
-    locale,
-    subject: t(`${messageKey}.subject`, { code }),
-    intro: t(`${messageKey}.intro`, { minutes: CODE_VALIDITY_MINUTES }),
-    highlight: code,
-    outro: t(`${messageKey}.outro`),
-  });
+  try {
+    await sendCodeEmail(context, { email, locale, messageKey, code });
+  } catch (error) {
+    // Retries during an SMTP outage must not lock the address for an hour.
+    await rateLimiter.refund(CODES_PER_EMAIL, email);
+    throw error;
+  }
 }
 
 /** Deletes the code when it is correct, and throws otherwise. Call it outside a transaction. */
