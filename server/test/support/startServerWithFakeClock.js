@@ -11,6 +11,11 @@ import { createFakeClock } from "./fakeClock.js";
 /** Thursday 2030-03-14, 12:00 in the factories' default time zone, America/Montevideo. */
 const DEFAULT_TEST_TIME = "2030-03-14T15:00:00Z";
 
+// graphile-worker waits until each job's result is stored only when it batches those writes.
+const RUN_ONCE_PRESET = {
+  worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
+};
+
 /** Starts the server on a free port. Unless `settings` has JOB_CONCURRENCY, jobs run only on `runJobs`. */
 export async function startServerWithFakeClock({
   databaseUrl,
@@ -60,7 +65,8 @@ export async function startServerWithFakeClock({
   }
 
   /** Runs the jobs that are due. */
-  const runJobs = () => runOnce(createRunnerOptions(context, jobs));
+  const runJobs = () =>
+    runOnce({ ...createRunnerOptions(context, jobs), preset: RUN_ONCE_PRESET });
 
   /** Runs every cron job once, then the jobs that are due. */
   async function runCronJobs() {
