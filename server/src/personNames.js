@@ -14,37 +14,27 @@ export function foldName(name) {
   return foldedName || name;
 }
 
-/** Returns whether `surname` is the booking's surname, or the trailing words of its `fullName`. */
-export function matchesBookingSurname(booking, surname) {
-  const words = booking.fullName?.split(/\s+/) ?? [];
-  const trailingPhrases = words.map((word, index) =>
-    words.slice(index).join(" "),
-  );
+/** Returns "a b c", "b c" and "c" for the `words` a, b and c. */
+function listTrailingPhrases(words) {
+  return words.map((word, index) => words.slice(index).join(" "));
+}
 
-  return [booking.surname, ...trailingPhrases]
-    .map(foldName)
-    .includes(foldName(surname));
+/** Returns the booking's surname and the trailing words of its `fullName`, all folded. */
+function listFoldedSurnames({ surname, fullName }) {
+  const words = fullName?.split(/\s+/) ?? [];
+  return [surname, ...listTrailingPhrases(words)].map(foldName);
+}
+
+export function matchesBookingSurname(booking, surname) {
+  return listFoldedSurnames(booking).includes(foldName(surname));
 }
 
 /** Returns whether consecutive words of `fullName` match the booking's surname. */
 export function containsBookingSurname(booking, fullName) {
+  const foldedSurnames = listFoldedSurnames(booking);
   const words = fullName.split(/[\s,\p{Pd}]+/u);
-
-  for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    for (
-      let endIndex = startIndex + 1;
-      endIndex <= words.length;
-      endIndex += 1
-    ) {
-      if (
-        matchesBookingSurname(
-          booking,
-          words.slice(startIndex, endIndex).join(" "),
-        )
-      ) {
-        return true;
-      }
-    }
-  }
-  return false;
+  const phrases = words.flatMap((word, index) =>
+    listTrailingPhrases(words.slice(0, index + 1)),
+  );
+  return phrases.some((phrase) => foldedSurnames.includes(foldName(phrase)));
 }
