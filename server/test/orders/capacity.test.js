@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import countBy from "lodash-es/countBy.js";
 import { expect, test } from "vitest";
+import { orders } from "../../src/db/schema/orders.js";
 import {
   createPaidOrder,
   createPendingOrder,
@@ -9,6 +10,7 @@ import {
   startPayment,
 } from "../factories/extras.js";
 import { createGuest } from "../factories/stays.js";
+import { sendConcurrently } from "../support/concurrentWrite.js";
 import { server } from "../support/testServer.js";
 import { createOfferScenario } from "./scenario.js";
 
@@ -35,6 +37,20 @@ test("rejects an order that exceeds dailyCapacity", async () => {
     code: "CAPACITY_EXCEEDED",
     details: { remainingCapacity: 1 },
   });
+});
+
+test("of two concurrent orders for a capacity of 1, the second is refused", async () => {
+  const { hostel, guest, offer } = await createOfferScenario({
+    dailyCapacity: 1,
+  });
+  const otherGuest = await createGuest(hostel);
+
+  const responses = await sendConcurrently(server, {
+    tables: [orders],
+    requests: [postOrder(guest, offer), postOrder(otherGuest, offer)],
+  });
+
+  expect(responses.map(({ status }) => status)).toEqual([201, 409]);
 });
 
 test(

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { sendRefundRequest } from "../../src/modules/payments/refunds.service.js";
 import {
   createPendingOrder,
   postOrder,
@@ -73,6 +74,18 @@ test("requesting a refund twice asks the gateway once", async () => {
 
   await requestRefund();
   await server.runJobs();
+
+  expect(gateway.refunds).toHaveLength(1);
+});
+
+test("two concurrent jobs for one refund ask the gateway once", async () => {
+  const { payment, requestRefund } = await createRefundScenario();
+  await requestRefund();
+
+  await Promise.all([
+    sendRefundRequest(server.context, payment),
+    sendRefundRequest(server.context, payment),
+  ]);
 
   expect(gateway.refunds).toHaveLength(1);
 });

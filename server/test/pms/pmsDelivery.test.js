@@ -1,9 +1,11 @@
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { createHttpPmsAdapter } from "../../src/adapters/pmsAdapter.js";
+import { deliverPmsSyncItem } from "../../src/modules/pms/pmsDelivery.service.js";
 import { createConfirmedCheckIn } from "../factories/checkIns.js";
 import { connectFakePms, createHostel } from "../factories/hostels.js";
 import { createGuest } from "../factories/stays.js";
+import { suspendNextResponse } from "../operations/deployment.js";
 import { server } from "../support/testServer.js";
 
 async function queueCheckIn(hostel) {
@@ -34,6 +36,25 @@ async function getSyncItem(hostel) {
     hostelId: hostel.id,
   });
   return body.items[0];
+}
+
+/** Starts the delivery of a check-in, and resolves while the PMS has not answered it. */
+async function startSuspendedDelivery() {
+  const hostel = await createHostel(server);
+  const pms = await connectFakePms(hostel);
+  await createConfirmedCheckIn(hostel, await createGuest(hostel));
+  const { id: itemId } = await getSyncItem(hostel);
+  const deliverItem = () => deliverPmsSyncItem(server.context, { itemId });
+
+  const responseSuspended = suspendNextResponse(pms);
+  const delivery = deliverItem();
+  const resumeResponse = await responseSuspended;
+
+  function failDelivery() {
+    resumeResponse(Promise.reject(new Error("The fake PMS refuses the event")));
+    return delivery;
+  }
+  return { hostel, pms, deliverItem, failDelivery };
 }
 
 test("the PMS receives a confirmed check-in as a signed event", async () => {
@@ -92,6 +113,36 @@ test("a manual retry delivers a failed item", async () => {
     `/pms-sync-items/${(await getSyncItem(hostel)).id}/retry`,
   );
   await server.runJobs();
+
+  expect((await getSyncItem(hostel)).status).toBe("synced");
+});
+
+test("a manual retry leaves a synced item unchanged", async () => {
+  const hostel = await createHostel(server);
+  await connectFakePms(hostel);
+  await queueCheckIn(hostel);
+  const { id } = await getSyncItem(hostel);
+
+  const response = await hostel.manager.post(`/pms-sync-items/${id}/retry`);
+
+  expect(response.body.status).toBe("synced");
+});
+
+test("a second job sends nothing during an attempt", async () => {
+  const { pms, deliverItem, failDelivery } = await startSuspendedDelivery();
+
+  await deliverItem();
+  await failDelivery();
+
+  expect(pms.attempts).toHaveLength(1);
+});
+
+test("a failure after its lease expired does not undo a later success", async () => {
+  const { hostel, deliverItem, failDelivery } = await startSuspendedDelivery();
+  await server.advanceTime({ seconds: 30 });
+  await deliverItem();
+
+  await failDelivery();
 
   expect((await getSyncItem(hostel)).status).toBe("synced");
 });

@@ -102,7 +102,7 @@ export const payments = pgTable(
     hasSettledOrder: boolean().notNull().default(false),
     paymentRef: text(),
     checkoutUrl: text(),
-    // Set while the status is refund_pending.
+    // Applies while the status is refund_pending.
     nextRefundAttemptAt: instant(),
     createdAt: instant().notNull(),
     // When the guest completed the checkout page, as reported by the app. It never decides a status.

@@ -1,7 +1,8 @@
 import { defineOperation } from "../../http/defineOperation.js";
 import { createPageSchema, HostelPageQuery } from "../../http/pagination.js";
 import { IdParams } from "../../http/schemas.js";
-import { createPendingOrder, getOrderQuote } from "./orderCreation.service.js";
+import { createPendingOrder } from "./orderCreation.service.js";
+import { getOrderQuote } from "./orderQuote.service.js";
 import {
   Order,
   OrderDay,

@@ -106,6 +106,8 @@ async function applyRefund(context, tx, { order, payment }) {
   });
   if (payment.hasSettledOrder && order.status === "paid") {
     await markOrderRefunded(context, tx, order);
+  } else {
+    await announceOrderChange(context, tx, order);
   }
 }
 

@@ -18,9 +18,11 @@ import { updatePayment } from "./payments.service.js";
 const DELAY_AFTER_FAILED_REQUEST = { minutes: 1 };
 const DELAY_AFTER_ACCEPTED_REQUEST = { hours: 6 };
 
-const isRefundPending = eq(payments.status, "refund_pending");
 const isRefundDue = (now) =>
-  and(isRefundPending, lte(payments.nextRefundAttemptAt, now));
+  and(
+    eq(payments.status, "refund_pending"),
+    lte(payments.nextRefundAttemptAt, now),
+  );
 
 function scheduleRefundRequest(context, tx, paymentId) {
   return enqueueJob(context, tx, {
@@ -63,12 +65,9 @@ export async function sendRefundRequest(
     logger.warn({ error, paymentId }, "Refund request failed");
     return;
   }
-  await db
-    .update(payments)
-    .set({
-      nextRefundAttemptAt: addDuration(now, DELAY_AFTER_ACCEPTED_REQUEST),
-    })
-    .where(and(eq(payments.id, paymentId), isRefundPending));
+  await updatePayment(db, paymentId, {
+    nextRefundAttemptAt: addDuration(now, DELAY_AFTER_ACCEPTED_REQUEST),
+  });
 }
 
 export async function scheduleDueRefundRequests(context) {

@@ -1,4 +1,4 @@
-import { and, eq, exists, lte } from "drizzle-orm";
+import { and, eq, exists, lte, ne } from "drizzle-orm";
 import { addDuration } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { pmsConnections, pmsSyncItems } from "../../db/schema/pms.js";
@@ -92,10 +92,13 @@ export async function deliverPmsSyncItem(context, { itemId }) {
     now: context.clock.now(),
   });
   await runTransaction(context.db, async (tx) => {
+    // An attempt that outlasted its lease must not undo the success of a later one.
     await tx
       .update(pmsSyncItems)
       .set({ ...outcome, attemptCount, lastErrorCode: errorCode })
-      .where(eq(pmsSyncItems.id, itemId));
+      .where(
+        and(eq(pmsSyncItems.id, itemId), ne(pmsSyncItems.status, "synced")),
+      );
     if (outcome.nextAttemptAt) {
       await scheduleDelivery(context, tx, {
         itemId,

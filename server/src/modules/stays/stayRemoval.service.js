@@ -1,4 +1,4 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { joinTokens, stays } from "../../db/schema/stays.js";
 import { runTransaction } from "../../db/transaction.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
@@ -18,7 +18,7 @@ export async function removeStay(context, { caller, stayId }) {
     await tx
       .update(stays)
       .set({ removedAt: clock.now() })
-      .where(and(eq(stays.id, stayId), isNull(stays.removedAt)));
+      .where(eq(stays.id, stayId));
     // The removed guest may have kept a join token.
     await tx.delete(joinTokens).where(eq(joinTokens.bookingId, bookingId));
     await withdrawFormerGuests(context, tx, {

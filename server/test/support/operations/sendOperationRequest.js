@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { Webhook } from "standardwebhooks";
+import { buildSignatureHeaders } from "../../../src/adapters/signedRequest.js";
 
 const formatValue = (value) =>
   typeof value === "string" ? value.toWellFormed() : JSON.stringify(value);
@@ -27,17 +27,6 @@ const BODY_ENCODERS = {
   "multipart/form-data": encodeMultipartBody,
 };
 
-function buildSignatureHeaders(secret, payload) {
-  const webhookId = randomUUID();
-  const signedAt = new Date();
-
-  return {
-    "webhook-id": webhookId,
-    "webhook-timestamp": String(Math.floor(signedAt / 1000)),
-    "webhook-signature": new Webhook(secret).sign(webhookId, signedAt, payload),
-  };
-}
-
 function buildUrl(serverUrl, { path }, { params, query }) {
   const resolvedPath = path.replace(/\{(\w+)\}/g, (match, name) =>
     encodeURIComponent(formatValue(params[name])),
@@ -59,7 +48,12 @@ export async function sendOperationRequest(server, operation, request) {
     headers: {
       ...(user && { authorization: `Bearer ${user.token}` }),
       ...(typeof payload === "string" && { "content-type": mediaType }),
-      ...(webhookSecret && buildSignatureHeaders(webhookSecret, payload)),
+      ...(webhookSecret &&
+        buildSignatureHeaders({
+          secret: webhookSecret,
+          webhookId: randomUUID(),
+          payload,
+        })),
     },
     body: payload,
     redirect: "manual",
