@@ -1,55 +1,38 @@
 import { useState } from "react";
-import { StatusBar, View } from "react-native";
-import { useIsFocused } from "@react-navigation/native";
-import { useHeroTopInset } from "@hooks/useHeroTopInset";
-import { createThemedStyles, useTheme } from "@hooks/useTheme";
+import { StyleSheet } from "react-native";
+import HeroHeader from "./HeroHeader";
 import ScreenScrollView from "./ScreenScrollView";
 
-const COVER_THRESHOLD = 80;
-
-/** The content of a Screen with `hasHero`. It has no margin, and covers the status bar once the picture scrolls away. */
-const HeroScrollView = (scrollViewProps) => {
-  const styles = useStyles();
-  const { colorScheme } = useTheme();
-  const topInset = useHeroTopInset();
-  const isFocused = useIsFocused();
+/**
+ * The content of a Screen with `hasHero`. It has no margin.
+ * @param {string} [props.title] Adds a back button, and names the screen once the header is opaque.
+ * @param {number} [props.opaqueHeaderOffset] The scroll offset past which the header covers the content.
+ */
+const HeroScrollView = ({
+  title,
+  opaqueHeaderOffset = 80,
+  ...scrollViewProps
+}) => {
   const [isScrolled, setIsScrolled] = useState(false);
 
   const handleScroll = ({ nativeEvent }) =>
-    setIsScrolled(nativeEvent.contentOffset.y > COVER_THRESHOLD);
+    setIsScrolled(nativeEvent.contentOffset.y > opaqueHeaderOffset);
 
   return (
     <>
+      <HeroHeader title={title} isOpaque={isScrolled} />
       <ScreenScrollView
         contentStyle={styles.content}
         scrollEventThrottle={32}
         onScroll={handleScroll}
         {...scrollViewProps}
       />
-      {isScrolled && topInset > 0 && (
-        <View style={[styles.statusBarCover, { height: topInset }]}>
-          {isFocused && (
-            <StatusBar
-              barStyle={
-                colorScheme === "dark" ? "light-content" : "dark-content"
-              }
-            />
-          )}
-        </View>
-      )}
     </>
   );
 };
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
-  statusBarCover: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.background,
-  },
-}));
+});
 
 export default HeroScrollView;

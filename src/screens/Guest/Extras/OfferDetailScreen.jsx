@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { HeroDetailSkeleton } from "@components/screen/HeroDetailView";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import { omitUnconfirmedData } from "@utils/queries";
-import OfferListSkeleton from "./OfferListSkeleton";
 import OrderFormScreen from "./OrderFormScreen";
 import { useOffersQuery } from "./useOffersQuery";
 import { useBrowseExtrasAction } from "./useOrderableStay";
@@ -27,7 +27,7 @@ const OfferDetailScreen = ({ route }) => {
       <ScreenScrollView>
         <QueryContent
           query={omitUnconfirmedData(offersQuery)}
-          skeleton={<OfferListSkeleton cardCount={1} />}
+          skeleton={<HeroDetailSkeleton />}
         >
           {() => (
             <EmptyState

@@ -1,9 +1,9 @@
 import Column from "@components/Column";
 import Skeleton from "@components/states/Skeleton";
 
-const OfferListSkeleton = ({ cardCount = 3 }) => (
+const OfferListSkeleton = () => (
   <Column gap="xl">
-    {Array.from({ length: cardCount }, (item, index) => (
+    {Array.from({ length: 3 }, (item, index) => (
       <Column key={index} gap="sm">
         <Skeleton height={186} />
         <Skeleton width="60%" />

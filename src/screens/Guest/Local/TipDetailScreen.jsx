@@ -1,15 +1,16 @@
 import { useTranslation } from "react-i18next";
 import Navigation from "lucide-react-native/icons/navigation";
+import defaultTipImages from "@assets/tipImages";
 import Button from "@components/Button";
-import HeroScrollView from "@components/screen/HeroScrollView";
+import HeroDetailView, {
+  HeroDetailSkeleton,
+} from "@components/screen/HeroDetailView";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useExternalApps } from "@hooks/useExternalApps";
 import TipDetails from "./TipDetails";
-import TipHero from "./TipHero";
 import { useLocalQuery } from "./useLocalQuery";
 
 const TipDetailScreen = ({ navigation, route }) => {
@@ -24,7 +25,7 @@ const TipDetailScreen = ({ navigation, route }) => {
     return (
       <Screen>
         <ScreenScrollView>
-          <QueryContent query={localQuery} skeleton={<DetailSkeleton />}>
+          <QueryContent query={localQuery} skeleton={<HeroDetailSkeleton />}>
             {() => (
               <EmptyState
                 image="emptyTips"
@@ -52,10 +53,13 @@ const TipDetailScreen = ({ navigation, route }) => {
 
   return (
     <Screen hasHero footer={directionsButton}>
-      <HeroScrollView>
-        <TipHero tip={tip} />
+      <HeroDetailView
+        title={tip.title}
+        imageUrl={tip.imageUrl}
+        defaultImage={defaultTipImages[tip.category]}
+      >
         <TipDetails tip={tip} />
-      </HeroScrollView>
+      </HeroDetailView>
     </Screen>
   );
 };

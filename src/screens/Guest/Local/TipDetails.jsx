@@ -4,7 +4,6 @@ import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import Footprints from "lucide-react-native/icons/footprints";
 import Users from "lucide-react-native/icons/users";
-import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Column from "@components/Column";
@@ -16,7 +15,7 @@ import Row from "@components/Row";
 import RowGroup from "@components/RowGroup";
 import { useLocationAccess } from "@hooks/useLocationAccess";
 import routeNames from "@utils/routeNames";
-import { TIP_CATEGORY_ICONS } from "../../common/Tips/tipCategories";
+import { TIP_CATEGORY_ICONS } from "@screens/common/Tips/tipCategories";
 import { formatTipDistance } from "./tipDistances";
 import { useShowOnMap } from "./useShowOnMap";
 
@@ -28,9 +27,9 @@ const TipDetails = ({ tip }) => {
   const categoryIcon = TIP_CATEGORY_ICONS[tip.category];
 
   return (
-    <Column gap="lg" style={styles.details}>
+    <>
       <Column gap="sm">
-        <AppText variant="display" role="heading">
+        <AppText variant="title" role="heading">
           {tip.title}
         </AppText>
         <Row gap="sm" style={styles.summary}>
@@ -72,12 +71,11 @@ const TipDetails = ({ tip }) => {
           }
         />
       </RowGroup>
-    </Column>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   summary: { flexWrap: "wrap" },
 });
 
