@@ -9,6 +9,7 @@ import { createJpeg } from "../server/test/factories/images.js";
 import { createGuest } from "../server/test/factories/stays.js";
 import { openOffer, submitCheckoutPage } from "./support/extrasSteps.js";
 import { expect, test } from "./support/fixtures.js";
+import { pickFile } from "./support/manageSteps.js";
 import {
   fillField,
   getButton,
@@ -39,15 +40,12 @@ async function openPendingOrder({ hostel, openApp }) {
 async function createOfferInEditor(page) {
   await pressButton(page, /^Offers/);
   await pressButton(page, "New offer");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Add a photo");
-  await (
-    await fileChooser
-  ).setFiles({
+  const photo = {
     name: "tour.jpg",
     mimeType: "image/jpeg",
     buffer: await createJpeg(),
-  });
+  };
+  await pickFile(page, photo, "Add a photo");
   await getButton(page, "Change photo").waitFor();
   await fillField(page, "Title", "Harbour tour");
   await fillField(page, "Price", "20,00");
@@ -213,6 +211,27 @@ test("a receipt opens offline after a restart", async ({
   await pressButton(page, /Walking tour/);
 
   await expect(getText(page, "Reception knows you're coming.")).toBeVisible();
+});
+
+test("a receipt opens the staff chat with its order number", async ({
+  server,
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const order = await createPaidOrder(server, {
+    guest,
+    offer: await createOffer(hostel),
+  });
+  const page = await openApp(guest);
+  await pressButton(page, "My orders");
+  await pressButton(page, /Walking tour.*Paid/);
+
+  await pressButton(page, "Ask about this order");
+
+  await expect(page.getByRole("textbox")).toHaveValue(
+    `Hi! I have a question about order ${order.number} (Walking tour).`,
+  );
 });
 
 test("a sold-out offer opens the staff chat with a question", async ({

@@ -100,8 +100,7 @@ test("renaming an offer keeps the price that a colleague set meanwhile", async (
 }) => {
   const offer = await createOffer(hostel, { title: "Pub crawl" });
   const page = await openApp(hostel.manager);
-  await openTab(page, "Manage");
-  await pressButton(page, /^Content/);
+  await openManageSection(page, /^Content/);
   await pressButton(page, /^Offers/);
   await pressButton(page, /^Pub crawl/);
   await fillField(page, "Title", "Bar tour");

@@ -50,7 +50,9 @@ test("dragging the map below the pin moves a tip", async ({
     targetPosition: { x: 232, y: 100 },
     steps: 4,
   });
-  await waitForIdleMap(page.getByRole("dialog"));
+  await expect
+    .poll(async () => Number(await map.getAttribute("data-map-lng")))
+    .toBeCloseTo(-56.202, 3);
   await pressSheetButton(page, "Use this spot");
   await pressButton(page, "Save");
   await getButton(page, "New tip").waitFor();

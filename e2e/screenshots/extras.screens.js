@@ -1,6 +1,7 @@
 import {
   createOffer,
   createPaidOrder,
+  createPendingOrder,
 } from "../../server/test/factories/extras.js";
 import {
   createGuest,
@@ -15,11 +16,14 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
+  restartWithoutCache,
   selectOption,
   setOffline,
 } from "../support/phone.js";
 import { test } from "./fixtures.js";
-import { LONG_NAME } from "./longName.js";
+
+const LONG_OFFER_TITLE =
+  "Full-day catamaran trip to Isla de Flores with lunch and snorkelling";
 
 test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   const gateway = server.paymentGateway;
@@ -36,6 +40,8 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await pressButton(page, t("common.back"));
 
   await openOffer(page, "Old town walking tour");
+  await getText(page, t("offer.pickDay")).waitFor();
+  await capture(page, "extras-offer-top");
   await pressButton(page, increaseQuantity);
   await getText(page, /36[.,]00/).waitFor();
   await capture(page, "extras-offer");
@@ -81,6 +87,7 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await pressButton(page, /Sleep in/);
   await pressButton(page, t("common.continue"));
   await pressButton(page, t("payment.cancel"));
+  await capture(page, "extras-pay-cancel");
   await pressSheetButton(page, t("payment.cancel"));
   await getText(page, t("receipt.cancelled.title")).waitFor();
   await capture(page, "extras-cancelled");
@@ -91,33 +98,55 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await capture(page, "extras-offer-offline");
 });
 
-test("a hostel without extras", async ({ hostel, openApp, capture, t }) => {
+test("a hostel without extras", async ({
+  hostel,
+  openApp,
+  capture,
+  captureLoadStates,
+  t,
+}) => {
   const page = await openApp(await createGuest(hostel));
   await openTab(page, t("extras.title"));
-  await getText(page, t("extras.emptyTitle")).waitFor();
-  await capture(page, "extras-empty");
-  await pressButton(page, t("orderList.title"));
-  await capture(page, "extras-orders-empty");
-  await pressButton(page, t("common.back"));
-  await pressButton(page, t("dealList.title"));
-  await capture(page, "extras-deals-empty");
+  const screens = [
+    { name: "extras", url: "**/offers?*" },
+    {
+      name: "extras-orders",
+      url: /\/orders(\?|$)/,
+      title: t("orderList.title"),
+    },
+    { name: "extras-deals", url: "**/stay-deals*", title: t("dealList.title") },
+  ];
+
+  for (const { name, url, title } of screens) {
+    await captureLoadStates(page, name, {
+      url,
+      async open() {
+        await restartWithoutCache(page);
+        await openTab(page, t("extras.title"));
+        if (title) {
+          await pressButton(page, title);
+        }
+      },
+    });
+    await capture(page, `${name}-empty`);
+  }
 });
 
-test("a sold-out offer with long names", async ({
+test("an offer that cannot be booked", async ({
   server,
   hostel,
   openApp,
   capture,
+  captureLoadStates,
   t,
 }) => {
   const offer = await createOffer(hostel, {
-    title:
-      "Full-day catamaran trip to Isla de Flores with lunch and snorkelling",
+    title: LONG_OFFER_TITLE,
     priceMinor: 124_950,
     dailyCapacity: 1,
     kind: "late_checkout",
   });
-  const guest = await createGuest(hostel, { displayName: LONG_NAME });
+  const guest = await createGuest(hostel);
   await createPaidOrder(server, {
     guest,
     offer,
@@ -127,75 +156,59 @@ test("a sold-out offer with long names", async ({
   const page = await openApp(await createGuest(hostel));
   await openTab(page, t("extras.title"));
   await capture(page, "extras-list-sold-out");
-  await page.route(
-    "**/order-quote?*",
-    async (route) => {
-      await capture(page, "extras-offer-loading", { isLoading: true });
-      await route.continue();
-    },
-    { times: 1 },
-  );
-  await pressButton(page, /catamaran/);
+  await captureLoadStates(page, "extras-offer", {
+    url: "**/order-quote?*",
+    open: () => pressButton(page, /catamaran/),
+  });
   await getText(page, t("offer.soldOutMessage")).waitFor();
   await capture(page, "extras-offer-sold-out");
-
-  const staffPage = await openApp(hostel.manager);
-  await openTab(staffPage, t("manage.title"));
-  await pressRow(staffPage, t("staffOrder.listTitle"));
-  await getText(staffPage, t("staffOrder.emptyTitle")).waitFor();
-  await capture(staffPage, "staff-orders-empty");
-  await selectOption(staffPage, t("staffOrder.orderCount", { count: 1 }));
-  await getText(staffPage, LONG_NAME).waitFor();
-  await capture(staffPage, "staff-orders-long-name");
+  await hostel.manager.delete(`/offers/${offer.id}`);
+  await getText(page, t("offer.notFoundTitle")).waitFor();
+  await capture(page, "extras-offer-deleted");
 });
 
-test("staff orders", async ({ demo, openApp, capture, t }) => {
-  await setBookingStatus(
-    demo.hostel,
-    demo.guests.yuna.stay.bookingId,
-    "cancelled",
+test("orders in each stage", async ({
+  server,
+  hostel,
+  openApp,
+  capture,
+  t,
+}) => {
+  const gateway = server.paymentGateway;
+  gateway.sendsEvents = false;
+  const guest = await createGuest(hostel);
+  const offer = await createOffer(hostel, {
+    title: LONG_OFFER_TITLE,
+    priceMinor: 124_950,
+  });
+  const order = await createPaidOrder(server, { guest, offer });
+  await createPendingOrder(
+    guest,
+    await createOffer(hostel, { kind: "upgrade", title: "Private room" }),
   );
-  const page = await openApp(demo.hostel.manager);
-  await page.getByRole("tab").last().click();
-  await pressRow(page, t("staffOrder.listTitle"));
-  await capture(page, "staff-orders");
-  await pressButton(page, /Yuna Seo/);
-  await capture(page, "staff-order");
-  await pressButton(page, /15[.,]00/);
-  await capture(page, "staff-order-refund");
-  await pressSheetButton(page, t("payment.keep"));
-  await pressButton(page, t("common.back"));
-  await getButton(page, /Jonas Keller/)
-    .first()
-    .click();
-  await pressButton(page, t("staffOrder.openGuest"));
-  await pressButton(page, t("guestTimeline.actions.grantDeal"));
-  await selectOption(page, "Breakfast on us");
-  await capture(page, "staff-grant-deal");
-});
+  await hostel.manager.put(`/orders/${order.id}/fulfillment`, {
+    isFulfilled: true,
+  });
 
-test("content", async ({ demo, openApp, capture, t }) => {
-  const page = await openApp(demo.hostel.manager);
-  await page.getByRole("tab").last().click();
-  await pressRow(page, t("content.title"));
-  await capture(page, "content-hub");
-  await pressRow(page, t("content.offers.title"));
-  await capture(page, "content-offers");
-  await pressButton(page, /Morning kayak trip/);
-  await capture(page, "content-offer-editor");
-  await pressButton(page, t("content.preview"));
-  await capture(page, "content-offer-preview");
-  await pressButton(page, t("offerEditor.closePreview"));
-  await getButton(page, t("offerEditor.delete")).scrollIntoViewIfNeeded();
-  await capture(page, "content-offer-editor-end");
+  const page = await openApp(guest);
+  await pressRow(page, t("payment.resume"));
+  gateway.isDown = true;
+  await pressButton(page, /20[.,]00/);
+  await getText(page, t("errors.PAYMENT_GATEWAY_UNAVAILABLE")).waitFor();
+  await capture(page, "extras-pay-gateway-down");
+  gateway.isDown = false;
   await pressButton(page, t("common.back"));
-  await pressButton(page, t("common.back"));
-  await pressRow(page, t("content.deals.title"));
-  await capture(page, "content-deals");
-  await pressButton(page, /Welcome deal/);
-  await capture(page, "content-deal-editor");
-  await fillField(page, t("dealEditor.discount"), "100");
-  await pressButton(page, t("common.save"));
-  await getText(page, t("errors.DEAL_LIMIT_REQUIRED")).waitFor();
-  await capture(page, "content-deal-editor-errors");
+
+  await openTab(page, t("extras.title"));
+  await pressButton(page, t("orderList.title"));
+  await pressButton(page, /catamaran/);
+  await capture(page, "extras-receipt-fulfilled");
+  await hostel.manager.post(`/orders/${order.id}/refund`);
+  await getText(page, t("receipt.refunding.title")).waitFor();
+  await capture(page, "extras-receipt-refunding");
+  await gateway.sendEvent("payment.refunded", order.payment);
+  await getText(page, t("receipt.refunded.message")).waitFor();
+  await capture(page, "extras-receipt-refunded");
+  await pressButton(page, t("common.done"));
+  await capture(page, "extras-orders-stages");
 });

@@ -17,7 +17,7 @@ function toPosition(lngLat) {
   return { lat, lng };
 }
 
-const Marker = ({ mapLibre, map, marker }) => {
+const Marker = ({ mapLibre, map, marker, zIndex }) => {
   const {
     position: { lat, lng },
     anchor = "center",
@@ -37,10 +37,17 @@ const Marker = ({ mapLibre, map, marker }) => {
     };
   }, [anchor, element, lat, lng, map, mapLibre]);
 
+  useEffect(() => {
+    element.style.setProperty("z-index", zIndex);
+  }, [element, zIndex]);
+
   return createPortal(marker.element, element);
 };
 
-/** maplibre-gl on the phone's style and tiles. `data-map-state` is "idle" once every tile is drawn. */
+/**
+ * maplibre-gl on the phone's style and tiles.
+ * `data-map-state` is "idle" once every tile is drawn, and `data-map-lng` is the centre after the last movement.
+ */
 const StreetMap = ({
   cameraRef,
   initialCamera,
@@ -56,6 +63,7 @@ const StreetMap = ({
   const containerRef = useRef(null);
   const [{ mapLibre, map }, setInstances] = useState({});
   const [mapState, setMapState] = useState("loading");
+  const [centerLng, setCenterLng] = useState(initialCamera.center.lng);
   useImperativeHandle(cameraRef, () => map, [map]);
 
   const handleLoad = useEffectEvent(() => onReady());
@@ -64,12 +72,11 @@ const StreetMap = ({
       onPress?.(toPosition(lngLat));
     }
   });
-  const handleMoveEnd = useEffectEvent(({ target }) =>
-    onCameraChange({
-      center: toPosition(target.getCenter()),
-      zoom: target.getZoom(),
-    }),
-  );
+  const handleMoveEnd = useEffectEvent(({ target }) => {
+    const center = toPosition(target.getCenter());
+    setCenterLng(center.lng);
+    onCameraChange({ center, zoom: target.getZoom() });
+  });
   const createMap = useEffectEvent((library) => {
     const newMap = new library.Map({
       container: containerRef.current,
@@ -105,14 +112,20 @@ const StreetMap = ({
   }, [colorScheme, initialCamera, map]);
 
   return (
-    <div ref={containerRef} data-map-state={mapState} style={CONTAINER_STYLE}>
+    <div
+      ref={containerRef}
+      data-map-state={mapState}
+      data-map-lng={centerLng}
+      style={CONTAINER_STYLE}
+    >
       {map &&
-        markers.map((marker) => (
+        markers.map((marker, index) => (
           <Marker
             key={marker.id}
             mapLibre={mapLibre}
             map={map}
             marker={marker}
+            zIndex={index}
           />
         ))}
     </div>

@@ -8,14 +8,16 @@ import { createThemedStyles, useTheme } from "@hooks/useTheme";
 import { isInBundledMap, toLngLat } from "@utils/positions";
 import MapLegend from "./MapLegend";
 
+export const MAX_ZOOM = 18;
+
 const MIN_ZOOM_WITHOUT_STREETS = 6;
-const MAX_ZOOM = 18;
 const MOVE_DURATION_MS = 350;
 
 /**
  * The street map with its legend, between optional `controls` and `footer` at the bottom edge.
- * @param {{ lat, lng }} props.target The map opens on it, and moves whenever it is a new object.
+ * @param {{ lat, lng, zoom? }} props.target The map opens on it, and moves whenever it is a new object.
  * @param {{ id, position, anchor?, onPress?, element }[]} [props.markers]
+ * @param {(camera: { center, zoom }) => void} [props.onCameraChange] Called when a movement ends.
  */
 const MapView = ({
   target,
@@ -23,7 +25,7 @@ const MapView = ({
   markers = [],
   isInteractive = true,
   onPress,
-  onCenterChange,
+  onCameraChange,
   controls,
   footer,
   style,
@@ -39,7 +41,11 @@ const MapView = ({
 
   useEffect(() => {
     if (isReady && target !== initialCamera.center) {
-      cameraRef.current.easeTo({ center: toLngLat(target), duration });
+      cameraRef.current.easeTo({
+        center: toLngLat(target),
+        zoom: target.zoom,
+        duration,
+      });
     }
   }, [duration, initialCamera, isReady, target]);
 
@@ -49,7 +55,7 @@ const MapView = ({
       return;
     }
     setCamera(newCamera);
-    onCenterChange?.(newCamera.center);
+    onCameraChange?.(newCamera);
   }
 
   return (

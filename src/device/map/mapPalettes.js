@@ -1,7 +1,8 @@
+// Water differs from the accent colour, so that the tab bar keeps its edge over the sea.
 const mapPalettes = {
   light: {
     land: "#F1F3F5",
-    water: "#BBDEF0",
+    water: "#93C8E6",
     park: "#D3EACF",
     sand: "#F7EED5",
     building: "#E2E6EB",
@@ -10,13 +11,13 @@ const mapPalettes = {
     grid: "#B9CFDD",
     label: "#566978",
     labelHalo: "#FFFFFF",
-    waterLabel: "#2C6080",
+    waterLabel: "#1F506E",
     parkLabel: "#3F7549",
     landmarkLabel: "#86684A",
   },
   dark: {
     land: "#0E1317",
-    water: "#12303F",
+    water: "#0F2633",
     park: "#172C20",
     sand: "#29271D",
     building: "#1A2229",

@@ -31,7 +31,7 @@ const PositionPicker = ({ initialPosition, onConfirm }) => {
           target={target}
           initialZoom={ZOOM}
           onPress={moveTo}
-          onCenterChange={setPosition}
+          onCameraChange={({ center }) => setPosition(center)}
           style={styles.map}
         />
         <View style={[StyleSheet.absoluteFill, styles.upperHalf]}>

@@ -7,12 +7,11 @@ import { useListStayDealsQuery } from "@api";
 import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
-import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import Skeleton from "@components/states/Skeleton";
 import { useCopyText } from "@hooks/useCopyText";
+import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealCard from "@screens/common/Extras/DealCard";
 import routeNames from "@utils/routeNames";
 import {
@@ -83,12 +82,7 @@ const DealListScreen = () => {
         query={dealsQuery}
         items={deals}
         separator="gap"
-        skeleton={
-          <Column gap="md">
-            <Skeleton height={130} />
-            <Skeleton height={130} />
-          </Column>
-        }
+        skeleton={<CardListSkeleton cardHeight={146} />}
         emptyState={
           <EmptyState
             image="emptyOffers"

@@ -9,12 +9,14 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { OFFER_KINDS } from "@screens/common/Extras/offerText";
 import routeNames from "@utils/routeNames";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 import OfferCard from "./OfferCard";
 import OfferListSkeleton from "./OfferListSkeleton";
 import { useOffersQuery } from "./useOffersQuery";
 
 const ExtrasScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const openStaffChat = useOpenStaffChat();
   const offersQuery = useOffersQuery();
   const [selectedFilter, setSelectedFilter] = useState("all");
 
@@ -69,11 +71,7 @@ const ExtrasScreen = ({ navigation }) => {
             image="emptyOffers"
             title={t("extras.emptyTitle")}
             message={t("extras.emptyMessage")}
-            action={{
-              title: t("offer.askReception"),
-              onPress: () =>
-                navigation.navigate(routeNames.inbox, { segment: "chat" }),
-            }}
+            action={{ title: t("offer.askReception"), onPress: openStaffChat }}
           />
         }
         renderItem={({ item }) => <OfferCard offer={item} />}

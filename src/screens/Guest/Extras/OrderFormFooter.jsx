@@ -1,25 +1,20 @@
 import { useTranslation } from "react-i18next";
-import { useNavigation } from "@react-navigation/native";
 import Button from "@components/Button";
 import Notice from "@components/Notice";
 import PriceBar from "@screens/common/Extras/PriceBar";
 import { formatStayDate } from "@utils/dates";
 import { getErrorMessage } from "@utils/errorMessages";
-import routeNames from "@utils/routeNames";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 
 const OrderFormFooter = ({ offer, orderForm }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openStaffChat = useOpenStaffChat();
   const { form, quote, isQuoteStale, bestDeal, quantity, exceedsCapacity } =
     orderForm;
 
   const createChatAction = (draftText) => ({
     title: t("offer.askReception"),
-    onPress: () =>
-      navigation.popTo(routeNames.tabs, {
-        screen: routeNames.inbox,
-        params: { segment: "chat", draftText },
-      }),
+    onPress: () => openStaffChat(draftText),
   });
 
   if (!quote.serviceDate) {

@@ -1,150 +1,58 @@
-import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { spacing } from "@assets/scales";
-import AppText from "@components/AppText";
-import Column from "@components/Column";
 import Notice from "@components/Notice";
-import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
-import SectionHeader from "@components/SectionHeader";
 import QueryContent from "@components/states/QueryContent";
-import Skeleton from "@components/states/Skeleton";
-import Stepper from "@components/Stepper";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOffline } from "@hooks/useIsOffline";
-import DayPicker from "@screens/common/Extras/DayPicker";
 import OfferOverview from "@screens/common/Extras/OfferOverview";
 import PriceBar from "@screens/common/Extras/PriceBar";
-import { formatMoney } from "@utils/money";
+import { getErrorMessage } from "@utils/errorMessages";
+import OrderFields, { OrderFieldsSkeleton } from "./OrderFields";
 import OrderFormFooter from "./OrderFormFooter";
 import { useOrderForm } from "./useOrderForm";
 
-const QuantityRow = ({
-  offer,
-  orderForm: { form, quote, quantity, remainingCapacity, exceedsCapacity },
-}) => {
+/** The footer without a quote. It holds the reason, which a long description would push out of view. */
+const UnitPriceFooter = ({ offer, error, onRetry }) => {
   const { t } = useTranslation();
-  const price = formatMoney({
-    amountMinor: offer.priceMinor,
-    currency: quote.currency,
-  });
-  const priceText =
-    offer.priceMinor === 0 ? t("offer.free") : t("offer.unitPrice", { price });
-  const capacityText =
-    remainingCapacity === 0
-      ? t("offer.daySoldOut")
-      : t("offer.capacityExceeded", { count: remainingCapacity });
-  useAnnouncement(exceedsCapacity && capacityText);
-
-  return (
-    <Row>
-      <Column isFlexible>
-        <AppText variant="heading">{t("offer.howMany")}</AppText>
-        {exceedsCapacity ? (
-          <AppText role="alert" variant="small" weight="medium" color="error">
-            {capacityText}
-          </AppText>
-        ) : (
-          <AppText variant="small" color="textSecondary">
-            {priceText}
-          </AppText>
-        )}
-      </Column>
-      <Stepper
-        label={t("offer.quantity")}
-        value={quantity}
-        min={1}
-        max={exceedsCapacity ? quantity : quote.maxQuantity}
-        onChange={(value) => form.setValue("quantity", value)}
-      />
-    </Row>
-  );
-};
-
-const OrderFields = ({ offer, orderForm }) => {
-  const { t } = useTranslation();
-  const { form, quote } = orderForm;
-
-  if (!quote.serviceDate) {
-    const messageKey =
-      quote.availability.length > 0
-        ? "offer.soldOutMessage"
-        : "offer.noDatesMessage";
-    return <Notice tone="warning" message={t(messageKey)} />;
-  }
-
-  const formatCaption = (count) =>
-    count === 0 ? t("offer.soldOut") : t("offer.remaining", { count });
-  const days = quote.availability.map(({ date, remainingCapacity }) => ({
-    date,
-    caption:
-      remainingCapacity === null
-        ? t("offer.available")
-        : formatCaption(remainingCapacity),
-    isDisabled: remainingCapacity === 0,
-  }));
-  const dayLabel = t(
-    offer.kind === "late_checkout" ? "offer.departureDay" : "offer.pickDay",
-  );
+  const { currency } = useCurrentHostel();
+  const isOffline = useIsOffline();
+  const canRetry = Boolean(error) && !isOffline;
+  const action = canRetry
+    ? { title: t("common.retry"), onPress: onRetry }
+    : { title: t("common.continue"), isDisabled: true };
 
   return (
     <>
-      <Column gap="md">
-        <SectionHeader title={dayLabel} />
-        <DayPicker
-          label={dayLabel}
-          days={days}
-          value={quote.serviceDate}
-          onChange={(date) => form.setValue("requestedDate", date)}
-          style={styles.edgeToEdge}
-        />
-      </Column>
-      <QuantityRow offer={offer} orderForm={orderForm} />
+      {isOffline && (
+        <Notice tone="neutral" icon={WifiOff} message={t("offer.offline")} />
+      )}
+      {canRetry && <Notice tone="error" message={getErrorMessage(error)} />}
+      <PriceBar
+        subtotalMinor={offer.priceMinor}
+        currency={currency}
+        action={action}
+      />
     </>
   );
 };
 
-/** The footer until the quote has loaded. */
-const UnitPriceBar = ({ offer }) => {
-  const { t } = useTranslation();
-  const { currency } = useCurrentHostel();
-
-  return (
-    <PriceBar
-      subtotalMinor={offer.priceMinor}
-      currency={currency}
-      action={{ title: t("common.continue"), isDisabled: true }}
-    />
-  );
-};
-
-const OrderFieldsSkeleton = () => (
-  <Column gap="md">
-    <Skeleton width="35%" height={22} />
-    <Skeleton height={78} />
-    <Skeleton height={44} />
-  </Column>
-);
-
 const OrderFormScreen = ({ offer }) => {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const orderForm = useOrderForm(offer);
   const { quoteQuery, quote } = orderForm;
+  const error = quoteQuery.isFetching ? undefined : quoteQuery.error;
+  const isQuoteUnavailable = !quote && (isOffline || Boolean(error));
   const footer = quote ? (
     <OrderFormFooter offer={offer} orderForm={orderForm} />
   ) : (
-    <UnitPriceBar offer={offer} />
+    <UnitPriceFooter offer={offer} error={error} onRetry={quoteQuery.refetch} />
   );
 
   return (
     <Screen hasHero footer={footer}>
       <OfferOverview offer={offer} onRefresh={quoteQuery.refetch}>
-        {isOffline && !quote ? (
-          <Notice tone="neutral" icon={WifiOff} message={t("offer.offline")} />
-        ) : (
+        {!isQuoteUnavailable && (
           <QueryContent query={quoteQuery} skeleton={<OrderFieldsSkeleton />}>
             {() => <OrderFields offer={offer} orderForm={orderForm} />}
           </QueryContent>
@@ -153,9 +61,5 @@ const OrderFormScreen = ({ offer }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -spacing.lg },
-});
 
 export default OrderFormScreen;

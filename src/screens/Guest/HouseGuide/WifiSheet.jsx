@@ -7,16 +7,23 @@ import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 import WifiCredentials from "./WifiCredentials";
 
 const WifiSheet = ({ sheet }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openStaffChat = useOpenStaffChat();
   const hostelQuery = useGetHostelQuery({ id: useCurrentHostel().id });
 
-  function closeAndNavigate(routeName, params) {
+  function closeAndOpenCheckIn() {
     sheet.close();
-    navigation.navigate(routeName, params);
+    navigation.navigate(routeNames.checkIn);
+  }
+
+  function closeAndOpenChat() {
+    sheet.close();
+    openStaffChat();
   }
 
   function renderContent(hostel) {
@@ -31,7 +38,7 @@ const WifiSheet = ({ sheet }) => {
           message={t("wifi.lockedMessage")}
           action={{
             title: t("wifi.openCheckIn"),
-            onPress: () => closeAndNavigate(routeNames.checkIn),
+            onPress: closeAndOpenCheckIn,
           }}
         />
       );
@@ -43,8 +50,7 @@ const WifiSheet = ({ sheet }) => {
         message={t("wifi.missingMessage")}
         action={{
           title: t("home.askStaff"),
-          onPress: () =>
-            closeAndNavigate(routeNames.inbox, { segment: "chat" }),
+          onPress: closeAndOpenChat,
         }}
       />
     );

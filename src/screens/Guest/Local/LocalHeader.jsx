@@ -11,7 +11,7 @@ import SegmentedControl from "@components/SegmentedControl";
 import { useHeroTopInset } from "@hooks/useHeroTopInset";
 import { useIsLargeText } from "@hooks/useIsLargeText";
 import { useTheme } from "@hooks/useTheme";
-import { listTipCategoryOptions } from "../../common/Tips/tipCategories";
+import { listTipCategoryOptions } from "@screens/common/Tips/tipCategories";
 
 /** Keeps the title and the status bar legible over street names. */
 const BackgroundGradient = ({ color }) => (

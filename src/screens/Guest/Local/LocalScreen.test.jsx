@@ -1,5 +1,5 @@
 import { Image } from "react-native";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildGuestAccount } from "../../../../test/builders/account";
 import { buildHostelProfile, buildTip } from "../../../../test/builders/local";
 import { createFakeDevice } from "../../../../test/device/createFakeDevice";
@@ -57,6 +57,26 @@ test("the map does not ask for location again after a refusal", async () => {
   expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
 });
 
+test("after a refusal, the map links to the phone's settings", async () => {
+  const { user, device } = await openLocal({ promptResult: "denied" });
+  await user.press(await findOption("Map"));
+
+  await user.press(await findButton(/Allow location/));
+
+  expect(device.links.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("a cluster of tips at one position lists them", async () => {
+  const { user } = await openLocal({
+    tips: [buildTip(), buildTip({ id: "tip-2", title: "Night market" })],
+  });
+  await user.press(await findOption("Map"));
+
+  await user.press(await findButton("2 tips here"));
+
+  expect(await findButton(/Night market/)).toBeOnTheScreen();
+});
+
 test("a category hides the tips of other categories", async () => {
   const { user } = await openLocal({
     tips: [
@@ -68,8 +88,10 @@ test("a category hides the tips of other categories", async () => {
 
   await user.press(await findOption("Food"));
 
+  await waitFor(() =>
+    expect(screen.queryByText("Plaza Independencia")).toBeNull(),
+  );
   expect(await screen.findByText("Night market")).toBeOnTheScreen();
-  expect(screen.queryByText("Plaza Independencia")).toBeNull();
 });
 
 test("Directions hands the tip to the maps app", async () => {
@@ -113,9 +135,9 @@ test("a tip's list picture is downloaded for offline use", async () => {
     tips: [buildTip({ imageUrl: "/images/image-1" })],
   });
 
-  await screen.findByText("Plaza Independencia");
-
-  expect(Image.prefetch).toHaveBeenCalledWith(
-    `${fakeApiServer.url}/images/image-1?size=list`,
+  await waitFor(() =>
+    expect(Image.prefetch).toHaveBeenCalledWith(
+      `${fakeApiServer.url}/images/image-1?size=list`,
+    ),
   );
 });

@@ -1,4 +1,4 @@
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LocateOff from "lucide-react-native/icons/locate-off";
@@ -8,12 +8,14 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import Icon from "@components/Icon";
 import IconTile from "@components/IconTile";
+import { useDevice } from "@hooks/useDevice";
 
 const LocationDeniedNotice = () => {
   const { t } = useTranslation();
+  const { links } = useDevice();
 
   return (
-    <Card onPress={() => Linking.openSettings()} style={styles.card}>
+    <Card onPress={links.openSettings} style={styles.card}>
       <IconTile icon={LocateOff} />
       <Column isFlexible>
         <AppText variant="small">{t("local.locationDenied")}</AppText>

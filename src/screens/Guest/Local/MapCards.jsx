@@ -15,7 +15,7 @@ import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { getPosition } from "@utils/positions";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
-import TipImage from "../../common/Tips/TipImage";
+import TipImage from "@screens/common/Tips/TipImage";
 import { formatTipDistance } from "./tipDistances";
 
 // Larger text would make the card cover the selected pin.

@@ -5,12 +5,14 @@ import IconText from "@components/IconText";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import routeNames from "@utils/routeNames";
-import TipRow, { TipListSkeleton } from "../../common/Tips/TipRow";
+import TipRow, { TipListSkeleton } from "@screens/common/Tips/TipRow";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 import { formatTipDistance } from "./tipDistances";
 
 const TipList = ({ query, tips, locationStatus, onShowAll }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openStaffChat = useOpenStaffChat();
   const hasAnyTip = query.currentData?.items.length > 0;
 
   const emptyState = hasAnyTip ? (
@@ -25,11 +27,7 @@ const TipList = ({ query, tips, locationStatus, onShowAll }) => {
       image="emptyTips"
       title={t("local.emptyTitle")}
       message={t("local.emptyMessage")}
-      action={{
-        title: t("home.askStaff"),
-        onPress: () =>
-          navigation.navigate(routeNames.inbox, { segment: "chat" }),
-      }}
+      action={{ title: t("home.askStaff"), onPress: openStaffChat }}
     />
   );
 

@@ -1,9 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
-import { spacing } from "@assets/scales";
+import { radii, spacing } from "@assets/scales";
 import MapView from "@components/map/MapView";
 import Notice from "@components/Notice";
+import { useSheet } from "@hooks/useSheet";
 import { useWatchedPosition } from "@hooks/useWatchedPosition";
 import LocationDeniedNotice from "./LocationDeniedNotice";
 import { HostelMapCard, TipMapCard } from "./MapCards";
@@ -11,8 +12,9 @@ import MapControls from "./MapControls";
 import {
   createGuestMarker,
   createHostelMarker,
-  createTipMarker,
+  createTipMarkers,
 } from "./mapMarkers";
+import TipClusterSheet from "./TipClusterSheet";
 import { useMapTarget } from "./useMapTarget";
 
 // About a kilometre across a phone.
@@ -23,8 +25,12 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
   const { status, requestPermission, requestPosition } = locationAccess;
   const guestPosition = useWatchedPosition(status === "granted");
   const pinnedTips = tips.filter((tip) => tip.position);
-  const selection = [hostel, ...pinnedTips].find(({ id }) => id === selectedId);
+  const selectedTip = pinnedTips.find(({ id }) => id === selectedId);
+  const selection = selectedId === hostel.id ? hostel : selectedTip;
   const { target, moveTo } = useMapTarget({ hostel, selection, guestPosition });
+  const [zoom, setZoom] = useState(INITIAL_ZOOM);
+  const [listedTips, setListedTips] = useState([]);
+  const clusterSheet = useSheet();
 
   useEffect(() => {
     if (status === "undetermined") {
@@ -41,12 +47,21 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
     moveTo(guestPosition ?? (await requestPosition()));
   }
 
+  function expandCluster(cluster) {
+    if (cluster.expansionZoom) {
+      moveTo(cluster.position, cluster.expansionZoom);
+    } else {
+      setListedTips(cluster.tips);
+      clusterSheet.open();
+    }
+  }
+
   function renderFooter() {
     if (selection === hostel) {
       return <HostelMapCard hostel={hostel} />;
     }
-    if (selection) {
-      return <TipMapCard tip={selection} locationStatus={status} />;
+    if (selectedTip) {
+      return <TipMapCard tip={selectedTip} locationStatus={status} />;
     }
     if (pinnedTips.length === 0) {
       return <Notice message={t("local.noPins")} />;
@@ -57,31 +72,44 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
   const markers = [
     ...(guestPosition ? [createGuestMarker(guestPosition)] : []),
     createHostelMarker(hostel, { onPress: showHostel }),
-    ...pinnedTips.map((tip) =>
-      createTipMarker(tip, {
-        isSelected: tip === selection,
-        onPress: () => onSelect(tip.id),
-      }),
-    ),
+    ...createTipMarkers(pinnedTips, {
+      selectedTip,
+      zoom,
+      onSelect,
+      onExpand: expandCluster,
+    }),
   ];
 
   return (
-    <MapView
-      target={target}
-      initialZoom={INITIAL_ZOOM}
-      markers={markers}
-      onPress={() => onSelect(undefined)}
-      controls={
-        <MapControls onShowHostel={showHostel} onShowGuest={showGuest} />
-      }
-      footer={renderFooter()}
-      style={[StyleSheet.absoluteFill, styles.map]}
-    />
+    <>
+      <MapView
+        target={target}
+        initialZoom={INITIAL_ZOOM}
+        markers={markers}
+        onPress={() => onSelect(undefined)}
+        onCameraChange={(camera) => setZoom(camera.zoom)}
+        controls={
+          <MapControls onShowHostel={showHostel} onShowGuest={showGuest} />
+        }
+        footer={renderFooter()}
+        style={[StyleSheet.absoluteFill, styles.map]}
+      />
+      <TipClusterSheet
+        sheet={clusterSheet}
+        tips={listedTips}
+        onSelect={onSelect}
+      />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  map: { padding: spacing.lg },
+  // Extends below the tab bar's rounded corners.
+  map: {
+    bottom: -radii.sheet,
+    padding: spacing.lg,
+    paddingBottom: radii.sheet + spacing.lg,
+  },
 });
 
 export default TipMap;

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
+import without from "lodash/without";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import { radii, sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
@@ -9,7 +10,8 @@ import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { createThemedStyles } from "@hooks/useTheme";
 import { getPosition } from "@utils/positions";
-import { TIP_CATEGORY_ICONS } from "../../common/Tips/tipCategories";
+import { TIP_CATEGORY_ICONS } from "@screens/common/Tips/tipCategories";
+import { clusterTips } from "./tipClusters";
 
 const HostelPin = ({ onPress }) => {
   const { t } = useTranslation();
@@ -50,7 +52,25 @@ const GuestPositionDot = () => {
   );
 };
 
-export function createTipMarker(tip, { isSelected, onPress }) {
+const ClusterPin = ({ tipCount, onPress }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={t("map.cluster", { count: tipCount })}
+      onPress={onPress}
+      style={styles.cluster}
+    >
+      <AppText weight="bold" color="onAccent" maxFontSizeMultiplier={1.2}>
+        {tipCount}
+      </AppText>
+    </Touchable>
+  );
+};
+
+function createTipMarker(tip, { isSelected, onSelect }) {
+  const onPress = () => onSelect(tip.id);
   const element = (
     <Touchable
       aria-label={tip.title}
@@ -61,6 +81,33 @@ export function createTipMarker(tip, { isSelected, onPress }) {
     </Touchable>
   );
   return { id: tip.id, position: tip.position, onPress, element };
+}
+
+function createClusterMarker(cluster, { onExpand }) {
+  const { position, tips } = cluster;
+  const onPress = () => onExpand(cluster);
+  return {
+    id: `cluster:${tips[0].id}`,
+    position,
+    onPress,
+    element: <ClusterPin tipCount={tips.length} onPress={onPress} />,
+  };
+}
+
+/** `selectedTip` stays out of the clusters, so that its pin is always visible. */
+export function createTipMarkers(
+  tips,
+  { selectedTip, zoom, onSelect, onExpand },
+) {
+  const markers = clusterTips(without(tips, selectedTip), zoom).map(
+    (cluster) =>
+      cluster.tips.length === 1
+        ? createTipMarker(cluster.tips[0], { isSelected: false, onSelect })
+        : createClusterMarker(cluster, { onExpand }),
+  );
+  return selectedTip
+    ? [...markers, createTipMarker(selectedTip, { isSelected: true, onSelect })]
+    : markers;
 }
 
 export function createHostelMarker(hostel, { onPress }) {
@@ -97,6 +144,17 @@ const useStyles = createThemedStyles((colors) => ({
     height: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.info,
+  },
+  cluster: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.white,
+    backgroundColor: colors.accent,
+    boxShadow: PIN_SHADOW,
   },
   guestFrame: {
     width: 36,

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useGetHostelQuery } from "@api";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { useTipsQuery } from "../../common/Tips/useTipsQuery";
+import { useTipsQuery } from "@screens/common/Tips/useTipsQuery";
 import { sortTipsByDistance } from "./tipDistances";
 
 /** Joins two queries into one, whose data is the `hostel` and its tips as `items`, nearest first. */

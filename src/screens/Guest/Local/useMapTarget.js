@@ -28,5 +28,8 @@ export function useMapTarget({ hostel, selection, guestPosition }) {
   }, [guestPosition, isGuestNearby]);
 
   // The copy makes the map return to a position that it has since been dragged away from.
-  return { target, moveTo: (position) => setTarget(getPosition(position)) };
+  const moveTo = (position, zoom) =>
+    setTarget({ ...getPosition(position), zoom });
+
+  return { target, moveTo };
 }

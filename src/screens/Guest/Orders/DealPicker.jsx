@@ -29,6 +29,7 @@ const DealPicker = ({ order }) => {
   const quoteQuery = useGetOrderQuoteQuery(selection);
 
   async function replaceOrder(dealFields) {
+    setError(null);
     const { id } = await createPendingOrder({ ...selection, ...dealFields });
     navigation.setParams({ orderId: id });
   }

@@ -7,6 +7,7 @@ import ListRow from "@components/ListRow";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
+import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useIsLargeText } from "@hooks/useIsLargeText";
 import OfferImage from "@screens/common/Extras/OfferImage";
 import { formatOrderQuantity } from "@screens/common/Extras/offerText";
@@ -17,6 +18,8 @@ import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import { useBrowseExtrasAction } from "../Extras/useOrderableStay";
 import { useOrdersQuery } from "./orderQueries";
+
+const THUMBNAIL_SIZE = 56;
 
 const OrderAmount = ({ order }) => (
   <View style={useIsLargeText() ? styles.inlineAmount : styles.stackedAmount}>
@@ -34,7 +37,7 @@ const OrderRow = ({ order }) => {
         <OfferImage
           kind={order.offerKind}
           imageUrl={order.imageUrl}
-          thumbnailSize={56}
+          thumbnailSize={THUMBNAIL_SIZE}
         />
       }
       title={order.offerTitle}
@@ -59,6 +62,7 @@ const OrderListScreen = () => {
     <Screen title={t("orderList.title")}>
       <QueryList
         query={ordersQuery}
+        skeleton={<RowListSkeleton thumbnailSize={THUMBNAIL_SIZE} />}
         emptyState={
           <EmptyState
             image="emptyOffers"

@@ -6,17 +6,16 @@ import PageIntro from "@components/PageIntro";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { getOrderStage } from "@screens/common/Extras/orderStage";
 import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
 import { getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { useOrderableStay } from "../Extras/useOrderableStay";
+import OrderHelp from "./OrderHelp";
 
 /** Returns the key of the receipt's title and message. */
 function getOutcome(order) {
-  if (order.status === "refunded" && order.amountMinor === 0) {
-    return "cancelled";
-  }
   const stage = getOrderStage(order);
   if (
     stage === "paid" &&
@@ -36,6 +35,7 @@ const OrderReceiptScreen = ({ order, onRefresh, onDone }) => {
   const isCurrentStay = useOrderableStay()?.id === order.stayId;
   const canInvite =
     outcome === "paid" && order.offerKind === "tour" && isCurrentStay;
+  const isNarrowLayout = useIsNarrowLayout();
   useAnnouncement(title);
 
   const openNewActivity = () =>
@@ -62,7 +62,7 @@ const OrderReceiptScreen = ({ order, onRefresh, onDone }) => {
       <ScreenScrollView onRefresh={onRefresh}>
         <Illustration
           name={getOrderStage(order) === "paid" ? "success" : "emptyOffers"}
-          width={180}
+          width={isNarrowLayout ? 96 : 160}
         />
         <PageIntro
           title={title}
@@ -70,6 +70,9 @@ const OrderReceiptScreen = ({ order, onRefresh, onDone }) => {
           align="center"
         />
         <OrderSummaryCard order={order} isReceipt />
+        {isCurrentStay && (
+          <OrderHelp order={order} isUpcoming={outcome === "paid"} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,14 +1,24 @@
+import { useTranslation } from "react-i18next";
+import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import routeNames from "@utils/routeNames";
 import OrderPaymentScreen from "./OrderPaymentScreen";
 import { useOrderQuery } from "./orderQueries";
 import OrderReceiptScreen from "./OrderReceiptScreen";
 
+const OrderSkeleton = () => (
+  <Column gap="lg">
+    <Skeleton height={230} />
+    <Skeleton height={70} />
+  </Column>
+);
+
 /** Serves the payment and receipt routes. The order's status decides which of the two shows. */
 const OrderScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
   const orderQuery = useOrderQuery(route.params.orderId);
   const order = getVisibleData(orderQuery);
 
@@ -20,9 +30,9 @@ const OrderScreen = ({ navigation, route }) => {
 
   if (!order) {
     return (
-      <Screen>
+      <Screen title={t("order.title")}>
         <ScreenScrollView>
-          <QueryContent query={orderQuery} skeleton={<DetailSkeleton />} />
+          <QueryContent query={orderQuery} skeleton={<OrderSkeleton />} />
         </ScreenScrollView>
       </Screen>
     );

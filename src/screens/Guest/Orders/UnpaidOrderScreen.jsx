@@ -47,9 +47,11 @@ const DealRow = ({ order }) => {
           title={order.dealCode ?? t("dealPicker.add")}
           subtitle={t("dealPicker.rule")}
           badge={
-            <AppText variant="small" weight="medium" color="info">
-              {t(order.dealId ? "common.change" : "common.choose")}
-            </AppText>
+            order.dealId && (
+              <AppText variant="small" weight="medium" color="info">
+                {t("common.change")}
+              </AppText>
+            )
           }
           onPress={sheet.open}
         />

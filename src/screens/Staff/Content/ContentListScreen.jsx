@@ -6,7 +6,12 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 
 /** A manager's list with a create button. `section` names its texts under `content`. Other props go to the QueryList. */
-const ContentListScreen = ({ section, onCreate, ...listProps }) => {
+const ContentListScreen = ({
+  section,
+  emptyImage = "emptyOffers",
+  onCreate,
+  ...listProps
+}) => {
   const { t } = useTranslation();
   const createTitle = t(`content.${section}.create`);
 
@@ -25,7 +30,7 @@ const ContentListScreen = ({ section, onCreate, ...listProps }) => {
       <QueryList
         emptyState={
           <EmptyState
-            image="emptyOffers"
+            image={emptyImage}
             title={t(`content.${section}.emptyTitle`)}
             message={t(`content.${section}.description`)}
             action={{ title: t("content.createFirst"), onPress: onCreate }}

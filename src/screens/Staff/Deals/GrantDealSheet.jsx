@@ -8,8 +8,8 @@ import SubmitButton from "@components/form/SubmitButton";
 import Sheet from "@components/sheets/Sheet";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
-import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useApiForm } from "@hooks/useApiForm";
+import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealOption from "@screens/common/Extras/DealOption";
 import { showSuccessToast } from "@utils/toasts";
 
@@ -49,7 +49,7 @@ const GrantDealForm = ({ stayId, onGranted }) => {
   return (
     <QueryContent
       query={dealsQuery}
-      skeleton={<RowListSkeleton rowCount={3} />}
+      skeleton={<CardListSkeleton cardHeight={90} />}
     >
       {({ items }) =>
         items.length === 0 ? (

@@ -7,6 +7,7 @@ import Icon from "@components/Icon";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealCard from "@screens/common/Extras/DealCard";
 import { getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
@@ -49,6 +50,7 @@ const ManagedDealListScreen = ({ navigation }) => {
       section="deals"
       query={dealsQuery}
       separator="gap"
+      skeleton={<CardListSkeleton cardHeight={126} />}
       onCreate={openEditor}
       renderItem={({ item }) => (
         <ManagedDealCard deal={item} onPress={() => openEditor(item)} />

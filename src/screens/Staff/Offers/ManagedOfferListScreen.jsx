@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Badge from "@components/Badge";
 import ListRow from "@components/ListRow";
+import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import OfferImage from "@screens/common/Extras/OfferImage";
 import { formatOfferPrice } from "@screens/common/Extras/offerText";
@@ -8,6 +9,8 @@ import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import ContentListScreen from "../Content/ContentListScreen";
 import { useManagedOffersQuery } from "./useManagedOffersQuery";
+
+const THUMBNAIL_SIZE = 56;
 
 const ManagedOfferRow = ({ offer, onPress }) => {
   const { t } = useTranslation();
@@ -19,7 +22,7 @@ const ManagedOfferRow = ({ offer, onPress }) => {
         <OfferImage
           kind={offer.kind}
           imageUrl={offer.imageUrl}
-          thumbnailSize={56}
+          thumbnailSize={THUMBNAIL_SIZE}
         />
       }
       title={offer.title}
@@ -44,6 +47,7 @@ const ManagedOfferListScreen = ({ navigation }) => {
     <ContentListScreen
       section="offers"
       query={offersQuery}
+      skeleton={<RowListSkeleton thumbnailSize={THUMBNAIL_SIZE} />}
       onCreate={openEditor}
       renderItem={({ item }) => (
         <ManagedOfferRow offer={item} onPress={() => openEditor(item)} />

@@ -16,7 +16,7 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import DetailSkeleton from "@components/states/DetailSkeleton";
-import QueryContent from "@components/states/QueryContent";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useStaffMembership } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { getOrderStage } from "@screens/common/Extras/orderStage";
@@ -137,12 +137,12 @@ const StaffOrderDetails = ({ order }) => {
 const StaffOrderDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const orderQuery = useGetStaffOrderQuery({ id: route.params.orderId });
-  const order = orderQuery.currentData;
+  const order = getVisibleData(orderQuery);
   const canFulfill = order && getOrderStage(order) === "paid";
 
   return (
     <Screen
-      title={t("staffOrder.title")}
+      title={t("order.title")}
       footer={canFulfill && <FulfillmentButton order={order} />}
     >
       <ScreenScrollView onRefresh={orderQuery.refetch}>

@@ -17,6 +17,7 @@ import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { useSheet } from "@hooks/useSheet";
+import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DayPicker from "@screens/common/Extras/DayPicker";
 import { addDays, formatRelativeDate, getLocalDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
@@ -99,6 +100,7 @@ const StaffOrderListScreen = () => {
           orders,
         }))}
         separator="gap"
+        skeleton={<CardListSkeleton cardHeight={124} />}
         emptyState={
           <EmptyState
             image="emptyOffers"

@@ -14,10 +14,10 @@ import { useApiForm } from "@hooks/useApiForm";
 import { pickChangedFields } from "@utils/changedFields";
 import { getPosition } from "@utils/positions";
 import { showSuccessToast } from "@utils/toasts";
-import ContentImageField from "../../common/ContentImageField";
-import PositionField from "../../common/PositionField";
-import RestoredDraftNotice from "../../common/RestoredDraftNotice";
-import { listTipCategoryOptions } from "../../common/Tips/tipCategories";
+import ContentImageField from "@screens/common/ContentImageField";
+import PositionField from "@screens/common/PositionField";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
+import { listTipCategoryOptions } from "@screens/common/Tips/tipCategories";
 import DeleteContentButton from "../Content/DeleteContentButton";
 
 function getFormValues(tip) {
@@ -64,7 +64,7 @@ const TipEditorScreen = ({ navigation, route }) => {
   return (
     <FormScreen
       form={form}
-      title={t(tip ? "tipEditor.editTitle" : "tipEditor.newTitle")}
+      title={t(tip ? "tipEditor.editTitle" : "content.tips.create")}
       submitTitle={t(tip ? "common.save" : "tipEditor.publish")}
     >
       <RestoredDraftNotice form={form} savedValues={savedValues} />

@@ -1,4 +1,6 @@
-import { ScrollView, View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { radii, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import CountBadge from "@components/CountBadge";
@@ -10,7 +12,7 @@ import moment from "@utils/moment";
 const DayTile = ({
   day: { date, caption, isDisabled, badgeCount },
   isSelected,
-  onPress,
+  ...touchableProps
 }) => {
   const styles = useStyles();
   const selectedColor = isSelected ? "onPrimary" : undefined;
@@ -22,7 +24,7 @@ const DayTile = ({
       aria-checked={isSelected}
       aria-label={`${formatStayDate(date)}, ${caption}`}
       disabled={isDisabled}
-      onPress={onPress}
+      {...touchableProps}
       style={[
         styles.tile,
         isDisabled && styles.disabledTile,
@@ -45,13 +47,34 @@ const DayTile = ({
 
 /**
  * Selects one of `days`, each `{ date, caption, isDisabled?, badgeCount? }`.
- * It scrolls from edge to edge with its own screen margin.
+ * It scrolls from edge to edge with its own screen margin, and centres the selected day.
  */
 const DayPicker = ({ days, value, onChange, label, style }) => {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isAnimated = !useReducedMotion();
+  const scrollViewRef = useRef(null);
+  const [centersByDate, setCentersByDate] = useState({});
+  const selectedCenter = centersByDate[value];
+
+  useEffect(() => {
+    if (selectedCenter) {
+      scrollViewRef.current.scrollTo({
+        x: Math.max(0, selectedCenter - width / 2),
+        animated: isAnimated,
+      });
+    }
+  }, [isAnimated, selectedCenter, width]);
+
+  const storeCenter = (date, layout) =>
+    setCentersByDate((centers) => ({
+      ...centers,
+      [date]: layout.x + layout.width / 2,
+    }));
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.scrollView, style]}
@@ -63,6 +86,9 @@ const DayPicker = ({ days, value, onChange, label, style }) => {
             day={day}
             isSelected={day.date === value}
             onPress={() => onChange(day.date)}
+            onLayout={({ nativeEvent }) =>
+              storeCenter(day.date, nativeEvent.layout)
+            }
           />
         ))}
       </View>

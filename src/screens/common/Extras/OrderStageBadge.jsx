@@ -9,7 +9,7 @@ const TONES = {
   paid: "success",
   refunding: "info",
   refunded: "neutral",
-  failed: "neutral",
+  cancelled: "neutral",
 };
 
 const OrderStageBadge = ({ order }) => {
