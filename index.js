@@ -1,6 +1,7 @@
 // Hermes lacks crypto.getRandomValues and Intl.PluralRules, so these two imports come first.
 import "react-native-get-random-values";
 import "intl-pluralrules";
+import { useEffect } from "react";
 import { AppRegistry } from "react-native";
 import once from "lodash/once";
 import { createHttpClient } from "@api/httpClient";
@@ -10,7 +11,10 @@ import App from "./App";
 import appConfig from "./app.json";
 import { createDevice } from "./src/device";
 import { getApiUrl } from "./src/device/apiUrl";
-import { registerHeadlessFetchTask } from "./src/device/backgroundFetch";
+import {
+  registerHeadlessFetchTask,
+  startBackgroundFetch,
+} from "./src/device/backgroundFetch";
 import { registerNotificationEventHandlers } from "./src/device/notifications";
 
 const apiUrl = getApiUrl();
@@ -19,13 +23,18 @@ const device = createDevice();
 const getAppStore = once(() =>
   createAppStore({ device, apiUrl, httpClient: createHttpClient(apiUrl) }),
 );
+const runBackgroundFetch = () => syncNotificationsHeadless(getAppStore());
 
 // The system can call these with no screen mounted.
 registerNotificationEventHandlers();
-registerHeadlessFetchTask(() => syncNotificationsHeadless(getAppStore()));
+registerHeadlessFetchTask(runBackgroundFetch);
 
-const PhoneApp = () => (
-  <App device={device} apiUrl={apiUrl} createStore={getAppStore} />
-);
+const PhoneApp = () => {
+  useEffect(() => {
+    startBackgroundFetch(runBackgroundFetch);
+  }, []);
+
+  return <App device={device} apiUrl={apiUrl} createStore={getAppStore} />;
+};
 
 AppRegistry.registerComponent(appConfig.name, () => PhoneApp);

@@ -68,6 +68,15 @@ describe("iOS", () => {
     ).toEqual(androidSchemes);
   });
 
+  test("the scene delegate that Info.plist names is compiled", () => {
+    const [className] = listMatches(
+      infoPlist,
+      /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+    );
+
+    expect(xcodeProject).toContain(`${className}.swift in Sources`);
+  });
+
   test("both build configurations have the version of package.json", () => {
     expect(listMatches(xcodeProject, /MARKETING_VERSION = (.+);/g)).toEqual([
       packageInfo.version,

@@ -22,15 +22,16 @@ export function registerHeadlessFetchTask(task) {
   );
 }
 
-export const backgroundFetch = {
-  /** Runs the async `task` on each background fetch while the app is alive. */
-  async start(task) {
-    const configuration = BackgroundFetch.configure(
-      FETCH_CONFIG,
-      (taskId) => runTask(task, taskId),
-      (taskId) => BackgroundFetch.finish(taskId),
-    );
-    // iOS rejects it when the user has turned Background App Refresh off.
-    await Promise.allSettled([configuration]);
-  },
-};
+/**
+ * Schedules the fetches, and runs `task` on each one while the app is alive.
+ * Call it only once the app has mounted: on Android, it ends a headless task that is running.
+ */
+export async function startBackgroundFetch(task) {
+  const configuration = BackgroundFetch.configure(
+    FETCH_CONFIG,
+    (taskId) => runTask(task, taskId),
+    (taskId) => BackgroundFetch.finish(taskId),
+  );
+  // iOS rejects it when the user has turned Background App Refresh off.
+  await Promise.allSettled([configuration]);
+}

@@ -1,5 +1,8 @@
 import BackgroundFetch from "react-native-background-fetch";
-import { backgroundFetch, registerHeadlessFetchTask } from "./backgroundFetch";
+import {
+  registerHeadlessFetchTask,
+  startBackgroundFetch,
+} from "./backgroundFetch";
 
 jest.mock("react-native-background-fetch", () => ({
   configure: jest.fn(async () => 2),
@@ -10,7 +13,7 @@ jest.mock("react-native-background-fetch", () => ({
 beforeEach(() => jest.clearAllMocks());
 
 test("finishes a task that fails", async () => {
-  await backgroundFetch.start(() => Promise.reject(new Error("Offline")));
+  await startBackgroundFetch(() => Promise.reject(new Error("Offline")));
   const [, handleFetch] = BackgroundFetch.configure.mock.lastCall;
 
   await handleFetch("task-1");
@@ -21,7 +24,7 @@ test("finishes a task that fails", async () => {
 test("starts without an error when background refresh is off", async () => {
   BackgroundFetch.configure.mockRejectedValueOnce(new Error("1"));
 
-  await expect(backgroundFetch.start(jest.fn())).resolves.toBeUndefined();
+  await expect(startBackgroundFetch(jest.fn())).resolves.toBeUndefined();
 });
 
 test("a headless timeout finishes without running the task", async () => {

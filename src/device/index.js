@@ -1,5 +1,4 @@
 import { appInfo } from "./appInfo";
-import { backgroundFetch } from "./backgroundFetch";
 import QrCamera from "./camera/QrCamera";
 import { clipboard } from "./clipboard";
 import { createConnectivity } from "./connectivity";
@@ -21,7 +20,6 @@ import { storage } from "./storage";
 export function createDevice() {
   return {
     appInfo,
-    backgroundFetch,
     clipboard,
     connectivity: createConnectivity(),
     filePicker,

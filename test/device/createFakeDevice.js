@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { createFakeBackgroundFetch } from "./fakeBackgroundFetch";
 import { createFakeFilePicker } from "./fakeFilePicker";
 import { createFakeLocation } from "./fakeLocation";
 import { createFakeNotifications } from "./fakeNotifications";
@@ -43,7 +42,6 @@ function createFakeConnectivity() {
 export function createFakeDevice() {
   return {
     appInfo: { getVersion: () => "1.0.0" },
-    backgroundFetch: createFakeBackgroundFetch(),
     clipboard: { copyText: jest.fn() },
     connectivity: createFakeConnectivity(),
     filePicker: createFakeFilePicker(),

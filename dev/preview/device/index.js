@@ -1,5 +1,4 @@
 import packageInfo from "../../../package.json";
-import { backgroundFetch } from "./backgroundFetch";
 import { createConnectivity } from "./connectivity";
 import { filePicker } from "./filePicker";
 import { links } from "./links";
@@ -22,7 +21,6 @@ function findBestLanguage(languages) {
 export function createBrowserDevice() {
   return {
     appInfo: { getVersion: () => packageInfo.version },
-    backgroundFetch,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     connectivity: createConnectivity(),
     filePicker,

@@ -1,3 +1,0 @@
-export function createFakeBackgroundFetch() {
-  return { start: jest.fn(async () => {}) };
-}
