@@ -9,12 +9,18 @@ import Geolocation from "@react-native-community/geolocation";
 import storageKeys from "@utils/storageKeys";
 import { storage } from "./storage";
 
-// High accuracy selects GPS, which needs no data connection.
-const POSITION_OPTIONS = {
+// GPS needs no data connection. On Android it gives no position indoors, or with only the approximate permission.
+const GPS_OPTIONS = {
   enableHighAccuracy: true,
-  timeout: 15_000,
+  timeout: 10_000,
   maximumAge: 10_000,
   distanceFilter: 5,
+};
+const NETWORK_OPTIONS = {
+  enableHighAccuracy: false,
+  timeout: 10_000,
+  // Android updates an approximate position only every 10 minutes.
+  maximumAge: 600_000,
 };
 
 Geolocation.setRNConfiguration({
@@ -36,6 +42,16 @@ const toPosition = ({ coords }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
 });
+
+function readPosition(options) {
+  return new Promise((resolve) => {
+    Geolocation.getCurrentPosition(
+      (result) => resolve(toPosition(result)),
+      () => resolve(null),
+      options,
+    );
+  });
+}
 
 export const location = {
   /** @returns {Promise<"granted" | "denied" | "undetermined">} Shows no prompt. */
@@ -64,23 +80,34 @@ export const location = {
   },
 
   /** Resolves with `{ lat, lng }`, or with null when the phone finds no position in time. */
-  findPosition() {
-    return new Promise((resolve) => {
-      Geolocation.getCurrentPosition(
-        (result) => resolve(toPosition(result)),
-        () => resolve(null),
-        POSITION_OPTIONS,
-      );
-    });
+  async findPosition() {
+    return (await readPosition(GPS_OPTIONS)) ?? readPosition(NETWORK_OPTIONS);
   },
 
-  /** Calls `listener` with each new position, or with null when it is lost. Returns the function that stops it. */
+  /** Calls `listener` with each new position. Returns the function that stops it. */
   watchPosition(listener) {
+    let needsNetworkPosition = true;
     const watchId = Geolocation.watchPosition(
-      (result) => listener(toPosition(result)),
-      () => listener(null),
-      POSITION_OPTIONS,
+      (result) => {
+        needsNetworkPosition = false;
+        listener(toPosition(result));
+      },
+      // After an error, the last position stays.
+      () => {},
+      GPS_OPTIONS,
     );
-    return () => Geolocation.clearWatch(watchId);
+    // iOS combines the sources itself, and there the library ends a watch when it reads one position.
+    if (Platform.OS === "android") {
+      readPosition(NETWORK_OPTIONS).then((position) => {
+        if (position && needsNetworkPosition) {
+          listener(position);
+        }
+      });
+    }
+
+    return () => {
+      needsNetworkPosition = false;
+      Geolocation.clearWatch(watchId);
+    };
   },
 };

@@ -20,6 +20,7 @@ jest.mock("@react-native-community/geolocation", () => ({
 const FINE = "android.permission.ACCESS_FINE_LOCATION";
 const COARSE = "android.permission.ACCESS_COARSE_LOCATION";
 const BOTH_DENIED = { [FINE]: "denied", [COARSE]: "denied" };
+const NETWORK_RESULT = { coords: { latitude: -34.8, longitude: -56.1 } };
 
 beforeEach(async () => {
   checkMultiple.mockResolvedValue(BOTH_DENIED);
@@ -68,6 +69,47 @@ test("findPosition returns null after a timeout", async () => {
   );
 
   expect(await location.findPosition()).toBeNull();
+});
+
+test("findPosition returns the network's position when GPS has none", async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, { enableHighAccuracy }) =>
+      enableHighAccuracy ? onError({ code: 2 }) : onSuccess(NETWORK_RESULT),
+  );
+
+  expect(await location.findPosition()).toEqual({ lat: -34.8, lng: -56.1 });
+});
+
+describe("a watch on Android", () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", "android");
+    Geolocation.getCurrentPosition.mockReset();
+  });
+
+  function startWatch() {
+    const listener = jest.fn();
+    location.watchPosition(listener);
+    const [emitGpsResult] = Geolocation.watchPosition.mock.lastCall;
+    const [emitNetworkResult] = Geolocation.getCurrentPosition.mock.lastCall;
+    return { listener, emitGpsResult, emitNetworkResult };
+  }
+
+  test("reports the network's position before GPS has one", async () => {
+    const { listener, emitNetworkResult } = startWatch();
+
+    await emitNetworkResult(NETWORK_RESULT);
+
+    expect(listener.mock.calls).toEqual([[{ lat: -34.8, lng: -56.1 }]]);
+  });
+
+  test("ignores the network's position after GPS has one", async () => {
+    const { listener, emitGpsResult, emitNetworkResult } = startWatch();
+
+    emitGpsResult({ coords: { latitude: -34.9, longitude: -56.2 } });
+    await emitNetworkResult(NETWORK_RESULT);
+
+    expect(listener.mock.calls).toEqual([[{ lat: -34.9, lng: -56.2 }]]);
+  });
 });
 
 test("stopping a watch clears it", () => {
