@@ -1,7 +1,9 @@
 import { combineReducers } from "@reduxjs/toolkit";
+import throttle from "lodash/throttle";
 import { persistReducer } from "redux-persist";
 import { api } from "@api";
 import storageKeys from "@utils/storageKeys";
+import { showErrorToast } from "@utils/toasts";
 import { apiCacheTransform } from "./persistence/apiCacheTransform";
 import { accountDeletionSlice } from "./slices/accountDeletionSlice";
 import { connectionSlice } from "./slices/connectionSlice";
@@ -14,10 +16,23 @@ import { sessionSlice } from "./slices/sessionSlice";
 // A change to a persisted shape raises this and adds a redux-persist `migrate` option to that slice.
 const PERSISTED_STATE_VERSION = 1;
 
+// On a full disk, the write after every keystroke fails.
+const WRITE_ERROR_INTERVAL_MS = 60_000;
+const showWriteError = throttle(
+  () => showErrorToast({ code: "STORAGE_WRITE_FAILED" }),
+  WRITE_ERROR_INTERVAL_MS,
+  { trailing: false },
+);
+
 function persist(reducer, options) {
   // With a timeout, a slow read would start the app empty and then overwrite the stored state.
   return persistReducer(
-    { version: PERSISTED_STATE_VERSION, timeout: 0, ...options },
+    {
+      version: PERSISTED_STATE_VERSION,
+      timeout: 0,
+      writeFailHandler: showWriteError,
+      ...options,
+    },
     reducer,
   );
 }

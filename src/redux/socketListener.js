@@ -1,4 +1,3 @@
-import { api } from "@api";
 import { openSocket } from "@api/socket";
 import { sessionExpired } from "@api/baseQuery";
 import { socketStatusChanged } from "./slices/connectionSlice";
@@ -9,12 +8,11 @@ const selectSocketToken = ({ session, connection }) =>
   connection.isNetworkReachable ? session.token : null;
 
 function needsNewSocket(action, state, previousState) {
-  // Reopening skips the backoff delay that built up while the app was in the background.
-  const isResumingWhileDown =
-    api.internalActions.onFocus.match(action) && state.connection.isSocketDown;
+  // After the background, the socket may be in a long backoff delay, or closed without having reported it.
+  const isResuming =
+    previousState.connection.isInBackground && !state.connection.isInBackground;
   return (
-    isResumingWhileDown ||
-    selectSocketToken(state) !== selectSocketToken(previousState)
+    isResuming || selectSocketToken(state) !== selectSocketToken(previousState)
   );
 }
 

@@ -9,7 +9,7 @@ import { persistStore } from "redux-persist";
 import { api } from "@api";
 import { sessionExpired } from "@api/baseQuery";
 import { createRootReducer } from "./rootReducer";
-import { networkChanged } from "./slices/connectionSlice";
+import { appStateChanged, networkChanged } from "./slices/connectionSlice";
 import { signedIn, signedOut } from "./slices/sessionSlice";
 import { createSocketListener } from "./socketListener";
 
@@ -25,9 +25,11 @@ function listenToDevice(store, device) {
   setupListeners(
     store.dispatch,
     (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
-      AppState.addEventListener("change", (appState) =>
-        dispatch(appState === "active" ? onFocus() : onFocusLost()),
-      );
+      dispatch(appStateChanged(AppState.currentState));
+      AppState.addEventListener("change", (appState) => {
+        dispatch(appStateChanged(appState));
+        dispatch(appState === "active" ? onFocus() : onFocusLost());
+      });
 
       device.connectivity.subscribe((isReachable) => {
         dispatch(networkChanged(isReachable));
