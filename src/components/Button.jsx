@@ -32,7 +32,7 @@ const VARIANTS = {
   },
 };
 
-/** When `onPress` returns a promise, the button shows progress until it settles, and a rejection as a toast. */
+/** When `onPress` returns a promise, the button shows progress until it settles, and shows a rejection in a toast or in its Sheet. */
 const Button = ({
   title,
   onPress,

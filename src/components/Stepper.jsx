@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,27 +10,28 @@ import Row from "./Row";
 const Stepper = ({ label, value, min, max, onChange }) => {
   const { t } = useTranslation();
 
+  function changeValue(newValue) {
+    onChange(newValue);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   return (
     <Row gap="sm">
       <IconButton
         icon={Minus}
         label={t("common.decrease", { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <AppText
-        variant="heading"
-        align="center"
-        aria-live="polite"
-        style={styles.value}
-      >
+      <AppText variant="heading" align="center" style={styles.value}>
         {value}
       </AppText>
       <IconButton
         icon={Plus}
         label={t("common.increase", { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

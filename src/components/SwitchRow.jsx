@@ -1,11 +1,24 @@
 import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 import { radii } from "@assets/scales";
 import { createThemedStyles } from "@hooks/useTheme";
 import ListRow from "./ListRow";
 
+const THUMB_SIZE = 20;
+const TOGGLE_DURATION_MS = 150;
+
 /** A ListRow that is one switch, so the whole row is the touch target. */
 const SwitchRow = ({ value, onChange, isDisabled = false, ...rowProps }) => {
   const styles = useStyles();
+  const thumbOffset = value ? THUMB_SIZE : 0;
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(thumbOffset, { duration: TOGGLE_DURATION_MS }) },
+    ],
+  }));
 
   const indicator = (
     <View
@@ -15,7 +28,9 @@ const SwitchRow = ({ value, onChange, isDisabled = false, ...rowProps }) => {
         isDisabled && styles.disabled,
       ]}
     >
-      <View style={[styles.thumb, value && styles.checkedThumb]} />
+      <Animated.View
+        style={[styles.thumb, value && styles.checkedThumb, thumbPosition]}
+      />
     </View>
   );
 
@@ -41,13 +56,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   checkedTrack: {
-    alignItems: "flex-end",
     borderColor: colors.primary,
     backgroundColor: colors.primary,
   },
   thumb: {
-    width: 20,
-    height: 20,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: radii.pill,
     backgroundColor: colors.textSecondary,
   },

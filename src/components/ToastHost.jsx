@@ -1,3 +1,5 @@
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -10,6 +12,7 @@ import Row from "./Row";
 
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 92;
+const NO_ANIMATION = { type: "timing", duration: 0 };
 
 const ToastMessage = ({ icon, text }) => {
   const styles = useStyles();
@@ -34,17 +37,28 @@ const TOAST_RENDERERS = {
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    // The library's own avoidKeyboard works only on iOS.
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={styles.anchor}
+    >
+      <Toast
+        avoidKeyboard={false}
+        config={TOAST_RENDERERS}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
+    </KeyboardStickyView>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
+  anchor: { position: "absolute", bottom: 0, left: 0, right: 0 },
   toast: {
     maxWidth: "92%",
     paddingHorizontal: spacing.lg,

@@ -1,8 +1,10 @@
-import { useRef, useState } from "react";
-import { showErrorToast } from "@utils/toasts";
+import { useContext, useRef, useState } from "react";
+import ActionErrorContext from "@context/ActionErrorContext";
 
 /** Wraps `action`. While its promise is pending, `isPending` is true and further calls are ignored. */
-export function useAsyncAction(action, onError = showErrorToast) {
+export function useAsyncAction(action, onError) {
+  const showError = useContext(ActionErrorContext);
+  const handleError = onError ?? showError;
   const [isPending, setIsPending] = useState(false);
   // State changes only on the next render, which is too late for a fast second tap.
   const isPendingRef = useRef(false);
@@ -21,7 +23,7 @@ export function useAsyncAction(action, onError = showErrorToast) {
     try {
       await result;
     } catch (error) {
-      onError(error);
+      handleError(error);
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

@@ -1,16 +1,11 @@
-import { useTranslation } from "react-i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useFormField } from "@hooks/useFormField";
 import { useSheet } from "@hooks/useSheet";
 import { formatStayDate } from "@utils/dates";
-import AppText from "../AppText";
-import Column from "../Column";
-import Icon from "../Icon";
 import MonthCalendar from "../MonthCalendar";
 import Sheet from "../sheets/Sheet";
-import { useInputBoxStyles } from "../TextBox";
-import Touchable from "../Touchable";
 import FieldFrame from "./FieldFrame";
+import PickerButton from "./PickerButton";
 
 /** Picks a calendar date from a sheet. */
 const DateField = ({
@@ -22,11 +17,8 @@ const DateField = ({
   validate,
   ...frameProps
 }) => {
-  const { t } = useTranslation();
-  const boxStyles = useInputBoxStyles();
   const field = useFormField({ name, isRequired, validate });
   const sheet = useSheet();
-  const valueText = field.value ? formatValue(field.value) : t("common.choose");
 
   function selectDate(date) {
     field.onChange(date);
@@ -35,22 +27,13 @@ const DateField = ({
 
   return (
     <FieldFrame field={field} {...frameProps}>
-      <Touchable
-        aria-label={`${frameProps.label}: ${valueText}`}
+      <PickerButton
+        label={frameProps.label}
+        valueText={field.value && formatValue(field.value)}
+        icon={CalendarDays}
+        isInvalid={Boolean(field.errorMessage)}
         onPress={sheet.open}
-        style={[
-          boxStyles.box,
-          boxStyles.row,
-          field.errorMessage && boxStyles.invalid,
-        ]}
-      >
-        <Column isFlexible>
-          <AppText color={field.value ? "text" : "textSecondary"}>
-            {valueText}
-          </AppText>
-        </Column>
-        <Icon icon={CalendarDays} color="textSecondary" />
-      </Touchable>
+      />
       <Sheet sheet={sheet} title={frameProps.label}>
         <MonthCalendar
           value={field.value}

@@ -7,7 +7,10 @@ import Row from "../Row";
 
 /** A field's label, `hint` beside the label, `description` and error. `field` comes from useFormField. */
 const FieldFrame = ({ field, label, hint, description, style, children }) => {
-  useAnnouncement(field.errorMessage);
+  useAnnouncement(
+    field.errorMessage &&
+      [label, field.errorMessage].filter(Boolean).join(": "),
+  );
 
   return (
     <View

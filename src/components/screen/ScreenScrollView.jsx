@@ -1,5 +1,6 @@
 import { useCallback, useRef } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
 import { spacing } from "@assets/scales";
 import ScrollContext from "@context/ScrollContext";
 import { useRefreshControlProps } from "@hooks/useRefreshControlProps";
@@ -17,6 +18,7 @@ const ScreenScrollView = ({
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const refreshControlProps = useRefreshControlProps(onRefresh);
+  useScrollToTop(scrollViewRef);
 
   const scrollToView = useCallback((view) => {
     view?.measureLayout(contentRef.current, (x, y) =>
@@ -27,6 +29,8 @@ const ScreenScrollView = ({
   return (
     <ScrollView
       ref={scrollViewRef}
+      // The numeric keypads of iOS have no key that closes them.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}

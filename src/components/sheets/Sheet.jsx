@@ -1,30 +1,28 @@
-import { Modal, Pressable, StyleSheet, View } from "react-native";
-import { useTranslation } from "react-i18next";
+import { Modal, Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import X from "lucide-react-native/icons/x";
-import { radii, spacing } from "@assets/scales";
+import { useIsFocused } from "@react-navigation/native";
+import { spacing } from "@assets/scales";
 import { createThemedStyles } from "@hooks/useTheme";
-import AppText from "../AppText";
-import IconButton from "../IconButton";
-import Row from "../Row";
-import ScreenScrollView from "../screen/ScreenScrollView";
+import SheetPanel from "./SheetPanel";
 
 /**
- * A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`. It covers toasts while open.
+ * A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`.
+ * It covers toasts while open, so it shows the error of a button in `children` itself.
  * iOS presents one modal at a time: nest a second sheet inside this one, and close only after a picker has resolved.
  */
 const Sheet = ({ sheet, title, children }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? "none" : "fade";
+  // A modal would otherwise cover the screen that a notification or a link opens.
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
       aria-label={title}
-      visible={sheet.isOpen}
+      visible={sheet.isOpen && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -43,29 +41,9 @@ const Sheet = ({ sheet, title, children }) => {
         pointerEvents="box-none"
         style={[styles.container, { marginTop: insets.top + spacing.lg }]}
       >
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <Row style={styles.header}>
-            <AppText
-              variant="title"
-              role="heading"
-              aria-level={2}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              label={t("common.close")}
-              onPress={sheet.close}
-            />
-          </Row>
-          <ScreenScrollView
-            alwaysBounceVertical={false}
-            contentStyle={styles.content}
-          >
-            {children}
-          </ScreenScrollView>
-        </View>
+        <SheetPanel title={title} onClose={sheet.close}>
+          {children}
+        </SheetPanel>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -74,19 +52,6 @@ const Sheet = ({ sheet, title, children }) => {
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: "flex-end" },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  header: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  title: { flex: 1 },
-  content: { paddingTop: 0, paddingBottom: spacing.lg },
 }));
 
 export default Sheet;

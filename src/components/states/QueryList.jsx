@@ -1,4 +1,6 @@
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { useRef } from "react";
+import { Keyboard, RefreshControl, StyleSheet, View } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { spacing } from "@assets/scales";
 import { useRefreshControlProps } from "@hooks/useRefreshControlProps";
@@ -29,6 +31,8 @@ const QueryList = ({
   separator = "divider",
   ...listProps
 }) => {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const refreshControlProps = useRefreshControlProps(query.refetch);
   const data = getVisibleData(query);
   const visibleItems = data ? (items ?? data.items) : [];
@@ -52,6 +56,7 @@ const QueryList = ({
 
   return (
     <FlashList
+      ref={listRef}
       data={visibleItems}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={SEPARATORS[separator]}
@@ -62,6 +67,7 @@ const QueryList = ({
         query.isFetchingNextPage ? <RowListSkeleton rowCount={1} /> : null
       }
       contentContainerStyle={styles.content}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       refreshControl={<RefreshControl {...refreshControlProps} />}

@@ -1,18 +1,18 @@
 import { useEffect } from "react";
-import { StatusBar } from "react-native";
+import { ScrollView, StatusBar } from "react-native";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useDispatch } from "react-redux";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { api } from "@api";
-import ScreenScrollView from "@components/screen/ScreenScrollView";
+import { spacing } from "@assets/scales";
 import EmptyState from "@components/states/EmptyState";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useDevice } from "@hooks/useDevice";
 import { useIsOffline } from "@hooks/useIsOffline";
 import { createThemedStyles, useTheme } from "@hooks/useTheme";
 
-/** The error boundary's fallback. It renders outside the navigator, which Screen needs. */
+/** The error boundary's fallback. It renders outside the navigator, which Screen and ScreenScrollView need. */
 const CrashScreen = ({ onReset }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,7 +40,7 @@ const CrashScreen = ({ onReset }) => {
       <StatusBar
         barStyle={colorScheme === "dark" ? "light-content" : "dark-content"}
       />
-      <ScreenScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           image="error"
           title={t("crash.title")}
@@ -51,13 +51,14 @@ const CrashScreen = ({ onReset }) => {
             onPress: restartApp,
           }}
         />
-      </ScreenScrollView>
+      </ScrollView>
     </SafeAreaView>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.lg },
 }));
 
 export default CrashScreen;
