@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import times from "lodash/times";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { radii, sizes } from "@assets/scales";
+import { radii, sizes, spacing } from "@assets/scales";
 import { createThemedStyles } from "@hooks/useTheme";
 import { addDays, formatFullDate } from "@utils/dates";
 import moment from "@utils/moment";
@@ -105,6 +105,8 @@ const MonthCalendar = ({ value, minDate, maxDate, onChange }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   grid: {
+    // Seven touch targets need part of the margin on a screen that is 320 wide.
+    marginHorizontal: -spacing.md,
     height: MAX_ROW_COUNT * sizes.touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,6 +1,6 @@
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "react-i18next";
-import { radii, spacing } from "@assets/scales";
+import { radii, sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
@@ -19,6 +19,7 @@ const TabBarItem = ({
   onPress,
 }) => {
   const { t } = useTranslation();
+  const isNarrowScreen = useWindowDimensions().width < sizes.narrowScreen;
   const styles = useStyles();
 
   return (
@@ -42,6 +43,7 @@ const TabBarItem = ({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
+        style={isNarrowScreen && styles.narrowLabel}
       >
         {t(labelKey)}
       </AppText>
@@ -84,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: "row",
     marginTop: -TAB_BAR_OVERLAP,
+    paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.accent,
@@ -98,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
   },
   selectedIconPill: { backgroundColor: colors.primary },
+  narrowLabel: { fontSize: 11 },
   badge: { position: "absolute", top: spacing.xs, left: "57%" },
 }));
 

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useFormField } from "@hooks/useFormField";
 import { useIsVoiceOverEnabled } from "@hooks/useIsVoiceOverEnabled";
 import FieldFrame from "./FieldFrame";
@@ -16,11 +15,6 @@ const SelectField = ({
   ...frameProps
 }) => {
   const field = useFormField({ name, isRequired, validate });
-  // Dropdown writes to its items, so it receives copies.
-  const items = useMemo(
-    () => options.map((option) => ({ keywords: option.label, ...option })),
-    [options],
-  );
   const selectedLabel = options.find(
     ({ value }) => value === field.value,
   )?.label;
@@ -32,7 +26,7 @@ const SelectField = ({
       <Select
         field={field}
         label={frameProps.label}
-        items={items}
+        options={options}
         selectedLabel={selectedLabel}
         placeholder={placeholder}
         isSearchable={isSearchable}

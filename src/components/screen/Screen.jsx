@@ -23,6 +23,7 @@ const Screen = ({
   headerActions,
   hasLargeTitle = false,
   hasHero = false,
+  hasHeader = !hasHero,
   footer,
   background = "background",
   avoidsKeyboard = true,
@@ -54,7 +55,7 @@ const Screen = ({
       )}
       {isOffline && <OfflineBanner topInset={insets.top} />}
       <View style={[styles.flexible, safeAreaPadding]}>
-        {!hasHero && (
+        {hasHeader && (
           <ScreenHeader
             title={title}
             overline={overline}

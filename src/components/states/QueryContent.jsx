@@ -11,8 +11,8 @@ export function getVisibleData({ currentData, error }) {
     : currentData;
 }
 
-/** Renders `children(data)`, or the query's error with a retry, or `skeleton`. */
-const QueryContent = ({ query, skeleton, children }) => {
+/** Renders `children(data)`, or the query's error with a retry, or `skeleton`. `isCompact` is for a section of a screen. */
+const QueryContent = ({ query, skeleton, isCompact = false, children }) => {
   const { t } = useTranslation();
   const data = getVisibleData(query);
 
@@ -20,7 +20,13 @@ const QueryContent = ({ query, skeleton, children }) => {
     return children(data);
   }
   if (query.isError && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        error={query.error}
+        isCompact={isCompact}
+        onRetry={query.refetch}
+      />
+    );
   }
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")}>

@@ -1,3 +1,4 @@
+import { useMemo, useState } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
 import { useTranslation } from "react-i18next";
 import { Dropdown } from "react-native-element-dropdown";
@@ -10,12 +11,12 @@ import Column from "../../Column";
 import Icon from "../../Icon";
 import SearchBox from "../../SearchBox";
 import { useInputBoxStyles } from "../../TextBox";
-import { matchesSearch } from "./matchesSearch";
+import { searchOptions } from "./searchOptions";
 
 const DropdownSelect = ({
   field,
   label,
-  items,
+  options,
   selectedLabel,
   placeholder,
   isSearchable,
@@ -26,6 +27,12 @@ const DropdownSelect = ({
   const boxStyles = useInputBoxStyles();
   const { width: windowWidth } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState("");
+  // Dropdown writes to its items, so it receives copies.
+  const items = useMemo(
+    () => searchOptions(options, searchText).map((option) => ({ ...option })),
+    [options, searchText],
+  );
 
   const renderSearchBox = (onSearch) => (
     <Column style={styles.search}>
@@ -39,12 +46,13 @@ const DropdownSelect = ({
       data={items}
       labelField="label"
       valueField="value"
-      searchField="keywords"
       value={field.value}
       onChange={(item) => field.onChange(item.value)}
       placeholder={placeholder ?? t("common.choose")}
       search={isSearchable}
-      searchQuery={matchesSearch}
+      onChangeText={setSearchText}
+      // Dropdown's own search cannot sort, so `items` is already filtered.
+      searchQuery={() => true}
       renderInputSearch={renderSearchBox}
       renderRightIcon={() => <Icon icon={ChevronDown} color="textSecondary" />}
       renderItem={(item) => <AppText style={styles.item}>{item.label}</AppText>}

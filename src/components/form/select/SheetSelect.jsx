@@ -6,15 +6,22 @@ import OptionList from "../../OptionList";
 import SearchBox from "../../SearchBox";
 import Sheet from "../../sheets/Sheet";
 import PickerButton from "../PickerButton";
-import { matchesSearch } from "./matchesSearch";
+import { searchOptions } from "./searchOptions";
 
-const SheetSelect = ({ field, label, items, selectedLabel, isSearchable }) => {
+const SheetSelect = ({
+  field,
+  label,
+  options,
+  selectedLabel,
+  isSearchable,
+}) => {
   const { t } = useTranslation();
   const sheet = useSheet();
   const [searchText, setSearchText] = useState("");
-  const options = items
-    .filter(({ keywords }) => matchesSearch(searchText, keywords))
-    .map((item) => ({ value: item.value, title: item.label }));
+  const matchingOptions = searchOptions(options, searchText).map((option) => ({
+    value: option.value,
+    title: option.label,
+  }));
 
   function selectValue(value) {
     field.onChange(value);
@@ -40,7 +47,7 @@ const SheetSelect = ({ field, label, items, selectedLabel, isSearchable }) => {
         )}
         <OptionList
           label={label}
-          options={options}
+          options={matchingOptions}
           value={field.value}
           onChange={selectValue}
         />
