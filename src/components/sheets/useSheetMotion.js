@@ -33,6 +33,7 @@ export function useSheetMotion(onDismiss) {
     onResponderMove: (event) => offset.set(getDragOffset(event)),
     onResponderRelease: (event) =>
       getDragOffset(event) >= DISMISS_OFFSET ? onDismiss() : resetOffset(),
+    onResponderTerminationRequest: () => false,
     onResponderTerminate: resetOffset,
   };
 
