@@ -2,6 +2,7 @@ import { createConfirmedCheckIn } from "../server/test/factories/checkIns.js";
 import { createHostel } from "../server/test/factories/hostels.js";
 import { createGuest } from "../server/test/factories/stays.js";
 import { createUser, generateEmail } from "../server/test/factories/users.js";
+import { readStoredText } from "./support/arrivalSteps.js";
 import { expect, test } from "./support/fixtures.js";
 import {
   fillField,
@@ -41,8 +42,10 @@ async function getSessionStatus(user) {
   return response.status;
 }
 
-const readStoredText = (page) =>
-  page.evaluate(() => Object.values(sessionStorage).join("\n"));
+const readQueuedDeletions = (page) =>
+  page.evaluate(() =>
+    sessionStorage.getItem("secureStorage:persist:accountDeletion"),
+  );
 
 test("a new user signs in with Apple and lands on Join Stay", async ({
   openApp,
@@ -100,6 +103,22 @@ test("Sign in opens the configured terms", async ({ openApp }) => {
     .toEqual(["https://topbunk.example/terms"]);
 });
 
+test("Sign in keeps its providers and terms after a restart with no connection", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await expect
+    .poll(() => readStoredText(page))
+    .toContain("topbunk.example/terms");
+  await setOffline(page, true);
+
+  await page.reload();
+
+  await pressButton(page, "Skip");
+  await expect(getButton(page, "Continue with Apple")).toBeDisabled();
+  await expect(getButton(page, "Terms")).toBeVisible();
+});
+
 test("Privacy opens the hostel's contact address and the policy", async ({
   server,
   openApp,
@@ -119,25 +138,25 @@ test("Privacy opens the hostel's contact address and the policy", async ({
     .toEqual(["mailto:desk@hostel.example", "https://topbunk.example/privacy"]);
 });
 
-test("Profile opens Orders, Deals and Notifications without a stay", async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp(await createUser(server));
-  await pressButton(page, "Profile");
+for (const [rowTitle, expectedHeading] of [
+  ["Orders", "Orders"],
+  ["Deals", "Deals"],
+  ["Notifications", "Notification settings"],
+]) {
+  test(`Profile opens ${rowTitle} without a stay`, async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openApp(await createUser(server));
+    await pressButton(page, "Profile");
 
-  for (const [rowTitle, expectedHeading] of [
-    ["Orders", "Orders"],
-    ["Deals", "Deals"],
-    ["Notifications", "Notification settings"],
-  ]) {
     await pressButton(page, rowTitle);
+
     await expect(
       page.getByRole("heading", { name: expectedHeading }).first(),
     ).toBeVisible();
-    await pressButton(page, "Back");
-  }
-});
+  });
+}
 
 test("a guest deletes their account", async ({ hostel, openApp }) => {
   const guest = await createGuest(hostel);
@@ -176,6 +195,7 @@ test("a deletion requested offline completes after a restart and the reconnect",
   await setOffline(page, true);
   await deleteAccountInApp(page);
   await expect.poll(() => readStoredText(page)).not.toContain(guest.id);
+  await expect.poll(() => readQueuedDeletions(page)).toContain(guest.token);
   await page.reload();
   await getText(page, "Deletion is waiting to be sent").waitFor();
   expect(await getSessionStatus(guest)).toBe(200);

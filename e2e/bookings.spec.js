@@ -1,6 +1,11 @@
 import { createConfirmedCheckIn } from "../server/test/factories/checkIns.js";
+import { createAlert } from "../server/test/factories/feedback.js";
 import { createStaff } from "../server/test/factories/hostels.js";
-import { createBooking, createGuest } from "../server/test/factories/stays.js";
+import {
+  createBooking,
+  createGuest,
+  setBookingStatus,
+} from "../server/test/factories/stays.js";
 import { expect, test } from "./support/fixtures.js";
 import {
   fillField,
@@ -35,6 +40,46 @@ test("staff scan a check-in QR code and mark the guest arrived", async ({
   await pressButton(page, "Mark arrived");
 
   await expect(getButton(page, "Mark checked out")).toBeVisible();
+});
+
+test("Mark arrived is in view for a guest with an open alert", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const { checkInQrCode } = await createConfirmedCheckIn(hostel, guest);
+  await createAlert(hostel, guest);
+  const page = await openApp(await createStaff(hostel));
+  await pressButton(page, "Scan a desk pass");
+
+  await scanQrCode(page, checkInQrCode);
+
+  await getText(page, "This stay").waitFor();
+  await getText(page, "I'll handle it").waitFor();
+  await expect(getButton(page, "Mark arrived")).toBeInViewport({ ratio: 1 });
+});
+
+test("a check-out needs a confirmation", async ({ hostel, openApp }) => {
+  const booking = await createBooking(hostel);
+  await setBookingStatus(hostel, booking.id, "in_house");
+  const page = await openBookings(openApp, hostel);
+  await pressButton(page, /Lopez/);
+
+  await pressButton(page, "Mark checked out");
+  await pressSheetButton(page, "Mark checked out");
+
+  await expect(getButton(page, "Undo check-out")).toBeVisible();
+});
+
+test("staff undo a mistaken arrival", async ({ hostel, openApp }) => {
+  const booking = await createBooking(hostel);
+  await setBookingStatus(hostel, booking.id, "in_house");
+  const page = await openBookings(openApp, hostel);
+  await pressButton(page, /Lopez/);
+
+  await pressButton(page, "Undo arrival");
+
+  await expect(getButton(page, "Mark arrived")).toBeVisible();
 });
 
 test("an unknown typed code shows an error under the field", async ({

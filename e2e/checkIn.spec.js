@@ -7,7 +7,11 @@ import {
   createStaff,
 } from "../server/test/factories/hostels.js";
 import { createGuest } from "../server/test/factories/stays.js";
-import { fillCheckInForm } from "./support/arrivalSteps.js";
+import {
+  exhaustPmsRetries,
+  fillCheckInForm,
+  readStoredText,
+} from "./support/arrivalSteps.js";
 import { expect, test } from "./support/fixtures.js";
 import {
   fillField,
@@ -25,17 +29,6 @@ const getCheckInQrCode = (page) =>
 async function openFirstReview(staffPage) {
   await openTab(staffPage, "Check-ins");
   await pressButton(staffPage, /Ana Lopez/);
-}
-
-async function exhaustPmsRetries(server, hostel) {
-  const getAttemptCount = async () =>
-    (await hostel.manager.get("/pms-sync-items", { hostelId: hostel.id })).body
-      .items[0]?.attemptCount;
-
-  for (const [index, minutes] of [1, 5, 15, 60, 240].entries()) {
-    await expect.poll(getAttemptCount).toBe(index + 1);
-    await server.advanceTime({ minutes });
-  }
 }
 
 test("acceptance 3: a birth date 10 years ago blocks the form with an age error", async ({
@@ -70,6 +63,7 @@ test("acceptance 4: a confirmed check-in shows the QR code and is synced", async
   await pressButton(staffPage, "Confirm");
 
   await expect(getCheckInQrCode(guestPage)).toBeVisible();
+  await pressButton(staffPage, "Done");
   await openTab(staffPage, "Dashboard");
   await expect(getButton(staffPage, "Synced to PMS today: 1")).toBeVisible();
 });
@@ -85,11 +79,49 @@ test("acceptance 4: with the PMS down, the dashboard shows the sync as failed af
   const staffPage = await openApp(await createStaff(hostel));
   await openFirstReview(staffPage);
   await pressButton(staffPage, "Confirm");
+  await pressButton(staffPage, "Done");
   await openTab(staffPage, "Dashboard");
 
   await exhaustPmsRetries(server, hostel);
 
   await expect(getButton(staffPage, "Failed PMS sync: 1")).toBeVisible();
+});
+
+test("the button to the next check-in does not overlap its Confirm", async ({
+  hostel,
+  openApp,
+}) => {
+  await createSubmittedCheckIn(await createGuest(hostel));
+  await createSubmittedCheckIn(
+    await createGuest(hostel, { displayName: "Tom Becker" }),
+  );
+  const page = await openApp(await createStaff(hostel));
+  await openFirstReview(page);
+  await pressButton(page, "Confirm");
+  const nextButtonBox = await getButton(page, "Next: Tom").boundingBox();
+
+  await pressButton(page, "Next: Tom");
+
+  await expect(getText(page, "Tom Becker")).toBeVisible();
+  const confirmButtonBox = await getButton(page, "Confirm").boundingBox();
+  expect(nextButtonBox.y + nextButtonBox.height).toBeLessThan(
+    confirmButtonBox.y,
+  );
+});
+
+test("an open review shows a colleague's decision in place of the buttons", async ({
+  hostel,
+  openApp,
+}) => {
+  const checkIn = await createSubmittedCheckIn(await createGuest(hostel));
+  const page = await openApp(await createStaff(hostel));
+  await openFirstReview(page);
+  await getButton(page, "Confirm").waitFor();
+
+  await hostel.manager.post(`/checkins/${checkIn.id}/confirm`);
+
+  await expect(getText(page, "Confirmed by Marta")).toBeVisible();
+  await expect(getButton(page, "Confirm")).toBeHidden();
 });
 
 test("staff retry a failed sync", async ({ server, hostel, openApp }) => {
@@ -148,6 +180,7 @@ test("a draft survives a restart", async ({ hostel, openApp }) => {
   const page = await openApp(await createGuest(hostel));
   await pressButton(page, "Check in");
   await fillCheckInForm(page);
+  await expect.poll(() => readStoredText(page)).toContain("XDB482913");
 
   await page.reload();
 
@@ -160,9 +193,9 @@ test("the QR code opens after a restart with no connection", async ({
   openApp,
 }) => {
   const guest = await createGuest(hostel);
-  await createConfirmedCheckIn(hostel, guest);
+  const { checkInQrCode } = await createConfirmedCheckIn(hostel, guest);
   const page = await openApp(guest);
-  await pressButton(page, "Show pass");
+  await expect.poll(() => readStoredText(page)).toContain(checkInQrCode);
 
   await setOffline(page, true);
   await page.reload();

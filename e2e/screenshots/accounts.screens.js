@@ -1,6 +1,10 @@
 import { createDeal } from "../../server/test/factories/extras.js";
 import { createHostel } from "../../server/test/factories/hostels.js";
-import { createGuest } from "../../server/test/factories/stays.js";
+import {
+  createBooking,
+  createGuest,
+  setBookingStatus,
+} from "../../server/test/factories/stays.js";
 import { createUser } from "../../server/test/factories/users.js";
 import {
   getButton,
@@ -14,15 +18,38 @@ import { LONG_NAME } from "./longName.js";
 
 const EMAIL = "ana.lopez@example.com";
 
-test("platform sign-in", async ({ server, openApp, capture, t }) => {
-  const page = await openApp();
-  await pressButton(page, t("welcome.skip"));
-  await getButton(page, t("signIn.providers.apple")).waitFor();
-  await capture(page, "account-sign-in");
-  server.oidcProvider.isDown = true;
-  await pressButton(page, t("signIn.providers.apple"));
-  await getText(page, t("errors.SIGN_IN_PROVIDER_UNAVAILABLE")).waitFor();
-  await capture(page, "account-sign-in-error");
+test("stays, modes and language", async ({
+  server,
+  hostel,
+  openApp,
+  capture,
+  t,
+}) => {
+  const page = await openApp(hostel.manager);
+  await pressButton(page, t("profile.title"));
+  await capture(page, "account-profile-staff");
+  await getText(page, t("language.title")).click();
+  await capture(page, "account-language");
+  await pressButton(page, t("common.back"));
+  await getText(page, t("stayList.title")).click();
+  await capture(page, "account-stays-empty");
+
+  const otherHostel = await createHostel(server, { name: LONG_NAME });
+  const cancelledBooking = await createBooking(otherHostel, {
+    arrival: "2030-03-30",
+    departure: "2030-04-02",
+  });
+  for (const { reference, surname } of [
+    await createBooking(hostel),
+    cancelledBooking,
+  ]) {
+    await hostel.manager.post("/stays/join", { reference, surname });
+  }
+  await setBookingStatus(otherHostel, cancelledBooking.id, "cancelled");
+  const guestPage = await openApp(hostel.manager);
+  await pressButton(guestPage, t("profile.title"));
+  await getText(guestPage, t("stayList.title")).click();
+  await capture(guestPage, "account-stays");
 });
 
 test("long profile name", async ({ hostel, openApp, capture, t }) => {
@@ -36,6 +63,9 @@ test("long profile name", async ({ hostel, openApp, capture, t }) => {
   await capture(page, "account-profile-long-name");
   await pressButton(page, t("profile.editName"));
   await capture(page, "account-name-sheet");
+  await pressSheetButton(page, t("common.close"));
+  await pressButton(page, t("profile.signOut"));
+  await capture(page, "account-sign-out");
 });
 
 test("privacy and deletion", async ({ server, openApp, capture, t }) => {

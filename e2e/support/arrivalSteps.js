@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { fillField, getText, pressButton } from "./phone.js";
 
 /** Starts on the sign-in screen. */
@@ -32,4 +33,21 @@ export async function fillCheckInForm(page, { birthDate = "03051999" } = {}) {
   await fillField(page, "Document number", "XDB482913");
   await fillField(page, "Arrival time", "1630");
   await page.getByRole("checkbox").click();
+}
+
+/** Returns everything in the phone's storage and secure storage. */
+export function readStoredText(page) {
+  return page.evaluate(() => Object.values(sessionStorage).join("\n"));
+}
+
+/** Moves the clock through the five retries of the hostel's latest PMS sync item. */
+export async function exhaustPmsRetries(server, hostel) {
+  const getAttemptCount = async () =>
+    (await hostel.manager.get("/pms-sync-items", { hostelId: hostel.id })).body
+      .items[0]?.attemptCount;
+
+  for (const [index, minutes] of [1, 5, 15, 60, 240].entries()) {
+    await expect.poll(getAttemptCount).toBe(index + 1);
+    await server.advanceTime({ minutes });
+  }
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useGetAppConfigQuery } from "@api";
+import { useAppConfig } from "./useAppConfig";
 
 /** Returns `{ name, title, url }` for each legal document that the server has configured. */
 export function useLegalLinks() {
   const { t } = useTranslation();
-  const { data: appConfig } = useGetAppConfigQuery();
+  const appConfig = useAppConfig();
 
   return [
     { name: "terms", title: t("legal.terms"), url: appConfig?.termsUrl },

@@ -1,10 +1,16 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { api } from "@api";
 
 /** Settings of the phone, not of the account. They hold no personal data and survive a sign-out. */
 export const preferencesSlice = createSlice({
   name: "preferences",
-  // A null language follows the phone.
-  initialState: { hasCompletedOnboarding: false, language: null },
+  initialState: {
+    hasCompletedOnboarding: false,
+    // A null language follows the phone.
+    language: null,
+    // Sign in needs it offline, and a sign-out resets the API cache.
+    appConfig: null,
+  },
   reducers: {
     onboardingCompleted(state) {
       state.hasCompletedOnboarding = true;
@@ -12,6 +18,14 @@ export const preferencesSlice = createSlice({
     languageSelected(state, { payload: language }) {
       state.language = language;
     },
+  },
+  extraReducers(builder) {
+    builder.addMatcher(
+      api.endpoints.getAppConfig.matchFulfilled,
+      (state, { payload: appConfig }) => {
+        state.appConfig = appConfig;
+      },
+    );
   },
 });
 

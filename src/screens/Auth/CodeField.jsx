@@ -14,7 +14,10 @@ const CodeField = ({ name, label, validate, onComplete }) => {
   const field = useFormField({ name, isRequired: true, validate });
 
   function handleChangeText(text) {
-    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, "");
+    // Digits that do not fit start a new code, so that a paste replaces a mistyped one.
+    const startIndex = digits.length > CODE_LENGTH ? field.value.length : 0;
+    const code = digits.slice(startIndex, startIndex + CODE_LENGTH);
     if (code === field.value) {
       return;
     }

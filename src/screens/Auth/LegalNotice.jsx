@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import TextButton from "@components/TextButton";
-import { useDevice } from "@hooks/useDevice";
+import { useExternalApps } from "@hooks/useExternalApps";
 import { useLegalLinks } from "@hooks/useLegalLinks";
 
 const LegalNotice = () => {
   const { t } = useTranslation();
-  const { links } = useDevice();
+  const { openUrl } = useExternalApps();
   const legalLinks = useLegalLinks();
   if (legalLinks.length === 0) {
     return null;
@@ -31,7 +31,7 @@ const LegalNotice = () => {
             <TextButton
               title={title}
               variant="small"
-              onPress={() => links.openUrl(url)}
+              onPress={() => openUrl(url)}
             />
           </Fragment>
         ))}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { useSendSignInCodeMutation, useVerifySignInCodeMutation } from "@api";
@@ -48,7 +48,13 @@ const SignInCodeScreen = ({ navigation, route }) => {
     <FormScreen form={form} submitTitle={t("signInCode.submit")}>
       <PageIntro
         title={t("signInCode.title")}
-        message={t("signInCode.message", { email })}
+        message={
+          <Trans
+            t={t}
+            i18nKey="signInCode.message"
+            components={{ email: <AppText weight="medium">{email}</AppText> }}
+          />
+        }
       />
       <CodeField
         name="code"

@@ -10,6 +10,7 @@ import ImageGradient from "@components/ImageGradient";
 import PageIntro from "@components/PageIntro";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
+import { useAppConfig } from "@hooks/useAppConfig";
 import { useHeroTopInset } from "@hooks/useHeroTopInset";
 import { createThemedStyles } from "@hooks/useTheme";
 import { onboardingCompleted } from "@redux/slices/preferencesSlice";
@@ -29,6 +30,8 @@ const WelcomeScreen = () => {
   const pagerRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
+  // Prefetches, so that Sign in opens with its provider buttons.
+  useAppConfig();
 
   const completeOnboarding = () => dispatch(onboardingCompleted());
   const showNextPage = () =>

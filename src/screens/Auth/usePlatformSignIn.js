@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useNavigation } from "@react-navigation/native";
 import {
-  useGetAppConfigQuery,
   useStartPlatformSignInMutation,
   useVerifyPlatformSignInMutation,
 } from "@api";
+import { useAppConfig } from "@hooks/useAppConfig";
 import { useDevice } from "@hooks/useDevice";
 import { signedIn } from "@redux/slices/sessionSlice";
 import routeNames from "@utils/routeNames";
@@ -17,7 +17,7 @@ export function usePlatformSignIn() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { platform, requestAuthorization } = useDevice().platformSignIn;
-  const { data: appConfig } = useGetAppConfigQuery();
+  const appConfig = useAppConfig();
   const [startPlatformSignIn] = useStartPlatformSignInMutation();
   const [verifyPlatformSignIn] = useVerifyPlatformSignInMutation();
   const [pendingProvider, setPendingProvider] = useState(null);

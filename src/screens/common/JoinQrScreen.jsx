@@ -10,7 +10,7 @@ import PageIntro from "@components/PageIntro";
 import QrCode from "@components/QrCode";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import ErrorState from "@components/states/ErrorState";
+import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import { useDevice } from "@hooks/useDevice";
 
@@ -22,7 +22,7 @@ const JoinQrScreen = ({ route }) => {
   const { t } = useTranslation();
   const { shareSheet } = useDevice();
   const { bookingId, reference } = route.params;
-  const [createJoinToken, { data: joinToken, error }] =
+  const [createJoinToken, { data: joinToken, error, isError }] =
     useCreateJoinTokenMutation();
   const renewToken = useCallback(
     () => createJoinToken({ id: bookingId }),
@@ -56,24 +56,32 @@ const JoinQrScreen = ({ route }) => {
           message={t("joinQr.message", { reference })}
           align="center"
         />
-        {error && <ErrorState error={error} onRetry={renewToken} />}
-        {!error && !joinToken && <Skeleton height={286} />}
-        {joinToken && (
-          <>
-            <Card tone="accent">
-              <QrCode
-                value={joinToken.url}
-                label={t("joinQr.qrLabel")}
-                size={220}
+        <QueryContent
+          query={{
+            currentData: joinToken,
+            error,
+            isError,
+            refetch: renewToken,
+          }}
+          skeleton={<Skeleton height={286} />}
+        >
+          {() => (
+            <>
+              <Card tone="accent">
+                <QrCode
+                  value={joinToken.url}
+                  label={t("joinQr.qrLabel")}
+                  size={220}
+                />
+              </Card>
+              <IconText
+                icon={Timer}
+                text={t("joinQr.validity")}
+                justify="center"
               />
-            </Card>
-            <IconText
-              icon={Timer}
-              text={t("joinQr.validity")}
-              justify="center"
-            />
-          </>
-        )}
+            </>
+          )}
+        </QueryContent>
       </ScreenScrollView>
     </Screen>
   );

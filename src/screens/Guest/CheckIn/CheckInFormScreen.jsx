@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import pick from "lodash/pick";
 import Lock from "lucide-react-native/icons/lock";
 import { useSubmitCheckInMutation } from "@api";
 import CheckboxField from "@components/form/CheckboxField";
@@ -25,22 +26,9 @@ import {
 } from "./checkInValidation";
 import TermsSheet from "./TermsSheet";
 
-const DATE_MASK = [
-  /\d/,
-  /\d/,
-  " ",
-  "/",
-  " ",
-  /\d/,
-  /\d/,
-  " ",
-  "/",
-  " ",
-  /\d/,
-  /\d/,
-  /\d/,
-  /\d/,
-];
+const DATE_MASK = [..."00 / 00 / 0000"].map((character) =>
+  character === "0" ? /\d/ : character,
+);
 const DOC_TYPES = ["passport", "id_card"];
 
 const EMPTY_VALUES = {
@@ -53,25 +41,10 @@ const EMPTY_VALUES = {
   termsAccepted: false,
 };
 
-function convertToFormValues({
-  fullName,
-  birthDate,
-  nationality,
-  docType,
-  docNumber,
-  arrivalTime,
-  termsAccepted,
-}) {
-  return {
-    fullName,
-    birthDate: formatTypedDate(birthDate),
-    nationality,
-    docType,
-    docNumber,
-    arrivalTime,
-    termsAccepted,
-  };
-}
+const convertToFormValues = (checkIn) => ({
+  ...pick(checkIn, Object.keys(EMPTY_VALUES)),
+  birthDate: formatTypedDate(checkIn.birthDate),
+});
 
 const CheckInFormScreen = ({ stay, rejectedCheckIn }) => {
   const { t, i18n } = useTranslation();
@@ -129,6 +102,7 @@ const CheckInFormScreen = ({ stay, rejectedCheckIn }) => {
         maxLength={120}
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
         nextFieldName="birthDate"
       />
       <TextField

@@ -43,7 +43,9 @@ test("a fetched document number does not reach AsyncStorage", async () => {
   await screen.findByText("XDB482913");
   await user.press(screen.getByRole("button", { name: "Back to Home" }));
 
-  expect(device.storage.readAllText()).toContain("check-in-1");
+  await waitFor(() =>
+    expect(device.storage.readAllText()).toContain("check-in-1"),
+  );
   expect(device.storage.readAllText()).not.toMatch(/XDB482913|1999-05-03/);
 });
 

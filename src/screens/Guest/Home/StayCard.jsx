@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import Moon from "lucide-react-native/icons/moon";
-import { shadows, sizes, spacing } from "@assets/scales";
+import { shadows, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Badge from "@components/Badge";
 import Card from "@components/Card";
 import Column from "@components/Column";
 import Divider from "@components/Divider";
 import Row from "@components/Row";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { formatStayDate } from "@utils/dates";
 import { HERO_OVERLAP } from "./HomeHero";
 import StayStatus from "./StayStatus";
@@ -26,7 +27,7 @@ const StayDate = ({ label, date, align }) => (
 const StayCard = ({ stay }) => {
   const { t } = useTranslation();
   const { arrival, departure, nightCount } = stay.booking;
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>

@@ -16,6 +16,7 @@ const BUTTON_VARIANTS = {
   rejected: "primary",
   submitted: "secondary",
   confirmed: "primary",
+  inHouse: "secondary",
 };
 const TITLE_COLORS = {
   rejected: "error",
@@ -31,6 +32,9 @@ function getStatus(stay, hasDraft) {
     return "checkedOut";
   }
   const stage = getCheckInStage(stay, getLocalDate(stay.hostel.timezone));
+  if (stage === "confirmed" && stay.booking.status === "in_house") {
+    return "inHouse";
+  }
   return stage === "open" && hasDraft ? "draft" : stage;
 }
 
@@ -43,6 +47,7 @@ const StayStatus = ({ stay }) => {
     ),
   );
   const status = getStatus(stay, hasDraft);
+  const room = status === "inHouse" ? stay.booking.room : null;
 
   const button = status in BUTTON_VARIANTS && (
     <Button
@@ -61,7 +66,7 @@ const StayStatus = ({ stay }) => {
         })}
       </AppText>
       <AppText variant="small" color="textSecondary">
-        {t(`stayStatus.${status}.message`)}
+        {room ?? t(`stayStatus.${status}.message`)}
       </AppText>
     </ActionRow>
   );

@@ -33,15 +33,20 @@ const JoinErrorNotice = ({ error, lockSeconds }) => {
 
   // Only a join by reference has a count of remaining attempts.
   const count = error.details?.remainingAttemptCount;
-  const message =
-    count === undefined
-      ? t("joinStay.codeExpired")
-      : t("joinStay.notFoundMessage", { count });
+  if (count === undefined) {
+    return (
+      <Notice
+        tone="error"
+        title={t("joinStay.codeExpiredTitle")}
+        message={t("joinStay.codeExpiredMessage")}
+      />
+    );
+  }
   return (
     <Notice
       tone="error"
       title={t("errors.BOOKING_NOT_FOUND")}
-      message={message}
+      message={t("joinStay.notFoundMessage", { count })}
     />
   );
 };

@@ -111,6 +111,7 @@ const JoinStayScreen = ({ navigation, route }) => {
             isRequired
             maxLength={200}
             autoComplete="family-name"
+            autoCapitalize="words"
             autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={submitForm}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { useDispatch } from "react-redux";
 import { useNavigation } from "@react-navigation/native";
 import { api, useJoinStayMutation } from "@api";
@@ -35,6 +36,8 @@ export function useJoinStay({ onJoined }) {
   }
 
   function handleError(joinError) {
+    // With the keyboard open, the form is scrolled past the error notice.
+    Keyboard.dismiss();
     setError(joinError);
     if (joinError.code === "JOIN_LOCKED") {
       setLockedUntilMs(Date.now() + joinError.details.retryAfterSeconds * 1000);

@@ -4,6 +4,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Pencil from "lucide-react-native/icons/pencil";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import Undo from "lucide-react-native/icons/undo-2";
 import { useGetBookingQuery, useUpdateBookingStatusMutation } from "@api";
 import Avatar from "@components/Avatar";
 import ListRow from "@components/ListRow";
@@ -15,9 +16,10 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import SectionHeader from "@components/SectionHeader";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import DetailSkeleton from "@components/states/DetailSkeleton";
-import QueryContent from "@components/states/QueryContent";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useSheet } from "@hooks/useSheet";
 import routeNames from "@utils/routeNames";
+import { showErrorToast } from "@utils/toasts";
 import CheckInStatusBadge from "../CheckIns/CheckInStatusBadge";
 import BookingCard from "./BookingCard";
 import { getBookingName } from "./BookingRow";
@@ -57,6 +59,12 @@ const BookingActions = ({ booking }) => {
   // A booking from the PMS is changed and cancelled there.
   const isCancellable = status === "confirmed" && !pmsBookingId;
 
+  const updateStatus = (nextStatus) =>
+    updateBookingStatus({
+      id: bookingId,
+      body: { status: nextStatus },
+    }).unwrap();
+
   return (
     <>
       <RowGroup>
@@ -85,6 +93,14 @@ const BookingActions = ({ booking }) => {
             }
           />
         )}
+        {status === "in_house" && (
+          <ListRow
+            icon={Undo}
+            title={t("booking.undoArrival")}
+            trailing={null}
+            onPress={() => updateStatus("confirmed").catch(showErrorToast)}
+          />
+        )}
         {isCancellable && (
           <ListRow
             icon={CalendarX}
@@ -101,12 +117,7 @@ const BookingActions = ({ booking }) => {
         message={t("booking.cancelMessage")}
         confirmTitle={t("booking.cancel")}
         cancelTitle={t("booking.keep")}
-        onConfirm={() =>
-          updateBookingStatus({
-            id: bookingId,
-            body: { status: "cancelled" },
-          }).unwrap()
-        }
+        onConfirm={() => updateStatus("cancelled")}
       />
     </>
   );
@@ -115,19 +126,16 @@ const BookingActions = ({ booking }) => {
 const BookingDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const bookingQuery = useGetBookingQuery({ id: route.params.bookingId });
+  const booking = getVisibleData(bookingQuery);
 
   return (
     <Screen
       title={t("booking.title")}
-      footer={
-        bookingQuery.currentData && (
-          <BookingStatusButton booking={bookingQuery.currentData} />
-        )
-      }
+      footer={booking && <BookingStatusButton booking={booking} />}
     >
       <ScreenScrollView onRefresh={bookingQuery.refetch}>
         <QueryContent query={bookingQuery} skeleton={<DetailSkeleton />}>
-          {(booking) => (
+          {() => (
             <>
               <PersonHeader
                 name={getBookingName(booking)}

@@ -1,19 +1,24 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
-import { useConfirmCheckInMutation, useRejectCheckInMutation } from "@api";
+import { useDispatch } from "react-redux";
+import { api, useConfirmCheckInMutation, useRejectCheckInMutation } from "@api";
 import Button from "@components/Button";
 import FormSheet from "@components/form/FormSheet";
 import TextField from "@components/form/TextField";
 import Row from "@components/Row";
 import { useApiForm } from "@hooks/useApiForm";
 import { useSheet } from "@hooks/useSheet";
-import { showSuccessToast } from "@utils/toasts";
 
-const CheckInDecisionButtons = ({ checkIn: { id, fullName }, onDecided }) => {
+const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const [confirmCheckIn] = useConfirmCheckInMutation();
   const [rejectCheckIn] = useRejectCheckInMutation();
   const rejectSheet = useSheet();
+
+  // Without this, the buttons would stay until the refetch answers.
+  const cacheCheckIn = (checkIn) =>
+    dispatch(api.util.updateQueryData("getCheckIn", { id }, () => checkIn));
 
   const rejectForm = useApiForm({
     draftKey: `rejectCheckIn:${id}`,
@@ -21,17 +26,14 @@ const CheckInDecisionButtons = ({ checkIn: { id, fullName }, onDecided }) => {
     isDraftSecure: true,
     defaultValues: { rejectReason: "" },
     async onSubmit(body) {
-      await rejectCheckIn({ id, body }).unwrap();
+      const rejectedCheckIn = await rejectCheckIn({ id, body }).unwrap();
       rejectSheet.close();
-      showSuccessToast(t("checkInReview.rejected", { name: fullName }));
-      onDecided();
+      cacheCheckIn(rejectedCheckIn);
     },
   });
 
   async function handleConfirm() {
-    await confirmCheckIn({ id }).unwrap();
-    showSuccessToast(t("checkInReview.confirmed", { name: fullName }));
-    onDecided();
+    cacheCheckIn(await confirmCheckIn({ id }).unwrap());
   }
 
   return (

@@ -8,32 +8,28 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import SectionHeader from "@components/SectionHeader";
 import DetailSkeleton from "@components/states/DetailSkeleton";
-import QueryContent from "@components/states/QueryContent";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import CheckInDetailsCard from "@screens/common/CheckInDetailsCard";
 import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
-import { joinDetails } from "@utils/text";
 import BookingCard from "../Bookings/BookingCard";
 import PmsSyncBadge from "../PmsSync/PmsSyncBadge";
 import CheckInDecisionButtons from "./CheckInDecisionButtons";
+import CheckInOutcome from "./CheckInOutcome";
 import CheckInStatusBadge from "./CheckInStatusBadge";
 
 const CheckInReview = ({ checkIn }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { booking, reviewerName, matchesBookingSurname } = checkIn;
-  const subtitle = joinDetails([
-    formatTimeAgo(checkIn.updatedAt),
-    reviewerName && t("checkInReview.reviewedBy", { name: reviewerName }),
-  ]);
+  const { booking, matchesBookingSurname } = checkIn;
 
   return (
     <>
       <PersonHeader
         name={checkIn.fullName}
-        subtitle={subtitle}
+        subtitle={formatTimeAgo(checkIn.updatedAt)}
         trailing={<CheckInStatusBadge status={checkIn.status} />}
       />
       {checkIn.status === "rejected" && (
@@ -71,27 +67,27 @@ const CheckInReview = ({ checkIn }) => {
   );
 };
 
-/** After a decision it moves on to the next check-in of the queue. */
-const CheckInReviewScreen = ({ navigation, route }) => {
+const ReviewFooter = ({ checkIn, queue }) =>
+  checkIn.status === "submitted" ? (
+    <CheckInDecisionButtons key={checkIn.id} checkIn={checkIn} />
+  ) : (
+    <CheckInOutcome
+      checkIn={checkIn}
+      nextCheckIn={queue.find(({ id }) => id !== checkIn.id)}
+    />
+  );
+
+const CheckInReviewScreen = ({ route }) => {
   const { t } = useTranslation();
   const { checkInId } = route.params;
   const checkInQuery = useGetCheckInQuery({ id: checkInId });
-  const checkIn = checkInQuery.currentData;
+  const checkIn = getVisibleData(checkInQuery);
   const queueQuery = usePagedQuery(api.endpoints.listCheckInsPages, {
     hostelId: useCurrentHostel().id,
     status: "submitted",
   });
   const queue = queueQuery.currentData?.items ?? [];
   const queuePosition = queue.findIndex(({ id }) => id === checkInId) + 1;
-
-  function showNextCheckIn() {
-    const nextCheckIn = queue.find(({ id }) => id !== checkInId);
-    if (nextCheckIn) {
-      navigation.setParams({ checkInId: nextCheckIn.id });
-    } else {
-      navigation.goBack();
-    }
-  }
 
   return (
     <Screen
@@ -103,15 +99,7 @@ const CheckInReviewScreen = ({ navigation, route }) => {
             })
           : t("checkInReview.title")
       }
-      footer={
-        checkIn?.status === "submitted" && (
-          <CheckInDecisionButtons
-            key={checkInId}
-            checkIn={checkIn}
-            onDecided={showNextCheckIn}
-          />
-        )
-      }
+      footer={checkIn && <ReviewFooter checkIn={checkIn} queue={queue} />}
     >
       <ScreenScrollView onRefresh={checkInQuery.refetch}>
         <QueryContent query={checkInQuery} skeleton={<DetailSkeleton />}>

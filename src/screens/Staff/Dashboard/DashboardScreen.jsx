@@ -1,12 +1,9 @@
 import { useTranslation } from "react-i18next";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent from "@components/states/QueryContent";
-import RowListSkeleton from "@components/states/RowListSkeleton";
-import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useRefreshAll } from "@hooks/useRefreshAll";
 import AvatarButton from "@screens/common/AvatarButton";
@@ -17,15 +14,9 @@ import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import DashboardAlerts from "../Alerts/DashboardAlerts";
 import ArrivalsSection from "./ArrivalsSection";
+import DashboardSkeleton from "./DashboardSkeleton";
 import DashboardTiles from "./DashboardTiles";
 import { useDashboardQuery } from "./useDashboardQuery";
-
-const DashboardSkeleton = () => (
-  <Column gap="xl">
-    <Skeleton height={148} />
-    <RowListSkeleton rowCount={4} />
-  </Column>
-);
 
 const DashboardScreen = ({ navigation }) => {
   const { t } = useTranslation();

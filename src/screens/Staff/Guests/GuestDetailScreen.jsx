@@ -23,6 +23,7 @@ import { getAlertStatusText } from "../Alerts/alertStatusText";
 import BookingStatusBadge from "../Bookings/BookingStatusBadge";
 import BookingStatusButton from "../Bookings/BookingStatusButton";
 import GuestActions from "./GuestActions";
+import GuestBookingStatus from "./GuestBookingStatus";
 import GuestStayRows from "./GuestStayRows";
 import GuestTimeline from "./GuestTimeline";
 
@@ -56,10 +57,9 @@ const GuestDetail = ({ stay, alert, timelineQuery }) => {
         <Notice message={getAlertStatusText(alert, { userId })} />
       )}
       <GuestActions stay={stay} />
+      {alert && <GuestBookingStatus booking={booking} />}
       <GuestTimeline stay={stay} timelineQuery={timelineQuery} />
       <GuestStayRows stay={stay} name={name} />
-      {/* An alert's buttons take this button's position in the footer. */}
-      {alert && <BookingStatusButton booking={booking} />}
     </>
   );
 };

@@ -3,16 +3,26 @@ import { useTranslation } from "react-i18next";
 import Unplug from "lucide-react-native/icons/unplug";
 import { api } from "@api";
 import ChipGroup from "@components/ChipGroup";
+import Column from "@components/Column";
 import Notice from "@components/Notice";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { useDashboardQuery } from "../Dashboard/useDashboardQuery";
 import PmsSyncItemCard from "./PmsSyncItemCard";
 
 const FILTERS = ["all", "failed", "pending", "synced"];
+
+const PmsSyncListSkeleton = () => (
+  <Column gap="md">
+    {Array.from({ length: 5 }, (item, index) => (
+      <Skeleton key={index} height={72} />
+    ))}
+  </Column>
+);
 
 const PmsSyncListScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -39,6 +49,7 @@ const PmsSyncListScreen = ({ route }) => {
       <QueryList
         query={itemsQuery}
         separator="gap"
+        skeleton={<PmsSyncListSkeleton />}
         header={
           isDisconnected && (
             <Notice
