@@ -18,13 +18,10 @@ import { LONG_NAME } from "./longName.js";
 
 const EMAIL = "ana.lopez@example.com";
 
-test("stays, modes and language", async ({
-  server,
-  hostel,
-  openApp,
-  capture,
-  t,
-}) => {
+test("stays, modes and language", async ({ server, openApp, capture, t }) => {
+  const hostel = await createHostel(server, {
+    manager: { email: "marta@example.com" },
+  });
   const page = await openApp(hostel.manager);
   await pressButton(page, t("profile.title"));
   await capture(page, "account-profile-staff");

@@ -11,7 +11,6 @@ import {
   getText,
   openTab,
   pressButton,
-  restartWithoutCache,
   selectOption,
   setOffline,
 } from "../support/phone.js";
@@ -84,7 +83,7 @@ test("empty dashboard and scanner", async ({
   await captureLoadStates(page, "reception-dashboard", {
     url: /\/dashboard\?/,
     open: async () => {
-      await restartWithoutCache(page);
+      await page.reload();
       await getButton(page, t("checkInQrScanner.title")).waitFor();
     },
   });

@@ -33,11 +33,7 @@ const StayRow = ({ stay, isSelected, onPress }) => {
         />
       }
       title={stay.hostel.name}
-      subtitle={joinDetails([
-        formatStayRange(stay.booking),
-        stay.booking.reference,
-        statusText,
-      ])}
+      subtitle={`${formatStayRange(stay.booking)}\n${joinDetails([stay.booking.reference, statusText])}`}
       badge={isSelected && <Badge tone="info" label={t("stayList.selected")} />}
       onPress={onPress}
     />

@@ -51,11 +51,13 @@ const JoinQrScreen = ({ route }) => {
       }
     >
       <ScreenScrollView>
-        <PageIntro
-          title={t("joinQr.title")}
-          message={t("joinQr.message", { reference })}
-          align="center"
-        />
+        {!isError && (
+          <PageIntro
+            title={t("joinQr.title")}
+            message={t("joinQr.message", { reference })}
+            align="center"
+          />
+        )}
         <QueryContent
           query={{
             currentData: joinToken,

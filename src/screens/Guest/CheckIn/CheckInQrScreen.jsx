@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
-import Svg, { Line } from "react-native-svg";
 import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { radii, spacing } from "@assets/scales";
@@ -9,42 +8,16 @@ import Avatar from "@components/Avatar";
 import Badge from "@components/Badge";
 import Column from "@components/Column";
 import IconText from "@components/IconText";
-import ListRow from "@components/ListRow";
 import PageIntro from "@components/PageIntro";
 import QrCode from "@components/QrCode";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import { createThemedStyles, useTheme } from "@hooks/useTheme";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
+import { createThemedStyles } from "@hooks/useTheme";
 import { formatStayDate } from "@utils/dates";
 import { formatCheckInQrCode } from "@utils/text";
-
-const NOTCH_SIZE = 24;
-
-const NotchedDivider = () => {
-  const styles = useStyles();
-  const { colors } = useTheme();
-
-  return (
-    <Row gap="xs" aria-hidden style={styles.notchedDivider}>
-      <View style={styles.notch} />
-      <Column isFlexible>
-        <Svg width="100%" height={2}>
-          <Line
-            x1="0"
-            y1="1"
-            x2="100%"
-            y2="1"
-            stroke={colors.border}
-            strokeWidth={2}
-            strokeDasharray="6 5"
-          />
-        </Svg>
-      </Column>
-      <View style={styles.notch} />
-    </Row>
-  );
-};
+import NotchedDivider from "./NotchedDivider";
 
 const LabelledValue = ({ label, value }) => {
   const styles = useStyles();
@@ -63,6 +36,7 @@ const LabelledValue = ({ label, value }) => {
 const CheckInQrScreen = ({ stay: { checkIn, booking } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Screen background="accent">
@@ -88,32 +62,36 @@ const CheckInQrScreen = ({ stay: { checkIn, booking } }) => {
           </AppText>
           <NotchedDivider />
           <View style={styles.details}>
-            <ListRow
-              leading={<Avatar name={checkIn.fullName} />}
-              title={checkIn.fullName}
-              subtitle={t("checkInQr.booking", {
-                reference: booking.reference,
-              })}
-              badge={
+            <Row>
+              <Avatar name={checkIn.fullName} />
+              <Column isFlexible>
+                <AppText weight="bold">{checkIn.fullName}</AppText>
+                <AppText variant="small" color="textSecondary">
+                  {t("checkInQr.booking", { reference: booking.reference })}
+                </AppText>
+              </Column>
+              {!isNarrow && (
                 <Badge
                   tone="success"
                   icon={Check}
                   label={t("checkInStatus.confirmed")}
                 />
-              }
-            />
+              )}
+            </Row>
             <View style={styles.stayFacts}>
               {Boolean(booking.room) && (
                 <LabelledValue label={t("stay.room")} value={booking.room} />
               )}
-              <LabelledValue
-                label={t("stay.arrive")}
-                value={formatStayDate(booking.arrival)}
-              />
-              <LabelledValue
-                label={t("stay.leave")}
-                value={formatStayDate(booking.departure)}
-              />
+              <Row gap="xl" style={styles.dates}>
+                <LabelledValue
+                  label={t("stay.arrive")}
+                  value={formatStayDate(booking.arrival)}
+                />
+                <LabelledValue
+                  label={t("stay.leave")}
+                  value={formatStayDate(booking.departure)}
+                />
+              </Row>
             </View>
           </View>
         </View>
@@ -138,14 +116,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   code: { letterSpacing: 4 },
-  notchedDivider: { marginHorizontal: -NOTCH_SIZE / 2, marginTop: spacing.xs },
-  notch: {
-    width: NOTCH_SIZE,
-    height: NOTCH_SIZE,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
+  details: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
   },
-  details: { paddingHorizontal: spacing.lg },
   stayFacts: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -153,6 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  dates: { flexShrink: 1, flexWrap: "wrap" },
   labelledValue: { flexShrink: 1 },
 }));
 

@@ -8,12 +8,13 @@ import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import routeNames from "@utils/routeNames";
 
-/** Renders nothing once the booking's guest count is reached. */
+/** Renders nothing once the booking's guest count is reached, or after the check-out. */
 const CompanionCard = ({ stay }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: bookingId, reference, guestCount } = stay.booking;
-  if (guestCount !== null && stay.joinedGuestCount >= guestCount) {
+  const { id: bookingId, reference, guestCount, status } = stay.booking;
+  const isFull = guestCount !== null && stay.joinedGuestCount >= guestCount;
+  if (isFull || status === "checked_out") {
     return null;
   }
 

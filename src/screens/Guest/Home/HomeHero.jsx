@@ -16,6 +16,8 @@ import { getFirstName } from "@utils/text";
 
 /** How far the stay card reaches over the picture. */
 export const HERO_OVERLAP = 40;
+// A longer hostel name uses smaller type.
+const MAX_DISPLAY_LENGTH = 24;
 
 function getDayPeriod(hour) {
   if (hour < 5 || hour >= 18) {
@@ -51,7 +53,13 @@ const HomeHero = ({ hostel }) => {
             name: getFirstName(user.displayName),
           })}
         </AppText>
-        <AppText variant="display" role="heading" color="white">
+        <AppText
+          variant={
+            hostel.name.length > MAX_DISPLAY_LENGTH ? "title" : "display"
+          }
+          role="heading"
+          color="white"
+        >
           {hostel.name}
         </AppText>
       </Column>

@@ -1,20 +1,18 @@
 import { StyleSheet } from "react-native";
-import { useTranslation } from "react-i18next";
 import { useGetHostelQuery } from "@api";
 import { spacing } from "@assets/scales";
 import Column from "@components/Column";
 import HeroScrollView from "@components/screen/HeroScrollView";
 import Screen from "@components/screen/Screen";
-import EmptyState from "@components/states/EmptyState";
 import { useActiveStay } from "@hooks/useAccount";
 import { useRefreshAll } from "@hooks/useRefreshAll";
-import routeNames from "@utils/routeNames";
 import HomeAnnouncements from "../Announcements/HomeAnnouncements";
 import HomeExtrasSection from "../Extras/HomeExtrasSection";
 import HomeFeedbackCard from "../Feedback/HomeFeedbackCard";
 import CompanionCard from "./CompanionCard";
 import HomeHero from "./HomeHero";
 import HomeShortcuts from "./HomeShortcuts";
+import PastStaySections from "./PastStaySections";
 import StayCard from "./StayCard";
 
 // Each section applies the screen margin itself, because the carousel runs from edge to edge.
@@ -33,8 +31,7 @@ const ActiveStaySections = ({ stay }) => {
   );
 };
 
-const HomeScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+const HomeScreen = () => {
   const stay = useActiveStay();
   const refreshAll = useRefreshAll();
 
@@ -46,15 +43,7 @@ const HomeScreen = ({ navigation }) => {
         {stay.accessStatus === "active" ? (
           <ActiveStaySections stay={stay} />
         ) : (
-          <EmptyState
-            image="allDone"
-            title={t("home.nextStayTitle")}
-            message={t("home.nextStayMessage")}
-            action={{
-              title: t("stayList.add"),
-              onPress: () => navigation.navigate(routeNames.joinStay),
-            }}
-          />
+          <PastStaySections />
         )}
       </HeroScrollView>
     </Screen>

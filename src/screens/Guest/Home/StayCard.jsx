@@ -13,16 +13,24 @@ import { formatStayDate } from "@utils/dates";
 import { HERO_OVERLAP } from "./HomeHero";
 import StayStatus from "./StayStatus";
 
-const StayDate = ({ label, date, align }) => (
-  <Column style={styles.date}>
-    <AppText variant="caption" color="textSecondary" align={align}>
-      {label}
-    </AppText>
-    <AppText variant="heading" align={align}>
-      {formatStayDate(date)}
-    </AppText>
-  </Column>
-);
+const StayDate = ({ label, date, align }) => {
+  const isNarrow = useIsNarrowLayout();
+
+  return (
+    <Column style={styles.date}>
+      <AppText variant="caption" color="textSecondary" align={align}>
+        {label}
+      </AppText>
+      <AppText
+        variant={isNarrow ? "body" : "heading"}
+        weight="bold"
+        align={align}
+      >
+        {formatStayDate(date)}
+      </AppText>
+    </Column>
+  );
+};
 
 const StayCard = ({ stay }) => {
   const { t } = useTranslation();
@@ -48,7 +56,7 @@ const StayCard = ({ stay }) => {
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },
-  narrowCard: { paddingHorizontal: spacing.sm },
+  narrowCard: { paddingHorizontal: spacing.md },
   card: {
     marginTop: -HERO_OVERLAP,
     marginHorizontal: spacing.lg,

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 import Card from "@components/Card";
 import DetailRow from "@components/DetailRow";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { formatStayRange } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
 /** `children` are further DetailRows. */
 const BookingCard = ({ booking, children }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card>
@@ -21,7 +23,7 @@ const BookingCard = ({ booking, children }) => {
         label={t("booking.dates")}
         value={joinDetails([
           formatStayRange(booking),
-          t("stay.nights", { count: booking.nightCount }),
+          !isNarrow && t("stay.nights", { count: booking.nightCount }),
         ])}
       />
       <DetailRow

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import Avatar from "@components/Avatar";
 import Badge from "@components/Badge";
 import ListRow from "@components/ListRow";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { formatStayRange } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
@@ -41,19 +42,20 @@ const BookingRow = ({ booking, isArrivingToday = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = getBookingName(booking);
-  const details = isArrivingToday
-    ? [
+  const isNarrow = useIsNarrowLayout();
+  const subtitle = isArrivingToday
+    ? joinDetails([
         getArrivalTime(booking),
         booking.room,
-        t("stay.nights", { count: booking.nightCount }),
-      ]
-    : [formatStayRange(booking), booking.room, booking.reference];
+        !isNarrow && t("stay.nights", { count: booking.nightCount }),
+      ])
+    : `${formatStayRange(booking)}\n${joinDetails([booking.room, booking.reference])}`;
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(details)}
+      subtitle={subtitle}
       badge={<ProgressBadge booking={booking} />}
       onPress={() =>
         navigation.navigate(routeNames.bookingDetail, { bookingId: booking.id })

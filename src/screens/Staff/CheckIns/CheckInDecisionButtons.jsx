@@ -8,6 +8,7 @@ import TextField from "@components/form/TextField";
 import Row from "@components/Row";
 import { useApiForm } from "@hooks/useApiForm";
 import { useSheet } from "@hooks/useSheet";
+import { getFirstName } from "@utils/text";
 
 const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
   const { t } = useTranslation();
@@ -60,7 +61,9 @@ const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
         <TextField
           name="rejectReason"
           label={t("checkInReview.reason")}
-          description={t("checkInReview.reasonVisibility", { name: fullName })}
+          description={t("checkInReview.reasonVisibility", {
+            name: getFirstName(fullName),
+          })}
           isRequired
           multiline
           maxLength={300}

@@ -11,6 +11,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { formatRelativeDate, formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
@@ -23,6 +24,7 @@ const STATUSES = ["submitted", "confirmed", "rejected"];
 const CheckInRow = ({ checkIn, onPress }) => {
   const { timezone } = useCurrentHostel();
   const nowMs = useCurrentTime();
+  const isNarrow = useIsNarrowLayout();
   const { fullName, arrivalTime, booking, pmsSync, updatedAt } = checkIn;
   const statusProps = pmsSync
     ? { badge: <PmsSyncBadge status={pmsSync} /> }
@@ -34,8 +36,9 @@ const CheckInRow = ({ checkIn, onPress }) => {
       title={fullName}
       subtitle={joinDetails([
         `${formatRelativeDate(booking.arrival, timezone)} ${arrivalTime}`,
-        booking.room,
+        !isNarrow && booking.room,
       ])}
+      trailing={null}
       onPress={onPress}
       {...statusProps}
     />

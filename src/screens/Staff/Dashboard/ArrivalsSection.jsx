@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import sortBy from "lodash/sortBy";
-import Luggage from "lucide-react-native/icons/luggage";
 import { useListBookingsQuery } from "@api";
 import Column from "@components/Column";
-import Notice from "@components/Notice";
 import RowGroup from "@components/RowGroup";
 import SectionHeader from "@components/SectionHeader";
+import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
@@ -30,10 +29,14 @@ const ArrivalsSection = ({ arrivalCount }) => {
 
   if (arrivalCount === 0) {
     return (
-      <Notice
-        tone="neutral"
-        icon={Luggage}
-        message={t("dashboard.noArrivals")}
+      <EmptyState
+        image="allDone"
+        title={t("dashboard.noArrivals")}
+        action={{
+          title: t("manualBooking.title"),
+          variant: "secondary",
+          onPress: () => navigation.navigate(routeNames.manualBooking),
+        }}
       />
     );
   }

@@ -5,6 +5,7 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent from "@components/states/QueryContent";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { useRefreshAll } from "@hooks/useRefreshAll";
 import AvatarButton from "@screens/common/AvatarButton";
 import NotificationBell from "@screens/Notifications/NotificationBell";
@@ -23,6 +24,7 @@ const DashboardScreen = ({ navigation }) => {
   const hostel = useCurrentHostel();
   const dashboardQuery = useDashboardQuery();
   const refreshAll = useRefreshAll();
+  const isNarrow = useIsNarrowLayout();
 
   const headerActions = (
     <>
@@ -43,7 +45,7 @@ const DashboardScreen = ({ navigation }) => {
       title={t("dashboard.title")}
       overline={joinDetails([
         hostel.name,
-        formatStayDate(getLocalDate(hostel.timezone)),
+        !isNarrow && formatStayDate(getLocalDate(hostel.timezone)),
       ])}
       headerActions={headerActions}
     >

@@ -10,7 +10,6 @@ import Notice from "@components/Notice";
 import PersonHeader from "@components/PersonHeader";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import { useCurrentHostel, useMe } from "@hooks/useAccount";
 import { useRefreshAll } from "@hooks/useRefreshAll";
@@ -24,6 +23,7 @@ import BookingStatusBadge from "../Bookings/BookingStatusBadge";
 import BookingStatusButton from "../Bookings/BookingStatusButton";
 import GuestActions from "./GuestActions";
 import GuestBookingStatus from "./GuestBookingStatus";
+import GuestDetailSkeleton from "./GuestDetailSkeleton";
 import GuestStayRows from "./GuestStayRows";
 import GuestTimeline from "./GuestTimeline";
 
@@ -107,7 +107,7 @@ const GuestDetailScreen = ({ navigation, route }) => {
       }
     >
       <ScreenScrollView onRefresh={refreshAll}>
-        <QueryContent query={stayQuery} skeleton={<DetailSkeleton />}>
+        <QueryContent query={stayQuery} skeleton={<GuestDetailSkeleton />}>
           {() => (
             <GuestDetail
               stay={stay}
