@@ -12,6 +12,7 @@ import Touchable from "@components/Touchable";
 import { useSheet } from "@hooks/useSheet";
 import routeNames from "@utils/routeNames";
 import WifiSheet from "../HouseGuide/WifiSheet";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 
 const Shortcut = ({ icon, label, onPress }) => (
   <Touchable onPress={onPress} style={styles.shortcut}>
@@ -31,6 +32,7 @@ const HomeShortcuts = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wifiSheet = useSheet();
+  const openStaffChat = useOpenStaffChat();
 
   return (
     <View style={styles.row}>
@@ -38,9 +40,7 @@ const HomeShortcuts = () => {
       <Shortcut
         icon={ConciergeBell}
         label={t("home.askStaff")}
-        onPress={() =>
-          navigation.navigate(routeNames.inbox, { segment: "chat" })
-        }
+        onPress={() => openStaffChat()}
       />
       <Shortcut
         icon={BookOpen}
