@@ -48,7 +48,7 @@ async function createOfferInEditor(page) {
   await pickFile(page, photo, "Add a photo");
   await getButton(page, "Change photo").waitFor();
   await fillField(page, "Title", "Harbour tour");
-  await fillField(page, "Price", "20,00");
+  await fillField(page, "Price (USD)", "20,00");
   await pressButton(page, "Save");
   await getButton(page, /Harbour tour/).waitFor();
 }
@@ -57,7 +57,7 @@ async function createDealInEditor(page) {
   await pressButton(page, /^Deals/);
   await pressButton(page, "New deal");
   await fillField(page, "Title", "Welcome deal");
-  await fillField(page, "Discount", "10");
+  await fillField(page, "Discount (%)", "10");
   await fillField(page, "Code", "welcome10");
   await pressButton(page, "Save");
   await getButton(page, /WELCOME10/).waitFor();

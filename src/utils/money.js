@@ -46,8 +46,11 @@ export function parseTypedAmount(text, currency) {
   return Number(integerPart + fractionPart.padEnd(digits, "0"));
 }
 
-/** "12.50" */
+/** "12.50", or "12,50" in a language with a decimal comma. */
 export function formatTypedAmount({ amountMinor, currency }) {
   const digits = getMinorUnitDigits(currency);
-  return (amountMinor / 10 ** digits).toFixed(digits);
+  return new Intl.NumberFormat(i18n.language, {
+    useGrouping: false,
+    minimumFractionDigits: digits,
+  }).format(amountMinor / 10 ** digits);
 }

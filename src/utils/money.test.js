@@ -1,5 +1,13 @@
+import i18n from "i18next";
 import "../locales/i18n";
-import { formatMoney, formatShortMoney, parseTypedAmount } from "./money";
+import {
+  formatMoney,
+  formatShortMoney,
+  formatTypedAmount,
+  parseTypedAmount,
+} from "./money";
+
+afterEach(() => i18n.changeLanguage("en"));
 
 test.each([
   [1050, "JPY", "¥1,050"],
@@ -28,4 +36,15 @@ test.each([
   ["", "USD", null],
 ])("the typed text %j in %s is %j minor units", (text, currency, expected) => {
   expect(parseTypedAmount(text, currency)).toBe(expected);
+});
+
+test.each([
+  ["en", "1249.50"],
+  ["de", "1249,50"],
+])("an editable amount in %s is %s", async (language, expected) => {
+  await i18n.changeLanguage(language);
+
+  expect(formatTypedAmount({ amountMinor: 124_950, currency: "USD" })).toBe(
+    expected,
+  );
 });

@@ -53,6 +53,19 @@ test("an offer with no capacity on any date says that it is sold out", async () 
   ).toBeOnTheScreen();
 });
 
+test("a retry after a failed quote shows the days", async () => {
+  const { user, fakeApiServer } = await renderWithOffer({
+    "GET /order-quote": createErrorResponse(500, { code: "INTERNAL_ERROR" }),
+  });
+  await openOffer(user);
+  const retryButton = await screen.findByRole("button", { name: "Try again" });
+  fakeApiServer.responses["GET /order-quote"] = buildOrderQuote();
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText("Pick a day")).toBeOnTheScreen();
+});
+
 test("an order that the server refuses shows the reason", async () => {
   const { user } = await renderWithOffer({
     "GET /order-quote": buildOrderQuote(),

@@ -100,7 +100,6 @@ const DealFields = ({ today }) => {
         <TextField
           name="discountPct"
           label={t("dealEditor.discount")}
-          hint="%"
           isRequired
           nextFieldName="code"
           {...getIntegerInputProps(100)}

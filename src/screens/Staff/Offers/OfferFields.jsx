@@ -58,8 +58,7 @@ const OfferFields = () => {
       <FieldRow>
         <TextField
           name="priceText"
-          label={t("offerEditor.price")}
-          hint={currency}
+          label={t("offerEditor.price", { currency })}
           description={t("offerEditor.priceDescription")}
           isRequired
           validate={validatePrice}

@@ -6,7 +6,6 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useGetStaffOrderQuery, useRequestOrderRefundMutation } from "@api";
-import Badge from "@components/Badge";
 import Button from "@components/Button";
 import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
@@ -21,7 +20,7 @@ import { useStaffMembership } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { getOrderStage } from "@screens/common/Extras/orderStage";
 import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
-import { formatStayRange } from "@utils/dates";
+import { formatLocalDateTime, formatStayRange } from "@utils/dates";
 import { formatMoney } from "@utils/money";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
@@ -90,12 +89,16 @@ const StaffOrderDetails = ({ order }) => {
           formatStayRange(booking),
           booking.reference,
         ])}
-        trailing={
-          fulfilledAt && (
-            <Badge tone="success" icon={Check} label={t("common.done")} />
-          )
-        }
       />
+      {fulfilledAt && (
+        <Notice
+          tone="success"
+          message={joinDetails([
+            t("staffOrder.fulfilled"),
+            formatLocalDateTime(fulfilledAt, order.hostel.timezone),
+          ])}
+        />
+      )}
       {bookingConflict && (
         <Notice
           tone="warning"

@@ -11,6 +11,7 @@ import { spacing } from "@assets/scales";
 import IconButton from "@components/IconButton";
 import MonthCalendar from "@components/MonthCalendar";
 import Screen from "@components/screen/Screen";
+import SectionHeader from "@components/SectionHeader";
 import Sheet from "@components/sheets/Sheet";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
@@ -20,7 +21,6 @@ import { useSheet } from "@hooks/useSheet";
 import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DayPicker from "@screens/common/Extras/DayPicker";
 import { addDays, formatRelativeDate, getLocalDate } from "@utils/dates";
-import { joinDetails } from "@utils/text";
 import OfferOrdersCard from "./OfferOrdersCard";
 
 const LISTED_DAY_COUNT = 7;
@@ -76,10 +76,7 @@ const StaffOrderListScreen = () => {
 
   return (
     <Screen
-      title={joinDetails([
-        t("staffOrder.listTitle"),
-        formatRelativeDate(serviceDate, hostel.timezone),
-      ])}
+      title={t("staffOrder.listTitle")}
       headerActions={
         <IconButton
           icon={CalendarDays}
@@ -99,6 +96,11 @@ const StaffOrderListScreen = () => {
           id,
           orders,
         }))}
+        header={
+          <SectionHeader
+            title={formatRelativeDate(serviceDate, hostel.timezone)}
+          />
+        }
         separator="gap"
         skeleton={<CardListSkeleton cardHeight={124} />}
         emptyState={

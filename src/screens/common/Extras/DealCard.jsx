@@ -67,7 +67,7 @@ const DealCard = ({ deal, trailing, children, ...cardProps }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  percent: { minWidth: 56 },
+  percent: { minWidth: 60 },
   divider: {
     width: 1,
     alignSelf: "stretch",

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import Column from "@components/Column";
-import DetailRow from "@components/DetailRow";
 import Divider from "@components/Divider";
 import Row from "@components/Row";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { formatLocalDateTime, formatStayDate } from "@utils/dates";
 import { formatMoney } from "@utils/money";
 import { joinDetails } from "@utils/text";
@@ -13,20 +13,35 @@ import OfferImage from "./OfferImage";
 import { formatOrderQuantity } from "./offerText";
 import OrderStageBadge from "./OrderStageBadge";
 
+/** The label wraps, so that the amounts stay in one column. */
+const AmountRow = ({ label, amount, color }) => (
+  <Row accessible>
+    <Column isFlexible>
+      <AppText color="textSecondary">{label}</AppText>
+    </Column>
+    <AppText weight="medium" color={color}>
+      {amount}
+    </AppText>
+  </Row>
+);
+
 /** `isReceipt` adds the order's status, number and time. */
 const OrderSummaryCard = ({ order, isReceipt = false }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const formatAmount = (amountMinor) =>
     formatMoney({ amountMinor, currency: order.currency });
 
   return (
     <Card>
       <Row>
-        <OfferImage
-          kind={order.offerKind}
-          imageUrl={order.imageUrl}
-          thumbnailSize={64}
-        />
+        {!isLargeText && (
+          <OfferImage
+            kind={order.offerKind}
+            imageUrl={order.imageUrl}
+            thumbnailSize={64}
+          />
+        )}
         <Column isFlexible>
           <AppText variant="heading">{order.offerTitle}</AppText>
           <AppText variant="small" color="textSecondary">
@@ -38,15 +53,15 @@ const OrderSummaryCard = ({ order, isReceipt = false }) => {
         </Column>
       </Row>
       <Divider />
-      <DetailRow
+      <AmountRow
         label={`${order.quantity} × ${formatAmount(order.unitPriceMinor)}`}
-        value={formatAmount(order.subtotalMinor)}
+        amount={formatAmount(order.subtotalMinor)}
       />
       {Boolean(order.dealId) && (
-        <DetailRow
+        <AmountRow
           label={`${order.dealTitle}, ${t("deal.percent", { discountPct: order.discountPct })}`}
-          value={`−${formatAmount(order.subtotalMinor - order.amountMinor)}`}
-          valueColor="success"
+          amount={`−${formatAmount(order.subtotalMinor - order.amountMinor)}`}
+          color="success"
         />
       )}
       <Divider />
