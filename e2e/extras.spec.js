@@ -208,7 +208,7 @@ test("a receipt opens offline after a restart", async ({
   await setOffline(page, true);
   await page.reload();
   await pressButton(page, "My orders");
-  await pressButton(page, /Walking tour/);
+  await pressButton(page, /Walking tour.*Paid/);
 
   await expect(getText(page, "Reception knows you're coming.")).toBeVisible();
 });
