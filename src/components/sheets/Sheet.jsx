@@ -10,7 +10,7 @@ import SheetPanel from "./SheetPanel";
 /**
  * A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`.
  * It covers toasts while open, so it shows the error of a button in `children` itself.
- * iOS presents one modal at a time: nest a second sheet inside this one, and close only after a picker has resolved.
+ * iOS opens or closes one modal at a time: for a second step replace `children`, and close only after a picker has resolved.
  */
 const Sheet = ({ sheet, title, children }) => {
   const styles = useStyles();
