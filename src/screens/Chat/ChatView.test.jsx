@@ -63,6 +63,16 @@ test("a new message does not re-render the others", async () => {
   expect(getRenderedStyle("Message 1")).toBe(initialStyle);
 });
 
+test("a tap on a link in a message opens it", async () => {
+  const { user, device, fakeApiServer } = await openChat();
+  const text = "The map is at https://example.com/map.";
+  fakeApiServer.io.emit("message:new", buildMessage(2, { text }));
+
+  await user.press(await screen.findByText("https://example.com/map"));
+
+  expect(device.links.openUrl).toHaveBeenCalledWith("https://example.com/map");
+});
+
 test("a second message shows at once and waits for the first one's response", async () => {
   const { user, fakeApiServer } = await openChat({
     [SEND_OPERATION]: () => new Promise(() => {}),

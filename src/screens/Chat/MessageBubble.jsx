@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { sizes, spacing } from "@assets/scales";
-import AppText from "@components/AppText";
 import IconText from "@components/IconText";
 import Touchable from "@components/Touchable";
 import { createThemedStyles } from "@hooks/useTheme";
+import LinkedText from "./LinkedText";
 
 const TAIL_RADIUS = 6;
 
@@ -29,9 +29,12 @@ const MessageBubble = ({ message, isOwn, hasTail, onSelect }) => {
       ]}
     >
       {isHidden && <IconText icon={EyeOff} text={t("chat.hiddenFromGuests")} />}
-      <AppText color={isHidden ? "textSecondary" : "text"}>
-        {message.text ?? t("activity.title")}
-      </AppText>
+      <LinkedText
+        text={message.text ?? t("activity.title")}
+        color={isHidden ? "textSecondary" : "text"}
+        // A screen reader treats the bubble as one button, and opens its links from the action sheet.
+        linkProps={{ role: "none", onLongPress: onSelect }}
+      />
     </Touchable>
   );
 };

@@ -6,6 +6,7 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
+import LinkedText from "@screens/Chat/LinkedText";
 import { formatLocalDateTime } from "@utils/dates";
 import { getFirstName, joinDetails } from "@utils/text";
 
@@ -17,7 +18,7 @@ const BookingNoteCard = ({ note: { text, authorName, createdAt }, badge }) => {
 
   return (
     <Card>
-      <AppText selectable>{text}</AppText>
+      <LinkedText text={text} selectable />
       <ActionRow action={badge}>
         <Row gap="sm">
           <Avatar name={name} size={28} />

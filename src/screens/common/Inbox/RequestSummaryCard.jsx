@@ -5,6 +5,7 @@ import Column from "@components/Column";
 import IconTile from "@components/IconTile";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
+import LinkedText from "@screens/Chat/LinkedText";
 import { formatLocalDateTime } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 import { REQUEST_CATEGORY_ICONS } from "./requestCategories";
@@ -30,7 +31,7 @@ const RequestSummaryCard = ({
           </AppText>
         </Column>
       </Row>
-      <AppText selectable>{text}</AppText>
+      <LinkedText text={text} selectable />
       {photoUrl && <RequestPhoto photoUrl={photoUrl} />}
     </Card>
   );
