@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
@@ -20,6 +20,8 @@ disableMaintenanceNotice();
 const KEYBOARD_AVOIDANCE = { enabled: false };
 // Keeps the reading position when a message arrives, unless the list is at its newest message.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+// About one screen. The list renders the other rows in later frames.
+const INITIAL_ROW_COUNT = 7;
 
 const renderNothing = () => null;
 
@@ -101,7 +103,7 @@ const MessageList = ({
             <View style={styles.listStart}>{listStart}</View>
           ),
           contentContainerStyle: styles.content,
-          initialNumToRender: 20,
+          initialNumToRender: INITIAL_ROW_COUNT,
           maintainVisibleContentPosition: SCROLL_ANCHOR,
           onEndReached: canLoadOlder ? olderPageLoad.runAction : null,
           onEndReachedThreshold: 0.5,
@@ -133,4 +135,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
-export default MessageList;
+export default memo(MessageList);

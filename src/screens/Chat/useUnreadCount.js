@@ -1,9 +1,8 @@
+import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import sumBy from "lodash/sumBy";
 import { api } from "@api";
 import { useActiveStay, useCurrentHostel, useMode } from "@hooks/useAccount";
-
-const selectOpenThreadId = (state) => state.notifications.openThreadId;
 
 function useUnreadCountArguments() {
   const hostelId = useCurrentHostel()?.id;
@@ -16,15 +15,22 @@ export function useUnreadCountSubscription() {
   api.endpoints.getUnreadCounts.useQuerySubscription(useUnreadCountArguments());
 }
 
-/** Sums the unread messages of the threads that pass `isCounted`, except the thread on screen. */
+/**
+ * Sums the unread messages of the threads that pass `isCounted`, except the thread on screen.
+ * The caller re-renders only when that sum changes.
+ */
 export function useUnreadCount(isCounted) {
-  const queryArguments = useUnreadCountArguments();
-  const openThreadId = useSelector(selectOpenThreadId);
-  const { currentData } =
-    api.endpoints.getUnreadCounts.useQueryState(queryArguments);
-
-  const threads = currentData?.threads.filter(
-    (thread) => thread.id !== openThreadId && isCounted(thread),
+  const { hostelId, stayId } = useUnreadCountArguments();
+  const selectCountsQuery = useMemo(
+    () => api.endpoints.getUnreadCounts.select({ hostelId, stayId }),
+    [hostelId, stayId],
   );
-  return sumBy(threads, "unreadCount");
+
+  return useSelector((state) => {
+    const { openThreadId } = state.notifications;
+    const threads = selectCountsQuery(state).data?.threads.filter(
+      (thread) => thread.id !== openThreadId && isCounted(thread),
+    );
+    return sumBy(threads, "unreadCount");
+  });
 }

@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { radii, spacing } from "@assets/scales";
+import { radii, sizes, spacing } from "@assets/scales";
 import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
@@ -45,6 +46,11 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
   const { id, title, startsAt, meetingPoint, members, memberCount, cap } =
     activity;
   const unreadCount = useUnreadCount((thread) => thread.id === id);
+  const showsAvatars = !isInChat || !isNarrowLayout;
+  const memberCountKey =
+    isInChat || isNarrowLayout
+      ? "activity.memberCountShort"
+      : "activity.memberCount";
 
   const pressProps = {
     onPress: () =>
@@ -61,7 +67,7 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
       {...pressProps}
     >
       <Touchable {...pressProps}>
-        <Row>
+        <Row style={styles.summary}>
           {isInChat && !isNarrowLayout && <IconTile icon={CalendarDays} />}
           {!isInChat && <TimeTile time={formatLocalTime(startsAt, timezone)} />}
           <Column isFlexible>
@@ -96,12 +102,13 @@ const ActivityCard = ({ activity, isInChat = false, onLongPress }) => {
         }
       >
         <Row gap="sm" style={styles.members}>
-          <AvatarStack names={members.map(({ displayName }) => displayName)} />
+          {showsAvatars && (
+            <AvatarStack
+              names={members.map(({ displayName }) => displayName)}
+            />
+          )}
           <AppText variant="small" color="textSecondary">
-            {t(
-              isInChat ? "activity.memberCountShort" : "activity.memberCount",
-              { memberCount, cap },
-            )}
+            {t(memberCountKey, { memberCount, cap })}
           </AppText>
         </Row>
       </ActionRow>
@@ -118,6 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     paddingBottom: spacing.sm,
   },
+  summary: { minHeight: sizes.touchTarget },
   timeTile: {
     minHeight: 48,
     justifyContent: "center",
@@ -128,4 +136,4 @@ const useStyles = createThemedStyles((colors) => ({
   members: { flexWrap: "wrap", rowGap: 0 },
 }));
 
-export default ActivityCard;
+export default memo(ActivityCard);

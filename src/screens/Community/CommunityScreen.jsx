@@ -4,7 +4,6 @@ import { api } from "@api";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
 import ChatView from "../Chat/ChatView";
 import HeaderCreateButton from "../Chat/HeaderCreateButton";
@@ -29,7 +28,9 @@ const CommunityScreen = ({ moderationButton }) => {
   const activityUnreadCount = useUnreadCount(({ kind }) => kind === "activity");
   useUnreadCountSubscription();
   // The activity cards in the chat read this list.
-  usePagedQuery(api.endpoints.listActivitiesPages, { hostelId: hostel.id });
+  api.endpoints.listActivitiesPages.useInfiniteQuerySubscription({
+    hostelId: hostel.id,
+  });
 
   const headerActions = canParticipate && (
     <>
@@ -72,6 +73,7 @@ const CommunityScreen = ({ moderationButton }) => {
         <ActivityList />
       ) : (
         <ChatView
+          key={hostel.id}
           threadId={hostel.id}
           isCommunity
           placeholder={t("community.placeholder")}
