@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateRequestMutation, useUploadRequestPhotoMutation } from "@api";
 import { createMultipartBody } from "@api/multipart";
@@ -16,7 +16,7 @@ const NewRequestScreen = ({ navigation }) => {
   const stayId = useActiveStay().id;
   const [createRequest] = useCreateRequestMutation();
   const [uploadRequestPhoto] = useUploadRequestPhotoMutation();
-  const [photo, setPhoto] = useState(null);
+  const lastUploadRef = useRef(null);
   const categoryOptions = Object.entries(REQUEST_CATEGORY_ICONS).map(
     ([value, icon]) => ({
       value,
@@ -25,22 +25,24 @@ const NewRequestScreen = ({ navigation }) => {
     }),
   );
 
-  async function uploadPhoto() {
-    const { photoId } = await uploadRequestPhoto({
-      body: createMultipartBody({ stayId, file: photo.file }),
-    }).unwrap();
-    // A retry of the request then skips the upload.
-    setPhoto({ ...photo, photoId });
-    return photoId;
+  /** A retry of the request does not upload the same photo again. */
+  async function uploadPhoto({ uri, file }) {
+    if (lastUploadRef.current?.uri !== uri) {
+      const { photoId } = await uploadRequestPhoto({
+        body: createMultipartBody({ stayId, file }),
+      }).unwrap();
+      lastUploadRef.current = { uri, photoId };
+    }
+    return lastUploadRef.current.photoId;
   }
 
   const form = useApiForm({
     draftKey: `newRequest:${stayId}`,
-    defaultValues: { category: "housekeeping", text: "" },
-    async onSubmit(values, { clientId }) {
-      const photoId = photo && (photo.photoId ?? (await uploadPhoto()));
+    defaultValues: { category: "housekeeping", text: "", photo: null },
+    async onSubmit({ photo, ...fields }, { clientId }) {
+      const photoId = photo && (await uploadPhoto(photo));
       const request = await createRequest({
-        body: { ...values, id: clientId, stayId, photoId },
+        body: { ...fields, id: clientId, stayId, photoId },
       }).unwrap();
       navigation.replace(routeNames.requestDetail, { requestId: request.id });
     },
@@ -65,7 +67,7 @@ const NewRequestScreen = ({ navigation }) => {
         multiline
         maxLength={1000}
       />
-      <RequestPhotoField photo={photo} onChange={setPhoto} />
+      <RequestPhotoField name="photo" />
     </FormScreen>
   );
 };
