@@ -7,6 +7,7 @@ import Button from "@components/Button";
 import IconText from "@components/IconText";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { retryMessage } from "@redux/outboxThunks";
 import { formatLocalTime } from "@utils/dates";
 
@@ -15,8 +16,10 @@ const DeliveryCaption = ({ message, readAt, canRetry, showsTime }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { timezone } = useCurrentHostel();
+  const hasFailed = message.deliveryStatus === "failed";
+  useAnnouncement(hasFailed ? t("chat.notSent") : null);
 
-  if (message.deliveryStatus === "failed") {
+  if (hasFailed) {
     return (
       <Row gap="sm" justify="flex-end" style={styles.failure}>
         <View role="alert">

@@ -1,88 +1,30 @@
-import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { spacing } from "@assets/scales";
-import AppText from "@components/AppText";
-import Avatar from "@components/Avatar";
-import Badge from "@components/Badge";
+import { radii } from "@assets/scales";
 import Button from "@components/Button";
-import InfoRow from "@components/InfoRow";
-import ListRow from "@components/ListRow";
-import Notice from "@components/Notice";
-import RowGroup from "@components/RowGroup";
+import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import SectionHeader from "@components/SectionHeader";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
-import { useCurrentHostel, useMode } from "@hooks/useAccount";
-import { formatLocalDateTime } from "@utils/dates";
+import RowListSkeleton from "@components/states/RowListSkeleton";
+import Skeleton from "@components/states/Skeleton";
+import { useMode } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
 import { useUnreadCount } from "../Chat/useUnreadCount";
 import ActivityJoinButton from "./ActivityJoinButton";
 import ActivityOptionsButton from "./ActivityOptionsButton";
-import { isActivityOpen } from "./activityStatus";
+import ActivityOverview from "./ActivityOverview";
 import { useActivityQuery } from "./useActivityQuery";
 
-/** @param {{ activity: import("@api/generated/schema").Activity }} props */
-const ActivityOverview = ({ activity }) => {
-  const { t } = useTranslation();
-  const { timezone } = useCurrentHostel();
-  const {
-    title,
-    startsAt,
-    meetingPoint,
-    members,
-    memberCount,
-    cap,
-    creatorId,
-    status,
-  } = activity;
-
-  return (
-    <>
-      <AppText variant="display" role="heading" aria-level={2}>
-        {title}
-      </AppText>
-      {!isActivityOpen(activity) && (
-        <Notice tone="warning" message={t(`activity.closedNotice.${status}`)} />
-      )}
-      <RowGroup>
-        <InfoRow
-          icon={CalendarDays}
-          title={formatLocalDateTime(startsAt, timezone)}
-          subtitle={t("activity.hostelTime")}
-          style={styles.infoRow}
-        />
-        <InfoRow
-          icon={MapPin}
-          title={meetingPoint}
-          subtitle={t("activity.meetingPoint")}
-          style={styles.infoRow}
-        />
-      </RowGroup>
-      <SectionHeader title={t("activity.memberCount", { memberCount, cap })} />
-      <RowGroup>
-        {members.map(({ userId, displayName }) => (
-          <ListRow
-            key={userId}
-            leading={<Avatar name={displayName} size={36} />}
-            title={displayName}
-            badge={
-              userId === creatorId && (
-                <Badge tone="info" label={t("activity.creator")} />
-              )
-            }
-          />
-        ))}
-      </RowGroup>
-    </>
-  );
-};
+const ActivitySkeleton = () => (
+  <Column gap="lg">
+    <Skeleton height={140} radius={radii.sheet} />
+    <Skeleton height={138} />
+    <RowListSkeleton rowCount={3} />
+  </Column>
+);
 
 const ActivityButtons = ({ activity }) => {
   const { t } = useTranslation();
@@ -113,7 +55,7 @@ const ActivityButtons = ({ activity }) => {
   );
 };
 
-const ActivityDetailScreen = ({ route }) => {
+const ActivityDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const activityQuery = useActivityQuery(route.params.activityId);
   const activity = getVisibleData(activityQuery);
@@ -130,9 +72,10 @@ const ActivityDetailScreen = ({ route }) => {
             image="emptyActivities"
             title={t("activity.unavailable")}
             message={t("errors.ACTIVITY_NOT_FOUND")}
+            action={{ title: t("common.back"), onPress: navigation.goBack }}
           />
         ) : (
-          <QueryContent query={activityQuery} skeleton={<DetailSkeleton />}>
+          <QueryContent query={activityQuery} skeleton={<ActivitySkeleton />}>
             {() => <ActivityOverview activity={activity} />}
           </QueryContent>
         )}
@@ -140,7 +83,5 @@ const ActivityDetailScreen = ({ route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ infoRow: { paddingVertical: spacing.md } });
 
 export default ActivityDetailScreen;

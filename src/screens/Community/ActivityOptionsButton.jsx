@@ -4,24 +4,18 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { useCancelActivityMutation, useLeaveActivityMutation } from "@api";
 import { useMe } from "@hooks/useAccount";
 import ActionMenuButton from "../Chat/ActionMenuButton";
-import { isActivityOpen } from "./activityStatus";
+import { getCreatorName, isActivityOpen } from "./activityRules";
 import { useCanParticipate } from "./useCommunityAccess";
 import { useModerationActions } from "./useModerationActions";
 
 /** Moderation acts on the message that announced the activity. */
-function getCardMessage({
-  id,
-  cardMessageId,
-  creatorId,
-  isCreatedByStaff,
-  members,
-  hidden,
-}) {
+function getCardMessage(activity) {
+  const { id, cardMessageId, creatorId, isCreatedByStaff, hidden } = activity;
   return {
     id: cardMessageId,
     activityId: id,
     authorId: creatorId,
-    authorName: members.find(({ userId }) => userId === creatorId).displayName,
+    authorName: getCreatorName(activity),
     isFromStaff: isCreatedByStaff,
     status: hidden ? "hidden" : "visible",
   };

@@ -11,6 +11,7 @@ import FutureDateTimeFields from "@screens/common/FutureDateTimeFields";
 import { getInstant, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import CommunityRulesSheet from "./CommunityRulesSheet";
+import TitleSuggestions from "./TitleSuggestions";
 import { useMustAcceptRules } from "./useCommunityAccess";
 
 const MAX_TITLE_LENGTH = 80;
@@ -63,6 +64,7 @@ const NewActivityScreen = ({ navigation, route }) => {
         maxLength={MAX_TITLE_LENGTH}
         nextFieldName="time"
       />
+      <TitleSuggestions />
       <FutureDateTimeFields
         dateLabel={t("newActivity.date")}
         timeLabel={t("newActivity.time")}

@@ -5,6 +5,7 @@ import QueryList from "@components/states/QueryList";
 import { useActiveStay } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import BookingNoteCard from "@screens/common/Inbox/BookingNoteCard";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 
 const GuestNoteList = () => {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ const GuestNoteList = () => {
     <QueryList
       query={notesQuery}
       separator="gap"
+      skeleton={<CardListSkeleton cardHeight={104} />}
       emptyState={
         <EmptyState
           image="emptyInbox"

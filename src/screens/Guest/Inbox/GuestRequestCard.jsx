@@ -10,6 +10,7 @@ import Column from "@components/Column";
 import CountBadge from "@components/CountBadge";
 import IconTile from "@components/IconTile";
 import Row from "@components/Row";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { createThemedStyles } from "@hooks/useTheme";
 import MessagePreviewText from "@screens/common/Inbox/MessagePreviewText";
 import { REQUEST_CATEGORY_ICONS } from "@screens/common/Inbox/requestCategories";
@@ -23,6 +24,7 @@ const GuestRequestCard = ({ request, nowMs }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { id, category, text, status, createdAt, lastMessage, unreadCount } =
     request;
   const showsLastMessage =
@@ -35,7 +37,9 @@ const GuestRequestCard = ({ request, nowMs }) => {
       }
     >
       <Row style={styles.summary}>
-        <IconTile icon={REQUEST_CATEGORY_ICONS[category]} />
+        {!isNarrowLayout && (
+          <IconTile icon={REQUEST_CATEGORY_ICONS[category]} />
+        )}
         <ActionRow
           style={styles.description}
           action={

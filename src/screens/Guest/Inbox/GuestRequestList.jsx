@@ -8,6 +8,7 @@ import { useActiveStay } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { selectIsPermissionMissing } from "@redux/slices/notificationsSlice";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import NotificationsDeniedBanner from "@screens/Notifications/NotificationsDeniedBanner";
 import routeNames from "@utils/routeNames";
 import GuestRequestCard from "./GuestRequestCard";
@@ -31,6 +32,7 @@ const GuestRequestList = () => {
     <QueryList
       query={requestsQuery}
       separator="gap"
+      skeleton={<CardListSkeleton cardHeight={96} />}
       header={isPermissionMissing && <NotificationsDeniedBanner />}
       emptyState={
         <EmptyState

@@ -68,6 +68,7 @@ const InboxScreen = ({ navigation, route: { params } }) => {
       {segment === "requests" && <GuestRequestList />}
       {segment === "chat" && (
         <ChatView
+          key={staffThreadId}
           threadId={staffThreadId}
           placeholder={t("inbox.placeholder")}
           emptyState={

@@ -8,6 +8,7 @@ import QueryList from "@components/states/QueryList";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import ChatContextBar from "@screens/Chat/ChatContextBar";
 import BookingNoteCard from "@screens/common/Inbox/BookingNoteCard";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import { joinDetails } from "@utils/text";
 import PmsSyncBadge from "../PmsSync/PmsSyncBadge";
 import AddTextButton from "./AddTextButton";
@@ -47,6 +48,7 @@ const BookingNotesScreen = ({ route }) => {
       <QueryList
         query={notesQuery}
         separator="gap"
+        skeleton={<CardListSkeleton cardHeight={104} />}
         emptyState={
           <EmptyState
             image="emptyInbox"

@@ -10,10 +10,10 @@ import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Sheet from "@components/sheets/Sheet";
 import QueryContent from "@components/states/QueryContent";
-import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { appendToMessageDraft } from "@screens/Chat/messageDrafts";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import routeNames from "@utils/routeNames";
 
 /** Inserts a reply template into the thread's draft, where staff can edit it before sending. */
@@ -46,7 +46,7 @@ const ReplyTemplateButton = ({ threadId }) => {
       <Sheet sheet={sheet} title={t("replyTemplates.title")}>
         <QueryContent
           query={templatesQuery}
-          skeleton={<Skeleton height={120} />}
+          skeleton={<CardListSkeleton cardHeight={54} />}
         >
           {({ items }) => (
             <Column gap="sm">

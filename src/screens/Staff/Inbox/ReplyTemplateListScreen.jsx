@@ -17,6 +17,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import AddTextButton from "./AddTextButton";
 
 const ReplyTemplateRow = ({ template: { id, text } }) => {
@@ -71,6 +72,7 @@ const ReplyTemplateListScreen = () => {
       <QueryList
         query={templatesQuery}
         separator="gap"
+        skeleton={<CardListSkeleton cardHeight={62} />}
         emptyState={
           <EmptyState
             image="emptyChat"

@@ -1,11 +1,13 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
+import BedDouble from "lucide-react-native/icons/bed-double";
 import { api } from "@api";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Column from "@components/Column";
+import IconText from "@components/IconText";
 import Row from "@components/Row";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
@@ -16,7 +18,6 @@ import { usePagedQuery } from "@hooks/usePagedQuery";
 import MessagePreviewText from "@screens/common/Inbox/MessagePreviewText";
 import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
-import { joinDetails } from "@utils/text";
 import InboxRowHeader from "./InboxRowHeader";
 
 /** @param {{ chat: import("@api/generated/schema").StaffChat }} props */
@@ -28,11 +29,8 @@ const StaffChatRow = ({
   <Touchable onPress={onPress}>
     <Row style={styles.row}>
       <Avatar name={guestName} />
-      <Column isFlexible>
-        <InboxRowHeader
-          title={joinDetails([guestName, room])}
-          unreadCount={unreadCount}
-        >
+      <Column isFlexible style={styles.texts}>
+        <InboxRowHeader title={guestName} unreadCount={unreadCount}>
           <AppText variant="caption" color="textSecondary">
             {formatTimeAgo(lastMessageAt, nowMs)}
           </AppText>
@@ -43,6 +41,7 @@ const StaffChatRow = ({
             color={unreadCount > 0 ? "text" : "textSecondary"}
           />
         )}
+        {Boolean(room) && <IconText icon={BedDouble} text={room} />}
       </Column>
     </Row>
   </Touchable>
@@ -85,6 +84,7 @@ const StaffChatList = () => {
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingVertical: spacing.md },
+  texts: { gap: 2 },
 });
 
 export default StaffChatList;

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  summary: { gap: 2 },
+  summary: { minHeight: sizes.touchTarget, gap: 2 },
   footer: { minHeight: sizes.smallButton },
 });
 

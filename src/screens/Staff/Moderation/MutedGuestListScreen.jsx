@@ -1,23 +1,19 @@
 import { useTranslation } from "react-i18next";
-import VolumeX from "lucide-react-native/icons/volume-x";
-import { api, useUnmuteUserMutation } from "@api";
-import IconText from "@components/IconText";
+import { api } from "@api";
 import Notice from "@components/Notice";
-import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import RestrictedUserRow from "@screens/Community/RestrictedUserRow";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
+import MutedGuestCard from "./MutedGuestCard";
 
 const MutedGuestListScreen = () => {
   const { t } = useTranslation();
-  const hostelId = useCurrentHostel().id;
   const mutesQuery = usePagedQuery(api.endpoints.listMutedUsersPages, {
-    id: hostelId,
+    id: useCurrentHostel().id,
   });
-  const [unmuteUser] = useUnmuteUserMutation();
   const hasMutedGuests = mutesQuery.currentData?.items.length > 0;
 
   return (
@@ -25,6 +21,7 @@ const MutedGuestListScreen = () => {
       <QueryList
         query={mutesQuery}
         separator="gap"
+        skeleton={<CardListSkeleton cardHeight={112} />}
         header={
           hasMutedGuests && <Notice message={t("mutedGuestList.explanation")} />
         }
@@ -35,23 +32,7 @@ const MutedGuestListScreen = () => {
             message={t("mutedGuestList.emptyMessage")}
           />
         }
-        renderItem={({ item }) => (
-          <RowGroup>
-            <RestrictedUserRow
-              user={item}
-              detail={
-                <IconText
-                  icon={VolumeX}
-                  text={t("mutedGuestList.cannotPost")}
-                />
-              }
-              actionTitle={t("mutedGuestList.unmute")}
-              onPress={() =>
-                unmuteUser({ id: hostelId, userId: item.id }).unwrap()
-              }
-            />
-          </RowGroup>
-        )}
+        renderItem={({ item }) => <MutedGuestCard key={item.id} guest={item} />}
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import routeNames from "@utils/routeNames";
 import ReportCard from "./ReportCard";
 
@@ -45,6 +46,7 @@ const ReportListScreen = ({ navigation }) => {
       <QueryList
         query={reportsQuery}
         separator="gap"
+        skeleton={<CardListSkeleton cardHeight={240} />}
         emptyState={
           <EmptyState
             image="allDone"

@@ -5,6 +5,7 @@ import { useGetRequestPhotoUriQuery } from "@api/chatEndpoints";
 import { radii } from "@assets/scales";
 import Notice from "@components/Notice";
 import Sheet from "@components/sheets/Sheet";
+import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
 import Touchable from "@components/Touchable";
@@ -35,7 +36,12 @@ const RequestPhoto = ({ photoUrl }) => {
     );
   }
   if (!uri) {
-    return <Skeleton height={THUMBNAIL_HEIGHT} />;
+    return (
+      <QueryContent
+        query={photoQuery}
+        skeleton={<Skeleton height={THUMBNAIL_HEIGHT} />}
+      />
+    );
   }
 
   return (

@@ -1,4 +1,0 @@
-/** False once the activity is cancelled or removed. */
-export function isActivityOpen({ status }) {
-  return status === "scheduled" || status === "started";
-}

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import VolumeX from "lucide-react-native/icons/volume-x";
+import { useUnmuteUserMutation } from "@api";
+import { spacing } from "@assets/scales";
+import IconText from "@components/IconText";
+import RowGroup from "@components/RowGroup";
+import { useCurrentHostel } from "@hooks/useAccount";
+import RestrictedUserRow from "@screens/Community/RestrictedUserRow";
+import { formatLocalDateTime } from "@utils/dates";
+import { getFirstName, joinDetails } from "@utils/text";
+
+/** @param {{ guest: import("@api/generated/schema").MutedUser }} props */
+const MutedGuestCard = ({ guest }) => {
+  const { t } = useTranslation();
+  const { id: hostelId, timezone } = useCurrentHostel();
+  const [unmuteUser] = useUnmuteUserMutation();
+  const { id: userId, room, mutedByName, mutedAt } = guest;
+
+  const muteDetails = joinDetails([
+    mutedByName
+      ? t("mutedGuestList.mutedBy", { name: getFirstName(mutedByName) })
+      : t("reportList.authorMuted"),
+    mutedAt && formatLocalDateTime(mutedAt, timezone),
+  ]);
+
+  return (
+    <RowGroup>
+      <RestrictedUserRow
+        user={guest}
+        detail={Boolean(room) && <IconText icon={BedDouble} text={room} />}
+        actionTitle={t("mutedGuestList.unmute")}
+        onPress={() => unmuteUser({ id: hostelId, userId }).unwrap()}
+      />
+      <View style={styles.muteDetails}>
+        <IconText icon={VolumeX} text={muteDetails} />
+      </View>
+    </RowGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  muteDetails: { paddingVertical: spacing.md },
+});
+
+export default MutedGuestCard;
