@@ -17,7 +17,9 @@ import { expect, test } from "./support/fixtures.js";
 import {
   fillField,
   getButton,
+  getField,
   getText,
+  listOpenedUrls,
   openTab,
   pressButton,
   pressSheetButton,
@@ -47,7 +49,10 @@ test("acceptance 11: the third guest sees Activity full at a cap of 2", async ({
   await fillField(creatorPage, "What's the plan?", "Tandem ride");
   await fillField(creatorPage, "Time", "1900");
   await fillField(creatorPage, "Meeting point", "Reception");
-  await getButton(creatorPage, "Decrease: Group size").click({ clickCount: 4 });
+  for (const expectedCap of ["5", "4", "3", "2"]) {
+    await pressButton(creatorPage, "Decrease: Group size");
+    await getText(creatorPage, expectedCap).waitFor();
+  }
   await pressButton(creatorPage, "Post activity");
   await pressSheetButton(creatorPage, "Agree and post");
 
@@ -58,6 +63,32 @@ test("acceptance 11: the third guest sees Activity full at a cap of 2", async ({
   const thirdPage = await openCommunity(openApp, await createGuest(hostel));
   await selectOption(thirdPage, "Activities");
   await expect(getButton(thirdPage, "Activity full")).toBeDisabled();
+});
+
+test("a suggestion fills the title of a new activity", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openCommunity(openApp, await createGuest(hostel));
+  await selectOption(page, "Activities");
+  await pressButton(page, "Plan one");
+
+  await selectOption(page, "Dinner");
+
+  await expect(getField(page, "What's the plan?")).toHaveValue("Dinner");
+});
+
+test("a message's menu opens its link", async ({ hostel, openApp }) => {
+  const text = "The timetable is at https://example.com/bus.";
+  await createMessage(hostel.manager, hostel.id, text);
+  const page = await openCommunity(openApp, await createGuest(hostel));
+
+  await openMessageActions(page, text);
+  await pressSheetButton(page, "https://example.com/bus");
+
+  await expect
+    .poll(() => listOpenedUrls(page))
+    .toEqual(["https://example.com/bus"]);
 });
 
 test("the first message goes out after the guest accepts the house rules", async ({

@@ -39,9 +39,13 @@ test("acceptance 12: offline, Inbox shows cached messages, a disabled Send and t
   openApp,
 }) => {
   const guest = await createGuest(hostel);
-  await createMessage(hostel.manager, guest.stay.id, "Your bed is ready");
+  const message = await createMessage(
+    hostel.manager,
+    guest.stay.id,
+    "Your bed is ready",
+  );
   const page = await openApp(guest);
-  await waitUntilPersisted(page, "Your bed is ready");
+  await waitUntilPersisted(page, message.id);
 
   // The guest is still on Home and has never opened Inbox.
   await setOffline(page, true);
@@ -100,6 +104,7 @@ test("staff open the photo of a guest's new request", async ({
     buttonName: "Gallery",
     buffer: await createJpeg(),
   });
+  await getButton(guestPage, "Remove photo").waitFor();
   await pressButton(guestPage, "Send request");
 
   const staffPage = await openApp(await createStaff(hostel));

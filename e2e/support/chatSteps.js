@@ -6,6 +6,10 @@ import {
   selectOption,
 } from "./phone.js";
 
+export const LONG_NAME =
+  "Maria de los Ángeles Fernández de Córdoba y Villavicencio Jr";
+export const THREAD_MESSAGES_URL = /\/threads\/[^/]+\/messages/;
+
 export async function openGuestChat(page) {
   await openTab(page, "Inbox");
   await selectOption(page, "Chat");
@@ -35,7 +39,7 @@ export function waitUntilPersisted(page, text) {
 /** Makes the next send fail as a dropped connection does. */
 export async function failNextSend(page) {
   let hasFailed = false;
-  await page.route("**/threads/*/messages", (route) => {
+  await page.route(THREAD_MESSAGES_URL, (route) => {
     if (hasFailed || route.request().method() !== "POST") {
       return route.continue();
     }
