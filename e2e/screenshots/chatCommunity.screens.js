@@ -129,7 +129,10 @@ test("new activity", async ({
   await capture(page, "community-rules");
   await captureLoadStates(page, "community-activity", {
     url: /\/activities[/?]/,
-    open: () => pressSheetButton(page, t("communityRules.accept")),
+    async open() {
+      await pressSheetButton(page, t("communityRules.accept"));
+      await getText(page, t("activity.title")).waitFor();
+    },
   });
 
   await pressButton(page, t("activity.openChat"));

@@ -7,20 +7,23 @@ import Column from "@components/Column";
 import SectionHeader from "@components/SectionHeader";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
+import RowListSkeleton from "@components/states/RowListSkeleton";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import { formatRelativeDate, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import ActivityCard from "./ActivityCard";
 import { useCanParticipate } from "./useCommunityAccess";
 
 const ActivityListSkeleton = () => (
-  <Column gap="md">
+  <Column gap="md" style={styles.dayHeader}>
     <Skeleton width="25%" height={22} />
-    <Skeleton height={128} />
-    <Skeleton height={128} />
-    <Skeleton height={128} />
+    <CardListSkeleton>
+      <RowListSkeleton rowCount={1} />
+      <Skeleton width="45%" height={30} />
+    </CardListSkeleton>
   </Column>
 );
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import truncate from "lodash/truncate";
 import Ban from "lucide-react-native/icons/ban";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -16,6 +17,9 @@ import {
 import { useCurrentHostel, useMe, useMode } from "@hooks/useAccount";
 
 const REPORT_REASONS = ["harassment", "inappropriate", "spam", "other"];
+
+// German puts the verb after the name, where a long name would push it out of a menu row.
+const shortenName = (name) => truncate(name, { length: 24, omission: "…" });
 
 function useGuestActions({ id, authorId, authorName: name, isFromStaff }) {
   const { t } = useTranslation();
@@ -37,7 +41,7 @@ function useGuestActions({ id, authorId, authorName: name, isFromStaff }) {
     },
   };
   const blockAction = {
-    title: t("moderation.block", { name }),
+    title: t("moderation.block", { name: shortenName(name) }),
     icon: Ban,
     successText: t("moderation.blocked", { name }),
     run: () => blockUser({ id: authorId }).unwrap(),
@@ -89,7 +93,7 @@ function useStaffActions({
     },
   };
   const muteAction = {
-    title: t("moderation.mute", { name }),
+    title: t("moderation.mute", { name: shortenName(name) }),
     icon: VolumeX,
     successText: t("moderation.muted", { name }),
     run: () => muteUser({ id: hostelId, userId: authorId }).unwrap(),

@@ -17,7 +17,7 @@ const GuestNoteList = () => {
     <QueryList
       query={notesQuery}
       separator="gap"
-      skeleton={<CardListSkeleton cardHeight={104} />}
+      skeleton={<CardListSkeleton />}
       emptyState={
         <EmptyState
           image="emptyInbox"

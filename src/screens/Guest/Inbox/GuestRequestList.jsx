@@ -32,7 +32,7 @@ const GuestRequestList = () => {
     <QueryList
       query={requestsQuery}
       separator="gap"
-      skeleton={<CardListSkeleton cardHeight={96} />}
+      skeleton={<CardListSkeleton />}
       header={isPermissionMissing && <NotificationsDeniedBanner />}
       emptyState={
         <EmptyState

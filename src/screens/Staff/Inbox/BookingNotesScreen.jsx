@@ -48,7 +48,7 @@ const BookingNotesScreen = ({ route }) => {
       <QueryList
         query={notesQuery}
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={104} />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyInbox"

@@ -10,6 +10,7 @@ import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Sheet from "@components/sheets/Sheet";
 import QueryContent from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { appendToMessageDraft } from "@screens/Chat/messageDrafts";
@@ -46,7 +47,11 @@ const ReplyTemplateButton = ({ threadId }) => {
       <Sheet sheet={sheet} title={t("replyTemplates.title")}>
         <QueryContent
           query={templatesQuery}
-          skeleton={<CardListSkeleton cardHeight={54} />}
+          skeleton={
+            <CardListSkeleton>
+              <Skeleton width="70%" height={20} />
+            </CardListSkeleton>
+          }
         >
           {({ items }) => (
             <Column gap="sm">

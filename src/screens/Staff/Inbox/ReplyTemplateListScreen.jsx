@@ -15,6 +15,7 @@ import Screen from "@components/screen/Screen";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
@@ -72,7 +73,11 @@ const ReplyTemplateListScreen = () => {
       <QueryList
         query={templatesQuery}
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={62} />}
+        skeleton={
+          <CardListSkeleton>
+            <Skeleton width="70%" height={20} />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             image="emptyChat"

@@ -21,7 +21,7 @@ const MutedGuestListScreen = () => {
       <QueryList
         query={mutesQuery}
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={112} />}
+        skeleton={<CardListSkeleton />}
         header={
           hasMutedGuests && <Notice message={t("mutedGuestList.explanation")} />
         }

@@ -7,6 +7,8 @@ import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
+import RowListSkeleton from "@components/states/RowListSkeleton";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
@@ -46,7 +48,13 @@ const ReportListScreen = ({ navigation }) => {
       <QueryList
         query={reportsQuery}
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={240} />}
+        skeleton={
+          <CardListSkeleton>
+            <RowListSkeleton rowCount={1} />
+            <Skeleton height={68} />
+            <Skeleton width="40%" height={24} />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             image="allDone"

@@ -1,11 +1,13 @@
+import Card from "@components/Card";
 import Column from "@components/Column";
-import Skeleton from "@components/states/Skeleton";
+import RowListSkeleton from "@components/states/RowListSkeleton";
 
-const CardListSkeleton = ({ cardHeight }) => (
+/** `children` is the skeleton of one card's content. */
+const CardListSkeleton = ({ children = <RowListSkeleton rowCount={1} /> }) => (
   <Column gap="md">
-    <Skeleton height={cardHeight} />
-    <Skeleton height={cardHeight} />
-    <Skeleton height={cardHeight} />
+    <Card>{children}</Card>
+    <Card>{children}</Card>
+    <Card>{children}</Card>
   </Column>
 );
 

@@ -1,4 +1,4 @@
-import { Image, StyleSheet } from "react-native";
+import { Image } from "react-native";
 import { useTranslation } from "react-i18next";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useGetRequestPhotoUriQuery } from "@api/chatEndpoints";
@@ -10,12 +10,14 @@ import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
 import Touchable from "@components/Touchable";
 import { useSheet } from "@hooks/useSheet";
+import { createThemedStyles } from "@hooks/useTheme";
 
 const THUMBNAIL_HEIGHT = 160;
 
 /** A private photo that opens in a sheet. */
 const RequestPhoto = ({ photoUrl }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const sheet = useSheet();
   const photoQuery = useGetRequestPhotoUriQuery(photoUrl, {
     refetchOnMountOrArgChange: false,
@@ -62,9 +64,14 @@ const RequestPhoto = ({ photoUrl }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   thumbnail: { height: THUMBNAIL_HEIGHT, borderRadius: radii.input },
-  photo: { width: "100%", aspectRatio: 3 / 4 },
-});
+  photo: {
+    width: "100%",
+    aspectRatio: 3 / 4,
+    borderRadius: radii.card,
+    backgroundColor: colors.black,
+  },
+}));
 
 export default RequestPhoto;
