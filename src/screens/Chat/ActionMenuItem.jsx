@@ -8,10 +8,9 @@ import { useTheme } from "@hooks/useTheme";
 const ActionMenuItem = ({
   action: { title, icon, isDestructive, isAvailableOffline, confirmation },
   onPress,
-  onError,
 }) => {
   const { colors } = useTheme();
-  const { runAction, isPending } = useAsyncAction(onPress, onError);
+  const { runAction, isPending } = useAsyncAction(onPress);
   const isDisabled = useIsOffline() && !isAvailableOffline;
 
   return (

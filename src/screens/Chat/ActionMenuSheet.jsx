@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Column from "@components/Column";
-import Notice from "@components/Notice";
 import RowGroup from "@components/RowGroup";
 import Sheet from "@components/sheets/Sheet";
-import { getErrorMessage } from "@utils/errorMessages";
 import { showSuccessToast } from "@utils/toasts";
 import ActionMenuItem from "./ActionMenuItem";
 
@@ -31,7 +29,6 @@ import ActionMenuItem from "./ActionMenuItem";
 const ActionMenuSheet = ({ menu, onClose }) => {
   const { t } = useTranslation();
   const [selectedAction, setSelectedAction] = useState({});
-  const [error, setError] = useState(null);
   const { confirmation, submenu } = selectedAction;
   const { title, message, actions } = confirmation ?? submenu ?? menu;
 
@@ -58,7 +55,6 @@ const ActionMenuSheet = ({ menu, onClose }) => {
           {message}
         </AppText>
       )}
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {confirmation ? (
         <Column gap="sm">
           <Button
@@ -66,7 +62,6 @@ const ActionMenuSheet = ({ menu, onClose }) => {
             variant="destructive"
             requiresConnection
             onPress={() => performAction(selectedAction)}
-            onError={setError}
           />
           <Button
             title={t("common.back")}
@@ -81,7 +76,6 @@ const ActionMenuSheet = ({ menu, onClose }) => {
               key={action.title}
               action={action}
               onPress={() => selectAction(action)}
-              onError={setError}
             />
           ))}
         </RowGroup>

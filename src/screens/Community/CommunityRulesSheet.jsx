@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Flag from "lucide-react-native/icons/flag";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
@@ -8,10 +7,8 @@ import { useGetHostelQuery, useUpdateMeMutation } from "@api";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import InfoRow from "@components/InfoRow";
-import Notice from "@components/Notice";
 import Sheet from "@components/sheets/Sheet";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { getErrorMessage } from "@utils/errorMessages";
 
 const RULE_ICONS = {
   respect: HeartHandshake,
@@ -24,7 +21,6 @@ const RULE_ICONS = {
 const CommunityRulesSheet = ({ sheet, onAccepted }) => {
   const { t } = useTranslation();
   const [updateMe] = useUpdateMeMutation();
-  const [error, setError] = useState(null);
   const email = useGetHostelQuery({ id: useCurrentHostel().id }).currentData
     ?.contactEmail;
 
@@ -49,13 +45,11 @@ const CommunityRulesSheet = ({ sheet, onAccepted }) => {
           ? t("communityRules.contactEmail", { email })
           : t("communityRules.contact")}
       </AppText>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {onAccepted && (
         <Button
           title={t("communityRules.accept")}
           requiresConnection
           onPress={acceptRules}
-          onError={setError}
         />
       )}
     </Sheet>

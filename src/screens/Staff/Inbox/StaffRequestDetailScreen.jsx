@@ -7,11 +7,14 @@ import {
   useResolveRequestMutation,
 } from "@api";
 import { sizes, spacing } from "@assets/scales";
+import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import { getVisibleData } from "@components/states/QueryContent";
+import { useCurrentHostel } from "@hooks/useAccount";
 import RequestThread from "@screens/common/Inbox/RequestThread";
+import { formatLocalDateTime } from "@utils/dates";
 import ClaimRequestButton from "./ClaimRequestButton";
 import GuestDetailButton from "./GuestDetailButton";
 import ReplyTemplateButton from "./ReplyTemplateButton";
@@ -21,7 +24,8 @@ const RequestActionBar = ({ request }) => {
   const { t } = useTranslation();
   const [releaseRequest] = useReleaseRequestMutation();
   const [resolveRequest] = useResolveRequestMutation();
-  const { id, status } = request;
+  const { timezone } = useCurrentHostel();
+  const { id, status, resolvedAt } = request;
 
   return (
     <Row gap="sm" justify="space-between" style={styles.bar}>
@@ -37,7 +41,11 @@ const RequestActionBar = ({ request }) => {
           />
         )}
         {status === "open" && <ClaimRequestButton request={request} />}
-        {status !== "resolved" && (
+        {status === "resolved" ? (
+          <AppText variant="small" color="textSecondary">
+            {formatLocalDateTime(resolvedAt, timezone)}
+          </AppText>
+        ) : (
           <Button
             title={t("staffInbox.resolve")}
             icon={Check}

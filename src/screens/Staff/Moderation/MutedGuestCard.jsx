@@ -1,15 +1,17 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import BedDouble from "lucide-react-native/icons/bed-double";
+import Clock from "lucide-react-native/icons/clock";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { useUnmuteUserMutation } from "@api";
 import { spacing } from "@assets/scales";
+import Column from "@components/Column";
 import IconText from "@components/IconText";
 import RowGroup from "@components/RowGroup";
 import { useCurrentHostel } from "@hooks/useAccount";
 import RestrictedUserRow from "@screens/Community/RestrictedUserRow";
 import { formatLocalDateTime } from "@utils/dates";
-import { getFirstName, joinDetails } from "@utils/text";
+import { getFirstName } from "@utils/text";
 
 /** @param {{ guest: import("@api/generated/schema").MutedUser }} props */
 const MutedGuestCard = ({ guest }) => {
@@ -17,13 +19,9 @@ const MutedGuestCard = ({ guest }) => {
   const { id: hostelId, timezone } = useCurrentHostel();
   const [unmuteUser] = useUnmuteUserMutation();
   const { id: userId, room, mutedByName, mutedAt } = guest;
-
-  const muteDetails = joinDetails([
-    mutedByName
-      ? t("mutedGuestList.mutedBy", { name: getFirstName(mutedByName) })
-      : t("reportList.authorMuted"),
-    mutedAt && formatLocalDateTime(mutedAt, timezone),
-  ]);
+  const mutedByText = mutedByName
+    ? t("mutedGuestList.mutedBy", { name: getFirstName(mutedByName) })
+    : t("reportList.authorMuted");
 
   return (
     <RowGroup>
@@ -33,9 +31,15 @@ const MutedGuestCard = ({ guest }) => {
         actionTitle={t("mutedGuestList.unmute")}
         onPress={() => unmuteUser({ id: hostelId, userId }).unwrap()}
       />
-      <View style={styles.muteDetails}>
-        <IconText icon={VolumeX} text={muteDetails} />
-      </View>
+      <Column gap="xs" style={styles.muteDetails}>
+        <IconText icon={VolumeX} text={mutedByText} />
+        {mutedAt && (
+          <IconText
+            icon={Clock}
+            text={formatLocalDateTime(mutedAt, timezone)}
+          />
+        )}
+      </Column>
     </RowGroup>
   );
 };

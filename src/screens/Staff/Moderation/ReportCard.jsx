@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Check from "lucide-react-native/icons/check";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import VolumeX from "lucide-react-native/icons/volume-x";
@@ -27,6 +28,8 @@ const ReportCard = ({ report }) => {
   const reportedText = activity
     ? joinDetails([activity.title, activity.meetingPoint])
     : message.text;
+  const isDismissed =
+    report.status === "resolved" && message.status === "visible";
 
   return (
     <Card>
@@ -60,6 +63,13 @@ const ReportCard = ({ report }) => {
           icon={Flag}
           label={t(`moderation.reasons.${reason}`)}
         />
+        {isDismissed && (
+          <Badge
+            tone="success"
+            icon={Check}
+            label={t("reportList.dismissed")}
+          />
+        )}
         {message.status === "hidden" && (
           <Badge icon={EyeOff} label={t("chat.hiddenFromGuests")} />
         )}

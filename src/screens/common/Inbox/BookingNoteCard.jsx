@@ -1,9 +1,8 @@
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
-import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Card from "@components/Card";
-import Column from "@components/Column";
 import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
 import LinkedText from "@screens/Chat/LinkedText";
@@ -19,21 +18,29 @@ const BookingNoteCard = ({ note: { text, authorName, createdAt }, badge }) => {
   return (
     <Card>
       <LinkedText text={text} selectable />
-      <ActionRow action={badge}>
-        <Row gap="sm">
+      <Row gap="sm" justify="space-between" style={styles.footer}>
+        <Row gap="sm" style={styles.shrinking}>
           <Avatar name={name} size={28} />
-          <Column isFlexible>
-            <AppText variant="small" color="textSecondary">
-              {joinDetails([
-                getFirstName(name),
-                formatLocalDateTime(createdAt, timezone),
-              ])}
-            </AppText>
-          </Column>
+          <AppText
+            variant="small"
+            color="textSecondary"
+            style={styles.shrinking}
+          >
+            {joinDetails([
+              getFirstName(name),
+              formatLocalDateTime(createdAt, timezone),
+            ])}
+          </AppText>
         </Row>
-      </ActionRow>
+        {badge}
+      </Row>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  footer: { flexWrap: "wrap" },
+  shrinking: { flexShrink: 1 },
+});
 
 export default BookingNoteCard;

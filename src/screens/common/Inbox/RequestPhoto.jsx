@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useGetRequestPhotoUriQuery } from "@api/chatEndpoints";
 import { radii } from "@assets/scales";
-import Notice from "@components/Notice";
+import Button from "@components/Button";
+import Card from "@components/Card";
+import IconText from "@components/IconText";
 import Sheet from "@components/sheets/Sheet";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
-import TextButton from "@components/TextButton";
 import Touchable from "@components/Touchable";
 import { useSheet } from "@hooks/useSheet";
 import { createThemedStyles } from "@hooks/useTheme";
@@ -27,14 +28,15 @@ const RequestPhoto = ({ photoUrl }) => {
 
   if (!uri && photoQuery.isError) {
     return (
-      <Notice
-        tone="neutral"
-        icon={ImageOff}
-        message={t("request.photoFailed")}
-        action={
-          <TextButton title={t("common.retry")} onPress={photoQuery.refetch} />
-        }
-      />
+      <Card tone="neutral" style={styles.failure}>
+        <IconText icon={ImageOff} text={t("request.photoFailed")} />
+        <Button
+          title={t("common.retry")}
+          variant="secondary"
+          isSmall
+          onPress={photoQuery.refetch}
+        />
+      </Card>
     );
   }
   if (!uri) {
@@ -65,6 +67,11 @@ const RequestPhoto = ({ photoUrl }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
+  failure: {
+    minHeight: THUMBNAIL_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   thumbnail: { height: THUMBNAIL_HEIGHT, borderRadius: radii.input },
   photo: {
     width: "100%",
