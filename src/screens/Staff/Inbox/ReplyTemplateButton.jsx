@@ -47,6 +47,7 @@ const ReplyTemplateButton = ({ threadId }) => {
       <Sheet sheet={sheet} title={t("replyTemplates.title")}>
         <QueryContent
           query={templatesQuery}
+          isCompact
           skeleton={
             <CardListSkeleton>
               <Skeleton width="70%" height={20} />
