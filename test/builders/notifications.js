@@ -8,6 +8,7 @@ export function buildNotification(fields) {
     title: "Rooftop barbecue tonight",
     body: "Come up at 19:00.",
     target: { type: "campaign", id: "campaign-1" },
+    isStaffOnly: false,
     readAt: null,
     createdAt: "2030-03-14T15:00:00.000Z",
     ...fields,

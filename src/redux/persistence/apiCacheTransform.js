@@ -4,11 +4,19 @@ import { PERSISTED_ENDPOINTS } from "./persistedEndpoints";
 // Android reads at most 2 MB from one AsyncStorage row, and a character takes up to 3 bytes.
 const MAX_CACHE_CHARACTERS = 500_000;
 
+/** A thread as staff see it, and a staff notification, hold other people's private messages. */
+function hasStaffData({ isStaffView, items = [], pages = [] }) {
+  return (
+    isStaffView ||
+    items.some((item) => item.isStaffOnly) ||
+    pages.some(hasStaffData)
+  );
+}
+
 function isPersistedQuery({ endpointName, data }) {
   return (
     data !== undefined &&
-    // A thread as staff see it holds other people's private messages.
-    !data.isStaffView &&
+    !hasStaffData(data) &&
     PERSISTED_ENDPOINTS.includes(endpointName.replace(/Pages$/, ""))
   );
 }

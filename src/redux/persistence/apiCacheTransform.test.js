@@ -31,3 +31,13 @@ test("past the size limit it keeps the account and the newest entries", () => {
 
   expect(Object.keys(selectPersistedQueries(queries))).toEqual(["me", "newer"]);
 });
+
+test("omits a notification list that holds a staff notification", () => {
+  const pages = [
+    { items: [{ isStaffOnly: false }] },
+    { items: [{ isStaffOnly: true }] },
+  ];
+  const list = buildQuery("listNotificationsPages", { data: { pages } });
+
+  expect(selectPersistedQueries({ list })).toEqual({});
+});

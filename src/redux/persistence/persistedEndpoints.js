@@ -18,4 +18,6 @@ export const PERSISTED_ENDPOINTS = [
   "listActivities",
   "getThreadHistory",
   "getUnreadCounts",
+  "listNotifications",
+  "countUnreadNotifications",
 ];

@@ -5,8 +5,10 @@ import Bell from "lucide-react-native/icons/bell";
 import { useCountUnreadNotificationsQuery } from "@api";
 import { radii } from "@assets/scales";
 import IconButton from "@components/IconButton";
+import { useMode } from "@hooks/useAccount";
 import { createThemedStyles } from "@hooks/useTheme";
 import routeNames from "@utils/routeNames";
+import { useNotificationsQuery } from "./useNotificationsQuery";
 
 const NotificationBell = ({ variant }) => {
   const { t } = useTranslation();
@@ -14,6 +16,8 @@ const NotificationBell = ({ variant }) => {
   const navigation = useNavigation();
   const unreadCount =
     useCountUnreadNotificationsQuery().currentData?.unreadCount ?? 0;
+  // Keeps a guest's list in the offline cache.
+  useNotificationsQuery({ skip: useMode() === "staff" });
   const labelKey =
     unreadCount > 0 ? "notificationList.openUnread" : "notificationList.open";
 

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Settings from "lucide-react-native/icons/settings";
 import {
-  api,
   useCountUnreadNotificationsQuery,
   useMarkNotificationsReadMutation,
 } from "@api";
@@ -14,10 +13,10 @@ import QueryList from "@components/states/QueryList";
 import { useMode } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
 import { useIsOffline } from "@hooks/useIsOffline";
-import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
 import NotificationRow from "./NotificationRow";
 import NotificationsDeniedBanner from "./NotificationsDeniedBanner";
+import { useNotificationsQuery } from "./useNotificationsQuery";
 
 const ListHeader = () => {
   const { t } = useTranslation();
@@ -44,10 +43,7 @@ const NotificationListScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const mode = useMode();
   const nowMs = useCurrentTime();
-  const notificationsQuery = usePagedQuery(
-    api.endpoints.listNotificationsPages,
-    {},
-  );
+  const notificationsQuery = useNotificationsQuery();
 
   const openPreferences = () =>
     navigation.navigate(routeNames.notificationPreferences);

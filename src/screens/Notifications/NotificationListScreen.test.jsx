@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildGuestAccount } from "../../../test/builders/account";
+import { buildNotification } from "../../../test/builders/notifications";
 import { createErrorResponse } from "../../../test/fakeApiServer";
 import { renderApp } from "../../../test/renderApp";
 
@@ -27,6 +28,30 @@ test("a failed load offers a retry", async () => {
   expect(
     await screen.findByRole("button", { name: "Try again" }),
   ).toBeVisible();
+});
+
+test("a guest's list opens after a restart without a connection", async () => {
+  const account = buildGuestAccount();
+  const { device } = await renderApp({
+    account,
+    responses: {
+      "GET /notifications": { items: [buildNotification()], nextCursor: null },
+    },
+  });
+  await waitFor(() =>
+    expect(device.storage.readAllText()).toContain("Rooftop barbecue tonight"),
+  );
+
+  const { user } = await renderApp({
+    account,
+    device,
+    isServerResponding: false,
+  });
+  await user.press(
+    await screen.findByRole("button", { name: "Open notifications" }),
+  );
+
+  expect(await screen.findByText("Rooftop barbecue tonight")).toBeOnTheScreen();
 });
 
 test("a preference that fails to save switches back", async () => {

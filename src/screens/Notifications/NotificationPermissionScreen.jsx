@@ -5,12 +5,13 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import { radii } from "@assets/scales";
 import Button from "@components/Button";
 import PageIntro from "@components/PageIntro";
+import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import TextButton from "@components/TextButton";
 import { useCurrentHostel, useMode } from "@hooks/useAccount";
 import { requestNotificationPermission } from "@redux/notificationSync";
-import CampaignPreferenceCard from "./CampaignPreferenceCard";
+import CampaignPreferenceRow from "./CampaignPreferenceRow";
 import NotificationPreview from "./NotificationPreview";
 
 const EXAMPLE_NAMES = {
@@ -57,7 +58,11 @@ const NotificationPermissionScreen = ({ navigation }) => {
             hostelName: hostel.name,
           })}
         />
-        {mode === "guest" && <CampaignPreferenceCard />}
+        {mode === "guest" && (
+          <RowGroup>
+            <CampaignPreferenceRow />
+          </RowGroup>
+        )}
         <NotificationPreview notifications={examples} style={styles.examples} />
       </ScreenScrollView>
     </Screen>

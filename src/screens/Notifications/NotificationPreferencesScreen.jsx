@@ -5,18 +5,19 @@ import {
   useUpdateNotificationPreferenceMutation,
 } from "@api";
 import AppText from "@components/AppText";
-import Column from "@components/Column";
+import Card from "@components/Card";
+import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent from "@components/states/QueryContent";
+import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useMe, useStaffMembership } from "@hooks/useAccount";
-import CampaignPreferenceCard from "./CampaignPreferenceCard";
-import CardListSkeleton from "./CardListSkeleton";
+import CampaignPreferenceRow from "./CampaignPreferenceRow";
 import NotificationsDeniedBanner from "./NotificationsDeniedBanner";
-import PreferenceCard from "./PreferenceCard";
+import PreferenceRow from "./PreferenceRow";
 import { useOptimisticUpdate } from "./useOptimisticUpdate";
 
-const PreferenceCards = ({ mutedKinds }) => {
+const PreferenceRows = ({ mutedKinds }) => {
   const { stays } = useMe();
   const isStaff = Boolean(useStaffMembership());
   const isGuest = !isStaff || stays.length > 0;
@@ -31,8 +32,8 @@ const PreferenceCards = ({ mutedKinds }) => {
       },
     );
 
-  const renderCard = (kind) => (
-    <PreferenceCard
+  const renderRow = (kind) => (
+    <PreferenceRow
       kind={kind}
       isEnabled={!mutedKinds.includes(kind)}
       onChange={(isEnabled) => savePreference(kind, isEnabled)}
@@ -40,15 +41,15 @@ const PreferenceCards = ({ mutedKinds }) => {
   );
 
   return (
-    <Column gap="md">
-      {isStaff && <PreferenceCard kind="alert" isEnabled />}
-      {isStaff && renderCard("staff_task")}
-      {isGuest && renderCard("stay")}
-      {renderCard("message")}
-      {isGuest && renderCard("order")}
-      {renderCard("activity")}
-      {isGuest && <CampaignPreferenceCard />}
-    </Column>
+    <RowGroup>
+      {isStaff && <PreferenceRow kind="alert" />}
+      {isStaff && renderRow("staff_task")}
+      {isGuest && renderRow("stay")}
+      {renderRow("message")}
+      {isGuest && renderRow("order")}
+      {renderRow("activity")}
+      {isGuest && <CampaignPreferenceRow />}
+    </RowGroup>
   );
 };
 
@@ -65,9 +66,13 @@ const NotificationPreferencesScreen = () => {
         </AppText>
         <QueryContent
           query={preferencesQuery}
-          skeleton={<CardListSkeleton cardCount={5} cardHeight={72} />}
+          skeleton={
+            <Card>
+              <RowListSkeleton rowCount={5} />
+            </Card>
+          }
         >
-          {({ mutedKinds }) => <PreferenceCards mutedKinds={mutedKinds} />}
+          {({ mutedKinds }) => <PreferenceRows mutedKinds={mutedKinds} />}
         </QueryContent>
       </ScreenScrollView>
     </Screen>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import CardListSkeleton from "@screens/Notifications/CardListSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import AnnouncementCard from "./AnnouncementCard";
 import { useAnnouncementsQuery } from "./useAnnouncementsQuery";
@@ -16,7 +16,7 @@ const AnnouncementListScreen = ({ navigation }) => {
       <QueryList
         query={announcementsQuery}
         separator="gap"
-        skeleton={<CardListSkeleton />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyNotifications"

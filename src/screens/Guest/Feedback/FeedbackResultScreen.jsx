@@ -10,7 +10,6 @@ import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Card from "@components/Card";
 import Column from "@components/Column";
-import IconTile from "@components/IconTile";
 import Illustration from "@components/Illustration";
 import PageIntro from "@components/PageIntro";
 import Row from "@components/Row";
@@ -19,13 +18,13 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useCurrentHostel, useMe } from "@hooks/useAccount";
 import { useCopyText } from "@hooks/useCopyText";
 import { useExternalApps } from "@hooks/useExternalApps";
-import { SCORE_PRESENTATIONS } from "@screens/common/Feedback/scorePresentation";
 import ScoreStars from "@screens/common/Feedback/ScoreStars";
 import routeNames from "@utils/routeNames";
 import { getFirstName } from "@utils/text";
 
-// In a lower window, the picture would push the rating card below the footer.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+// In a lower window, the full-size picture would push the rating card below the footer.
+const MIN_REGULAR_HEIGHT = 760;
+const COMPACT_ILLUSTRATION_WIDTH = 148;
 
 function getOutcome({ unhappy, reviewUrl }) {
   if (unhappy) {
@@ -114,22 +113,15 @@ const FeedbackResultScreen = ({ route: { params: result } }) => {
   const name = getFirstName(useMe().user.displayName);
   const hostelName = useCurrentHostel().name;
   const { height, fontScale } = useWindowDimensions();
-  const showsIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
 
   return (
     <Screen footer={<ResultButtons result={result} />}>
       <ScreenScrollView>
-        {showsIllustration ? (
-          <Illustration name={result.unhappy ? "emptyChat" : "allDone"} />
-        ) : (
-          <Column align="center">
-            <IconTile
-              {...SCORE_PRESENTATIONS[result.score]}
-              size={56}
-              isRound
-            />
-          </Column>
-        )}
+        <Illustration
+          name={result.unhappy ? "emptyChat" : "allDone"}
+          width={isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined}
+        />
         <View style={styles.intro}>
           <PageIntro
             align="center"

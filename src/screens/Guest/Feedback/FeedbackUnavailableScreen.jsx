@@ -1,18 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
+import { radii } from "@assets/scales";
 import Column from "@components/Column";
+import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
+import { SCORES } from "@screens/common/Feedback/scorePresentation";
 import { omitUnconfirmedData } from "@utils/queries";
 import routeNames from "@utils/routeNames";
 
 const FeedbackSkeleton = () => (
   <Column gap="lg">
     <Skeleton width="75%" height={34} />
-    <Skeleton height={80} />
+    <Skeleton width="60%" />
+    <Row justify="space-between" gap="sm">
+      {SCORES.map((score) => (
+        <Skeleton key={score} width={50} height={50} radius={radii.pill} />
+      ))}
+    </Row>
     <Skeleton height={180} />
     <Skeleton height={100} />
   </Column>

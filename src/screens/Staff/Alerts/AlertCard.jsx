@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Frown from "lucide-react-native/icons/frown";
 import { spacing } from "@assets/scales";
@@ -10,14 +11,15 @@ import Button from "@components/Button";
 import Card from "@components/Card";
 import Column from "@components/Column";
 import Icon from "@components/Icon";
+import IconButton from "@components/IconButton";
 import Row from "@components/Row";
 import Touchable from "@components/Touchable";
-import { useCurrentHostel, useMe } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
+import { MIN_GOOD_SCORE } from "@screens/common/Feedback/scorePresentation";
 import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
-import { getAlertStatusText } from "./alertStatusText";
+import AlertStatus from "./AlertStatus";
 import ClaimAlertButton from "./ClaimAlertButton";
 
 const PRESENTATIONS = {
@@ -26,29 +28,56 @@ const PRESENTATIONS = {
   resolved: { icon: CircleCheck, color: "textSecondary" },
 };
 
-/** @param {{ alert: import("@api/generated/schema").Alert }} props */
-const AlertCard = ({ alert }) => {
+function getPresentation({ status, isRepeat, followUpScore }) {
+  if (followUpScore >= MIN_GOOD_SCORE) {
+    return {
+      icon: CircleCheck,
+      color: "success",
+      headlineKey: "insights.recovered",
+    };
+  }
+  return {
+    ...PRESENTATIONS[status],
+    headlineKey: isRepeat ? "alerts.repeatHeadline" : "alerts.headline",
+  };
+}
+
+const AlertAction = ({ alert, onOpenGuest }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const userId = useMe().user.id;
-  const { timezone } = useCurrentHostel();
-  const nowMs = useCurrentTime();
-  const { icon, color, tone } = PRESENTATIONS[alert.status];
 
-  const openGuest = () =>
-    navigation.navigate(routeNames.guestDetail, { stayId: alert.stayId });
-
-  const actionButton =
-    alert.status === "open" ? (
-      <ClaimAlertButton alertId={alert.id} isSmall onClaimed={openGuest} />
-    ) : (
+  if (alert.status === "open") {
+    return (
+      <ClaimAlertButton alertId={alert.id} isSmall onClaimed={onOpenGuest} />
+    );
+  }
+  if (alert.status === "claimed") {
+    return (
       <Button
         title={t("alerts.openGuest")}
         variant="secondary"
         isSmall
-        onPress={openGuest}
+        onPress={onOpenGuest}
       />
     );
+  }
+  return (
+    <IconButton
+      icon={ChevronRight}
+      label={t("alerts.openGuest")}
+      onPress={onOpenGuest}
+    />
+  );
+};
+
+/** @param {{ alert: import("@api/generated/schema").Alert }} props */
+const AlertCard = ({ alert }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useCurrentTime();
+  const { icon, color, tone, headlineKey } = getPresentation(alert);
+
+  const openGuest = () =>
+    navigation.navigate(routeNames.guestDetail, { stayId: alert.stayId });
 
   return (
     <Card tone={tone} style={styles.card}>
@@ -62,9 +91,7 @@ const AlertCard = ({ alert }) => {
               color={color}
               style={styles.shrinking}
             >
-              {t(alert.isRepeat ? "alerts.repeatHeadline" : "alerts.headline", {
-                score: alert.score,
-              })}
+              {t(headlineKey, { score: alert.score })}
             </AppText>
           </Row>
           <AppText variant="small" color="textSecondary">
@@ -72,7 +99,7 @@ const AlertCard = ({ alert }) => {
           </AppText>
         </Row>
         <Column>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading">
             {joinDetails([
               alert.guestName ?? t("common.deletedUser"),
               alert.room,
@@ -85,10 +112,8 @@ const AlertCard = ({ alert }) => {
           )}
         </Column>
       </Touchable>
-      <ActionRow action={actionButton}>
-        <AppText variant="small" color="textSecondary">
-          {getAlertStatusText(alert, { userId, timezone })}
-        </AppText>
+      <ActionRow action={<AlertAction alert={alert} onOpenGuest={openGuest} />}>
+        <AlertStatus alert={alert} />
       </ActionRow>
     </Card>
   );

@@ -3,24 +3,16 @@ import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { api } from "@api";
 import { spacing } from "@assets/scales";
-import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import SegmentedControl from "@components/SegmentedControl";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import AlertCard from "./AlertCard";
 
 const FILTERS = ["unresolved", "resolved"];
-
-const AlertListSkeleton = () => (
-  <Column gap="md">
-    <Skeleton height={148} />
-    <Skeleton height={148} />
-  </Column>
-);
 
 const AlertListScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -45,7 +37,7 @@ const AlertListScreen = ({ route }) => {
       <QueryList
         query={alertsQuery}
         separator="gap"
-        skeleton={<AlertListSkeleton />}
+        skeleton={<TextCardListSkeleton cardCount={3} />}
         emptyState={
           <EmptyState
             image="allDone"

@@ -2,7 +2,7 @@ import { t } from "i18next";
 import { addDays, formatStayDate, getLocalDate } from "@utils/dates";
 import { getFirstName } from "@utils/text";
 
-function describeDeparture(departure, timezone) {
+export function describeDeparture(departure, timezone) {
   const today = getLocalDate(timezone);
   if (departure === today) {
     return t("alerts.leavesToday");

@@ -22,7 +22,9 @@ const CampaignCard = ({ campaign, timezone }) => {
     t(`campaign.audiences.${campaign.audience}`),
     isSent &&
       t("campaignList.recipientCount", { count: campaign.recipientCount }),
-    isSent && t("campaignList.skippedCount", { count: campaign.skippedCount }),
+    isSent &&
+      campaign.skippedCount > 0 &&
+      t("campaignList.skippedCount", { count: campaign.skippedCount }),
   ]);
 
   return (

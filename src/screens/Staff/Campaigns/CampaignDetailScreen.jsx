@@ -1,22 +1,38 @@
 import { useTranslation } from "react-i18next";
 import { useGetCampaignQuery } from "@api";
 import Card from "@components/Card";
+import Column from "@components/Column";
 import DetailRow from "@components/DetailRow";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
-import CardListSkeleton from "@screens/Notifications/CardListSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import NotificationPreview from "@screens/Notifications/NotificationPreview";
 import { formatLocalDateTime, formatLocalTime } from "@utils/dates";
 import CampaignActions from "./CampaignActions";
 import CampaignResult from "./CampaignResult";
 import CampaignStatusBadge from "./CampaignStatusBadge";
+import CancelCampaignButton from "./CancelCampaignButton";
+import WithdrawCampaignButton from "./WithdrawCampaignButton";
+
+const CampaignSkeleton = () => (
+  <Column gap="lg">
+    <Skeleton height={110} />
+    <Skeleton height={84} />
+    <TextCardListSkeleton cardCount={1} />
+  </Column>
+);
 
 const CampaignDetails = ({ campaign }) => {
   const { t } = useTranslation();
   const { timezone } = useCurrentHostel();
   const { title, body, audience, sendAt, linkTitle } = campaign;
+  const isRemovable = !campaign.isSending && !campaign.withdrawnAt;
+  const RemoveButton = campaign.startedAt
+    ? WithdrawCampaignButton
+    : CancelCampaignButton;
 
   return (
     <>
@@ -43,6 +59,7 @@ const CampaignDetails = ({ campaign }) => {
           value={linkTitle ?? t("campaign.noLink")}
         />
       </Card>
+      {isRemovable && <RemoveButton campaign={campaign} />}
     </>
   );
 };
@@ -61,10 +78,7 @@ const CampaignDetailScreen = ({ route }) => {
       }
     >
       <ScreenScrollView onRefresh={campaignQuery.refetch}>
-        <QueryContent
-          query={campaignQuery}
-          skeleton={<CardListSkeleton cardCount={3} />}
-        >
+        <QueryContent query={campaignQuery} skeleton={<CampaignSkeleton />}>
           {() => <CampaignDetails campaign={campaign} />}
         </QueryContent>
       </ScreenScrollView>

@@ -12,6 +12,7 @@ import ConfirmSheet from "@components/sheets/ConfirmSheet";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { useSheet } from "@hooks/useSheet";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
 import NotificationPreview from "@screens/Notifications/NotificationPreview";
 import routeNames from "@utils/routeNames";
 import CampaignAudienceField, {
@@ -33,10 +34,11 @@ const CampaignEditorScreen = ({ navigation, route }) => {
   const confirmSheet = useSheet();
   const campaign = route.params?.campaign;
   const isEditing = Boolean(campaign) && !campaign.startedAt;
+  const savedValues = buildFormValues(campaign, timezone);
 
   const form = useApiForm({
     draftKey: `campaign:${campaign?.id ?? hostelId}`,
-    defaultValues: buildFormValues(campaign, timezone),
+    defaultValues: savedValues,
     async onSubmit(values, { clientId }) {
       const input = buildCampaignInput(values, timezone);
       if (isEditing) {
@@ -80,6 +82,7 @@ const CampaignEditorScreen = ({ navigation, route }) => {
         )}
         footer={submitButton}
       >
+        <RestoredDraftNotice form={form} savedValues={savedValues} />
         <NotificationPreview notifications={[preview]} />
         <TextField
           name="title"

@@ -7,7 +7,7 @@ import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardListSkeleton from "@screens/Notifications/CardListSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import CampaignCard from "./CampaignCard";
 
@@ -35,7 +35,7 @@ const CampaignListScreen = ({ navigation }) => {
       <QueryList
         query={campaignsQuery}
         separator="gap"
-        skeleton={<CardListSkeleton />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyNotifications"

@@ -7,6 +7,7 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import Notice from "@components/Notice";
 import Row from "@components/Row";
+import { getDisplayStatus } from "./campaignStatus";
 
 const CountTile = ({ count, label, tone }) => (
   <Card
@@ -25,29 +26,12 @@ const CountTile = ({ count, label, tone }) => (
   </Card>
 );
 
-/** The counts of a sent campaign, or why there are none yet. */
+/** The counts of a sent campaign, or a note on any other status. */
 const CampaignResult = ({ campaign }) => {
   const { t } = useTranslation();
-  const {
-    status,
-    isSending,
-    startedAt,
-    recipientCount,
-    skippedCount,
-    failedCount,
-  } = campaign;
+  const { startedAt, recipientCount, skippedCount, failedCount } = campaign;
+  const status = getDisplayStatus(campaign);
 
-  if (status === "scheduled") {
-    return (
-      <Notice
-        message={t(
-          isSending
-            ? "campaignDetail.sendingNote"
-            : "campaignDetail.scheduledNote",
-        )}
-      />
-    );
-  }
   if (status === "failed") {
     return (
       <Notice
@@ -59,6 +43,9 @@ const CampaignResult = ({ campaign }) => {
         )}
       />
     );
+  }
+  if (status !== "sent") {
+    return <Notice message={t(`campaignDetail.notes.${status}`)} />;
   }
   return (
     <Column gap="sm">

@@ -22,6 +22,7 @@ const FeedbackFormCard = ({ feedbackForm }) => {
     updateFeedbackForm({ id: feedbackForm.id, body: { active } }).unwrap(),
   );
   const { trigger, questions } = feedbackForm;
+  const questionLabels = questions.map(({ label }) => getDisplayLabel(label));
 
   return (
     <RowGroup>
@@ -33,10 +34,7 @@ const FeedbackFormCard = ({ feedbackForm }) => {
           />
         }
         title={t(`feedbackForms.names.${trigger}`)}
-        subtitle={joinDetails([
-          t("feedback.overall"),
-          ...questions.map(({ label }) => getDisplayLabel(label)),
-        ])}
+        subtitle={joinDetails(questionLabels) || t("feedback.overall")}
         onPress={() =>
           navigation.navigate(routeNames.feedbackFormEditor, { feedbackForm })
         }

@@ -2,22 +2,14 @@ import { useTranslation } from "react-i18next";
 import Plus from "lucide-react-native/icons/plus";
 import { useListFeedbackFormsQuery } from "@api";
 import Button from "@components/Button";
-import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import FeedbackFormCard from "./FeedbackFormCard";
-
-const FormListSkeleton = () => (
-  <Column gap="md">
-    <Skeleton height={150} />
-    <Skeleton height={150} />
-  </Column>
-);
 
 const FeedbackFormListScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -49,7 +41,7 @@ const FeedbackFormListScreen = ({ navigation }) => {
       <QueryList
         query={formsQuery}
         separator="gap"
-        skeleton={<FormListSkeleton />}
+        skeleton={<TextCardListSkeleton cardCount={2} />}
         emptyState={
           <EmptyState
             image="emptyInbox"

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import BellRing from "lucide-react-native/icons/bell-ring";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { api } from "@api";
 import ChipGroup from "@components/ChipGroup";
 import IconButton from "@components/IconButton";
@@ -27,7 +27,7 @@ const FeedbackResponseListScreen = ({ navigation }) => {
       title={t("feedbackResponses.title")}
       headerActions={
         <IconButton
-          icon={BellRing}
+          icon={TriangleAlert}
           label={t("alerts.title")}
           onPress={() => navigation.navigate(routeNames.alertList)}
         />

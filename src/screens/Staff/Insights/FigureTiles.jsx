@@ -1,9 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
+import Icon from "@components/Icon";
+import Row from "@components/Row";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useIsLargeText } from "@hooks/useIsLargeText";
 import { formatShortMoney } from "@utils/money";
@@ -24,9 +27,19 @@ const FigureTile = ({ label, value, note, onPress }) => {
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </AppText>
+      <Row gap="xs">
+        <AppText
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+        {onPress && (
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        )}
+      </Row>
       <AppText variant="caption" weight="medium" color={note.color}>
         {note.text}
       </AppText>
@@ -116,6 +129,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   fullWidth: { flexBasis: "100%" },
   tile: { flexGrow: 1, flexBasis: "40%", gap: 0, padding: spacing.md },
+  value: { flex: 1 },
 });
 
 export default FigureTiles;

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import AppText from "@components/AppText";
 import { useCurrentHostel } from "@hooks/useAccount";
-import { MAX_SCORE } from "@screens/common/Feedback/scorePresentation";
+import {
+  MAX_SCORE,
+  MIN_GOOD_SCORE,
+} from "@screens/common/Feedback/scorePresentation";
 import { getDisplayLabel } from "@screens/common/Feedback/standardQuestions";
 import { formatShortDate } from "@utils/dates";
 import { formatShortMoney } from "@utils/money";
@@ -9,8 +12,6 @@ import BarListCard from "./BarListCard";
 import { formatScore } from "./figureFormats";
 import FigureTiles from "./FigureTiles";
 import SatisfactionCard from "./SatisfactionCard";
-
-const MIN_GOOD_SCORE = 4;
 
 /** @param {{ insights: import("@api/generated/schema").Insights }} props */
 const InsightsReport = ({ insights }) => {

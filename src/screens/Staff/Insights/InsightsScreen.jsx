@@ -4,17 +4,16 @@ import { useTranslation } from "react-i18next";
 import Download from "lucide-react-native/icons/download";
 import { useGetInsightsQuery } from "@api";
 import { spacing } from "@assets/scales";
-import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import SegmentedControl from "@components/SegmentedControl";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
-import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
 import InsightsReport from "./InsightsReport";
+import InsightsSkeleton from "./InsightsSkeleton";
 
 const DAY_COUNTS = [7, 30, 90];
 
@@ -31,14 +30,6 @@ function hasGuestActivity({
     medianFirstReplySeconds !== null
   );
 }
-
-const InsightsSkeleton = () => (
-  <Column gap="md">
-    <Skeleton height={220} />
-    <Skeleton height={180} />
-    <Skeleton height={180} />
-  </Column>
-);
 
 const InsightsScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -4,25 +4,29 @@ import { sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Touchable from "@components/Touchable";
 import { useFormField } from "@hooks/useFormField";
-import { useIsLargeText } from "@hooks/useIsLargeText";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import RatingStar from "./RatingStar";
 import { SCORES } from "./scorePresentation";
 
 /** An optional rating. Pressing the selected star again clears it. */
 const RatingField = ({ name, label }) => {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const { value, onChange } = useFormField({ name });
 
   return (
     <View style={styles.row}>
       <AppText
         weight="medium"
-        style={isLargeText ? styles.fullWidthLabel : styles.label}
+        style={isNarrowLayout ? styles.fullWidthLabel : styles.label}
       >
         {label}
       </AppText>
-      <View role="radiogroup" aria-label={label} style={styles.stars}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.stars, isNarrowLayout && styles.fullWidthStars]}
+      >
         {SCORES.map((score) => (
           <Touchable
             key={score}
@@ -49,9 +53,15 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingVertical: spacing.sm,
   },
-  label: { flexShrink: 1, minWidth: 90, paddingRight: spacing.sm },
-  fullWidthLabel: { width: "100%" },
+  label: {
+    flexShrink: 1,
+    minWidth: 90,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  fullWidthLabel: { width: "100%", paddingTop: spacing.xs },
   stars: { flexDirection: "row", marginHorizontal: -spacing.sm },
+  fullWidthStars: { flexGrow: 1, justifyContent: "space-between" },
   star: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -6,6 +6,7 @@ import Smile from "lucide-react-native/icons/smile";
 
 export const SCORES = [1, 2, 3, 4, 5];
 export const MAX_SCORE = 5;
+export const MIN_GOOD_SCORE = 4;
 
 export const SCORE_PRESENTATIONS = {
   1: { icon: Angry, tone: "error" },

@@ -1,9 +1,9 @@
 import { useUpdateMeMutation } from "@api";
 import { useMe } from "@hooks/useAccount";
-import PreferenceCard from "./PreferenceCard";
+import PreferenceRow from "./PreferenceRow";
 import { useOptimisticUpdate } from "./useOptimisticUpdate";
 
-const CampaignPreferenceCard = () => {
+const CampaignPreferenceRow = () => {
   const { user } = useMe();
   const [updateMe] = useUpdateMeMutation();
   const applyUpdate = useOptimisticUpdate("getMe");
@@ -14,7 +14,7 @@ const CampaignPreferenceCard = () => {
     });
 
   return (
-    <PreferenceCard
+    <PreferenceRow
       kind="campaign"
       isEnabled={user.campaignsEnabled}
       onChange={savePreference}
@@ -22,4 +22,4 @@ const CampaignPreferenceCard = () => {
   );
 };
 
-export default CampaignPreferenceCard;
+export default CampaignPreferenceRow;
