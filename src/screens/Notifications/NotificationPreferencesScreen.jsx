@@ -61,9 +61,6 @@ const NotificationPreferencesScreen = () => {
     <Screen title={t("notificationPreferences.title")}>
       <ScreenScrollView>
         <NotificationsDeniedBanner />
-        <AppText color="textSecondary">
-          {t("notificationPreferences.intro")}
-        </AppText>
         <QueryContent
           query={preferencesQuery}
           skeleton={
@@ -72,7 +69,14 @@ const NotificationPreferencesScreen = () => {
             </Card>
           }
         >
-          {({ mutedKinds }) => <PreferenceRows mutedKinds={mutedKinds} />}
+          {({ mutedKinds }) => (
+            <>
+              <PreferenceRows mutedKinds={mutedKinds} />
+              <AppText variant="small" color="textSecondary">
+                {t("notificationPreferences.intro")}
+              </AppText>
+            </>
+          )}
         </QueryContent>
       </ScreenScrollView>
     </Screen>

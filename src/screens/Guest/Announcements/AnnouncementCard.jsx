@@ -11,6 +11,7 @@ import ListRow from "@components/ListRow";
 import Row from "@components/Row";
 import RowGroup from "@components/RowGroup";
 import { useCurrentHostel } from "@hooks/useAccount";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { formatLocalDateTime } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 
@@ -18,6 +19,7 @@ import routeNames from "@utils/routeNames";
 const AnnouncementCard = ({ announcement }) => {
   const navigation = useNavigation();
   const { timezone } = useCurrentHostel();
+  const isLargeText = useIsLargeText();
   const { title, body, sendAt, offerId, linkTitle } = announcement;
 
   const openLink = () =>
@@ -28,7 +30,7 @@ const AnnouncementCard = ({ announcement }) => {
   return (
     <RowGroup>
       <Row style={styles.content}>
-        <IconTile icon={Megaphone} />
+        {!isLargeText && <IconTile icon={Megaphone} />}
         <Column gap="xs" isFlexible>
           <AppText weight="bold">{title}</AppText>
           <AppText selectable>{body}</AppText>

@@ -21,6 +21,7 @@ import { useExternalApps } from "@hooks/useExternalApps";
 import ScoreStars from "@screens/common/Feedback/ScoreStars";
 import routeNames from "@utils/routeNames";
 import { getFirstName } from "@utils/text";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 
 // In a lower window, the full-size picture would push the rating card below the footer.
 const MIN_REGULAR_HEIGHT = 760;
@@ -67,6 +68,7 @@ const ResultButtons = ({ result: { responseId, unhappy, reviewUrl } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openUrl } = useExternalApps();
+  const openStaffChat = useOpenStaffChat();
   const [recordReviewOpen] = useRecordReviewOpenMutation();
 
   function openReviewSite() {
@@ -81,12 +83,7 @@ const ResultButtons = ({ result: { responseId, unhappy, reviewUrl } }) => {
         <Button
           title={t("feedbackResult.chat")}
           icon={MessageCircle}
-          onPress={() =>
-            navigation.popTo(routeNames.tabs, {
-              screen: routeNames.inbox,
-              params: { segment: "chat" },
-            })
-          }
+          onPress={openStaffChat}
         />
       )}
       {Boolean(reviewUrl) && (

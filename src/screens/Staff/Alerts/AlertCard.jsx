@@ -1,17 +1,13 @@
 import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Frown from "lucide-react-native/icons/frown";
 import { spacing } from "@assets/scales";
-import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
-import Button from "@components/Button";
 import Card from "@components/Card";
 import Column from "@components/Column";
 import Icon from "@components/Icon";
-import IconButton from "@components/IconButton";
 import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { useCurrentTime } from "@hooks/useCurrentTime";
@@ -19,8 +15,7 @@ import { MIN_GOOD_SCORE } from "@screens/common/Feedback/scorePresentation";
 import { formatTimeAgo } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
-import AlertStatus from "./AlertStatus";
-import ClaimAlertButton from "./ClaimAlertButton";
+import AlertCardFooter from "./AlertCardFooter";
 
 const PRESENTATIONS = {
   open: { icon: Frown, color: "error", tone: "error" },
@@ -41,33 +36,6 @@ function getPresentation({ status, isRepeat, followUpScore }) {
     headlineKey: isRepeat ? "alerts.repeatHeadline" : "alerts.headline",
   };
 }
-
-const AlertAction = ({ alert, onOpenGuest }) => {
-  const { t } = useTranslation();
-
-  if (alert.status === "open") {
-    return (
-      <ClaimAlertButton alertId={alert.id} isSmall onClaimed={onOpenGuest} />
-    );
-  }
-  if (alert.status === "claimed") {
-    return (
-      <Button
-        title={t("alerts.openGuest")}
-        variant="secondary"
-        isSmall
-        onPress={onOpenGuest}
-      />
-    );
-  }
-  return (
-    <IconButton
-      icon={ChevronRight}
-      label={t("alerts.openGuest")}
-      onPress={onOpenGuest}
-    />
-  );
-};
 
 /** @param {{ alert: import("@api/generated/schema").Alert }} props */
 const AlertCard = ({ alert }) => {
@@ -112,9 +80,7 @@ const AlertCard = ({ alert }) => {
           )}
         </Column>
       </Touchable>
-      <ActionRow action={<AlertAction alert={alert} onOpenGuest={openGuest} />}>
-        <AlertStatus alert={alert} />
-      </ActionRow>
+      <AlertCardFooter alert={alert} onOpenGuest={openGuest} />
     </Card>
   );
 };

@@ -90,6 +90,7 @@ const CampaignEditorScreen = ({ navigation, route }) => {
           maxLength={MAX_TITLE_LENGTH}
           showsCounter
           isRequired
+          isWrapping
           nextFieldName="body"
         />
         <TextField

@@ -5,8 +5,8 @@ import { formatLink, NO_LINK } from "./campaignForm";
 
 const CampaignLinkField = ({ hostelId }) => {
   const { t } = useTranslation();
-  const { offers = [], deals = [] } =
-    useGetCampaignLinkOptionsQuery({ hostelId }).currentData ?? {};
+  const content = useGetCampaignLinkOptionsQuery({ hostelId }).currentData;
+  const { offers = [], deals = [] } = content ?? {};
 
   const options = [
     { value: NO_LINK, label: t("campaign.noLink") },
@@ -20,12 +20,18 @@ const CampaignLinkField = ({ hostelId }) => {
     })),
   ];
 
+  // A drafted link can name an offer or a deal that has been removed since.
+  const validateLink = (link) =>
+    options.some(({ value }) => value === link) ||
+    t("errors.CAMPAIGN_LINK_UNAVAILABLE");
+
   return (
     <SelectField
       name="link"
       label={t("campaign.link")}
       hint={t("common.optional")}
       options={options}
+      validate={content && validateLink}
     />
   );
 };

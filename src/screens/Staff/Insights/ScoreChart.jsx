@@ -67,7 +67,7 @@ const ScoreChart = ({ series }) => {
       </Row>
       <Row
         justify="space-between"
-        style={[styles.dates, { width: plotSize?.width }]}
+        style={[styles.dates, { width: plotSize?.width ?? "100%" }]}
       >
         <AxisLabel>{formatShortDate(series[0].startDate)}</AxisLabel>
         <AxisLabel>
