@@ -111,6 +111,19 @@ test("a sent campaign appears on Home", async ({ hostel, openApp }) => {
   await expect(getText(page, TITLE)).toBeVisible();
 });
 
+test("a withdrawn campaign leaves Home", async ({ hostel, openApp }) => {
+  const guestPage = await openApp(await createGuest(hostel));
+  await createCampaign(hostel, { title: TITLE });
+  await getText(guestPage, TITLE).waitFor();
+  const page = await openApp(hostel.manager);
+  await openCampaign(page);
+
+  await pressButton(page, "Withdraw");
+  await pressSheetButton(page, "Withdraw");
+
+  await expect(getText(guestPage, TITLE)).toBeHidden();
+});
+
 test("a time that has passed is refused", async ({ hostel, openApp }) => {
   const page = await openApp(hostel.manager);
   await writeCampaign(page);

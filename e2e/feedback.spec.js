@@ -188,6 +188,23 @@ test("a good follow-up score leads to the share button", async ({
   await expect(getButton(page, "Share on review site")).toBeVisible();
 });
 
+test("a good follow-up score marks the alert as won back", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  const alert = await createFollowUpRequest(hostel, guest);
+  await guest.post(`/alerts/${alert.id}/follow-up-score`, { score: 4 });
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Manage");
+  await pressButton(page, /^Guest feedback/);
+  await pressButton(page, "Alerts");
+
+  await selectOption(page, "Resolved");
+
+  await expect(getButton(page, /^Won back.*Ana Lopez/)).toBeVisible();
+});
+
 test("staff read a response", async ({ hostel, openApp }) => {
   await createFeedback(await createGuest(hostel), {
     answers: { cleanliness: 3 },

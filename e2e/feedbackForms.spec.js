@@ -28,6 +28,7 @@ test("a guest gets the form that a manager created", async ({
   await pressSheetButton(managerPage, /^Text/);
   await fillField(managerPage, "Question 1", "How was breakfast?");
   await pressButton(managerPage, "Save form");
+  await getButton(managerPage, "New form").waitFor();
 
   const guestPage = await openApp(await createGuest(hostel));
   await pressButton(guestPage, /^Give feedback/);
@@ -76,6 +77,7 @@ test("a draft does not reactivate a form that was switched off later", async ({
   await pressButton(page, /^Mid-stay form/);
   await fillField(page, "Question 1", "Breakfast");
   await pressButton(page, "Back");
+  await getButton(page, "New form").waitFor();
   await page.getByRole("switch").first().click();
   await page.getByRole("switch", { checked: false }).waitFor();
 

@@ -18,6 +18,8 @@ import {
   launchFromNotification,
   listDisplayedTitles,
   listScheduledTitles,
+  PERMISSION_DENIED,
+  PERMISSION_UNDETERMINED,
   SHOW_BANNERS,
 } from "./support/notificationSteps.js";
 import {
@@ -26,10 +28,6 @@ import {
   pressButton,
   setOffline,
 } from "./support/phone.js";
-
-const UNDETERMINED = {
-  deviceSettings: { isNotificationPermissionUndetermined: "true" },
-};
 
 const getAccount = async (user) => (await user.get("/me")).body.user;
 
@@ -42,7 +40,7 @@ test("a guest is asked for permission after joining, and can decline hostel news
   openApp,
 }) => {
   const user = await createUser(server);
-  const page = await openApp(user, UNDETERMINED);
+  const page = await openApp(user, PERMISSION_UNDETERMINED);
   await submitJoinForm(page, await createBooking(hostel));
 
   await page.getByRole("switch", { name: "Hostel news and offers" }).click();
@@ -58,7 +56,7 @@ test("staff who skip the permission screen can turn notifications on from the ba
   hostel,
   openApp,
 }) => {
-  const page = await openApp(hostel.manager, UNDETERMINED);
+  const page = await openApp(hostel.manager, PERMISSION_UNDETERMINED);
 
   await pressButton(page, "Not now");
   await pressButton(page, "Turn on");
@@ -72,9 +70,7 @@ test("the denied banner goes once permission is given in the settings", async ({
   hostel,
   openApp,
 }) => {
-  const page = await openApp(hostel.manager, {
-    deviceSettings: { isNotificationPermissionDenied: "true" },
-  });
+  const page = await openApp(hostel.manager, PERMISSION_DENIED);
   const banner = getText(
     page,
     "Notifications are off, so you may miss alerts.",
@@ -173,14 +169,14 @@ test("nobody is notified of the thread that they have open", async ({
   const page = await openApp(guest, SHOW_BANNERS);
   await createMessage(hostel.manager, guest.stay.staffThreadId, "Welcome!");
   await getSystemBanner(page, "").click();
-  await getText(page, "Welcome!").waitFor();
+  await getButton(page, "Welcome!").waitFor();
 
   await createMessage(
     hostel.manager,
     guest.stay.staffThreadId,
     "Need a towel?",
   );
-  await getText(page, "Need a towel?").waitFor();
+  await getButton(page, "Need a towel?").waitFor();
   await createCampaign(hostel, { title: "Later notification" });
 
   await expectDisplayedTitles(page, [expect.any(String), "Later notification"]);

@@ -2,6 +2,14 @@ export const SHOW_BANNERS = {
   deviceSettings: { showsNotificationBanners: "true" },
 };
 
+export const PERMISSION_UNDETERMINED = {
+  deviceSettings: { isNotificationPermissionUndetermined: "true" },
+};
+
+export const PERMISSION_DENIED = {
+  deviceSettings: { isNotificationPermissionDenied: "true" },
+};
+
 export function getSystemBanner(page, title) {
   return page.getByRole("button", { name: `System notification: ${title}` });
 }
