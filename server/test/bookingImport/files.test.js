@@ -16,6 +16,10 @@ const MEGABYTE = 1024 * 1024;
 const HEADER = "Reference,Surname,Arrival,Departure\n";
 const ROW = "R1,Díaz,2030-03-14,2030-03-17\n";
 const CSV = HEADER + ROW;
+// The parser pads the sheet up to this cell, and runs out of memory.
+const SPARSE_XLSX = buildXlsxFromXml(
+  `<row>${buildXlsxCell("XFD1048576", "text")}</row>`,
+);
 
 let hostel;
 
@@ -86,6 +90,31 @@ test("an unclosed quote is reported with its row number", async () => {
   expect(body.details).toEqual({ rowNumber: 3 });
 });
 
+test.each(["utf-8", "windows-1252"])(
+  "in %s, the only accent of a large file is read on its last row",
+  async (encoding) => {
+    const asciiRows = "A1,Nair,2030-03-14,2030-03-17\n".repeat(10_000);
+
+    await importBookings(
+      hostel,
+      iconv.encode(HEADER + asciiRows + ROW, encoding),
+    );
+
+    expect(await listAllBookings(hostel)).toMatchObject([
+      { surname: "Nair" },
+      { surname: "Díaz" },
+    ]);
+  },
+);
+
+test("a UTF-8 name is read among English notes", async () => {
+  const note = "Bed in the mixed dorm and the walking tour. ".repeat(5);
+
+  await importBookings(hostel, `Note,${HEADER}${note},${ROW}`);
+
+  expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Díaz" }]);
+});
+
 test("a file of 50,000 rows is accepted", async () => {
   const { layout } = await importBookings(hostel, HEADER + ROW.repeat(50_000));
 
@@ -104,7 +133,7 @@ test.each([
   [
     "a value in the last cell of a sheet",
     "WORKBOOK_TOO_LARGE",
-    () => buildXlsxFromXml(`<row>${buildXlsxCell("XFD1048576", "text")}</row>`),
+    () => SPARSE_XLSX,
   ],
 ])(
   "a file with %s is refused with %s",
@@ -114,3 +143,9 @@ test.each([
     expect(response).toMatchObject({ status: 413, body: { code } });
   },
 );
+
+test("a file is imported after another one has exhausted its worker's memory", async () => {
+  await postBookingImport(hostel, SPARSE_XLSX);
+
+  expect((await importBookings(hostel, CSV)).createdCount).toBe(1);
+});

@@ -1,7 +1,11 @@
+import { eq } from "drizzle-orm";
+import times from "lodash-es/times.js";
 import { beforeEach, expect, test } from "vitest";
+import { bookings } from "../../src/db/schema/bookings.js";
 import {
   importBookings,
   listAllBookings,
+  postBookingImport,
 } from "../factories/bookingImports.js";
 import { connectFakePms, createHostel } from "../factories/hostels.js";
 import {
@@ -9,6 +13,7 @@ import {
   createBooking,
   setBookingStatus,
 } from "../factories/stays.js";
+import { sendConcurrently } from "../support/concurrentWrite.js";
 import { server } from "../support/testServer.js";
 
 const HEADER =
@@ -86,10 +91,29 @@ test("a booking that is absent from the file is not cancelled", async () => {
   });
 });
 
-test("concurrent imports of one file create each booking once", async () => {
-  await Promise.all([importRows([LOPEZ_ROW]), importRows([LOPEZ_ROW])]);
+test("concurrent imports create a shared reference once", async () => {
+  // Files with one header would wait for each other's saved format, and never reach the bookings lock.
+  const otherHeader = HEADER.toUpperCase();
+
+  await sendConcurrently(server, {
+    tables: [bookings],
+    requests: [
+      postBookingImport(hostel, `${HEADER}\n${LOPEZ_ROW}`),
+      postBookingImport(hostel, `${otherHeader}\n${LOPEZ_ROW}`),
+    ],
+  });
 
   expect(await listAllBookings(hostel)).toHaveLength(1);
+});
+
+test("every row is stored when the file needs several insert statements", async () => {
+  await importRows(
+    times(2001, (index) => `R${index},Lopez,2030-03-14,2030-03-17`),
+  );
+
+  expect(
+    await server.db.$count(bookings, eq(bookings.hostelId, hostel.id)),
+  ).toBe(2001);
 });
 
 test("rows with one reference are one booking, without its cancelled beds", async () => {

@@ -1,12 +1,10 @@
-import { hash } from "node:crypto";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { bookingImportFormats } from "../../db/schema/bookingImports.js";
 import { runTransaction } from "../../db/transaction.js";
 import { assertManagerAccess } from "../access/access.rules.js";
 import { upsertBookings } from "../bookings/bookingUpsert.service.js";
-import { parseBookingTable } from "./bookingTable.rules.js";
 import { MAX_REPORTED_ROW_ERROR_COUNT } from "./importLimits.js";
-import { readBookingTable } from "./tableReader.js";
+import { parseBookingFile } from "./parserPool.js";
 
 const IMPORTS_PER_HOSTEL = {
   name: "importsPerHostel",
@@ -14,21 +12,14 @@ const IMPORTS_PER_HOSTEL = {
   windowSeconds: 600,
 };
 
-function hashHeader(columnNames) {
-  return hash("sha256", JSON.stringify(columnNames.toSorted()));
-}
-
-async function findMappingOverrides(db, { hostelId, headerHash }) {
-  const [format] = await db
-    .select({ mappingOverrides: bookingImportFormats.mappingOverrides })
+function listImportFormats(db, hostelId) {
+  return db
+    .select({
+      headerHash: bookingImportFormats.headerHash,
+      mappingOverrides: bookingImportFormats.mappingOverrides,
+    })
     .from(bookingImportFormats)
-    .where(
-      and(
-        eq(bookingImportFormats.hostelId, hostelId),
-        eq(bookingImportFormats.headerHash, headerHash),
-      ),
-    );
-  return format?.mappingOverrides;
+    .where(eq(bookingImportFormats.hostelId, hostelId));
 }
 
 async function saveImportFormat({ clock }, tx, format) {
@@ -57,20 +48,17 @@ export async function importBookings(
   assertManagerAccess(caller, hostelId);
   await context.rateLimiter.consume(IMPORTS_PER_HOSTEL, hostelId);
 
-  const table = await readBookingTable(bytes);
-  const formatKey = { hostelId, headerHash: hashHeader(table.columnNames) };
-  const mappingOverrides = {
-    ...(await findMappingOverrides(context.db, formatKey)),
-    ...columnMapping,
-  };
-  const { layout, dateOrder, bookingRows, rowErrors } = parseBookingTable(
-    table,
-    { mappingOverrides, requestedDateOrder },
-  );
+  const { format, layout, dateOrder, bookingRows, rowErrors } =
+    await parseBookingFile({
+      bytes,
+      savedFormats: await listImportFormats(context.db, hostelId),
+      columnMapping,
+      requestedDateOrder,
+    });
 
   const outcomes = await runTransaction(context.db, async (tx) => {
     if (!dryRun) {
-      await saveImportFormat(context, tx, { ...formatKey, mappingOverrides });
+      await saveImportFormat(context, tx, { ...format, hostelId });
     }
     return upsertBookings(context, tx, { hostelId, rows: bookingRows, dryRun });
   });

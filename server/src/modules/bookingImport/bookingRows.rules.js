@@ -52,10 +52,10 @@ function parseName({ surname, firstName, fullName }) {
     };
   }
   // The surname may be longer than the last word, so a guest can join with any trailing words of fullName.
-  const words = fullName.split(" ");
+  const lastWordIndex = fullName.lastIndexOf(" ") + 1;
   return {
-    surname: words.at(-1),
-    firstName: words.slice(0, -1).join(" "),
+    surname: fullName.slice(lastWordIndex),
+    firstName: fullName.slice(0, lastWordIndex),
     fullName,
   };
 }

@@ -1,11 +1,27 @@
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 import maxBy from "lodash-es/maxBy.js";
 import Papa from "papaparse";
 import { FieldError } from "../../http/errors.js";
 import { findHeader } from "./header.rules.js";
-import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from "./importLimits.js";
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_FILE_MEGABYTES,
+  MAX_READ_ROW_COUNT,
+} from "./importLimits.js";
 
+const ENCODING_DETECTION_OPTIONS = {
+  // By default only the start of a file is examined, and its first accent can be on the last row.
+  maxBytes: MAX_FILE_MEGABYTES * 1024 * 1024,
+  // A list of names is too little text to distinguish Windows-1252 from other code pages.
+  includeEncodings: [
+    "utf-8",
+    "utf-16",
+    "utf-16-le",
+    "utf-16-be",
+    "windows-1252",
+  ],
+};
 const DELIMITERS = [",", ";", "\t", "|"];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 
@@ -25,7 +41,7 @@ function detectDelimiter(text) {
 /** Returns the rows as lists of text. Empty rows stay, so that an index gives the file's own row number. */
 export function readCsvRows(bytes) {
   const text = iconv
-    .decode(bytes, chardet.detect(bytes))
+    .decode(bytes, chardet.detect(bytes, ENCODING_DETECTION_OPTIONS).encoding)
     .replace(/\r\n?/g, "\n");
   if (text.includes("\0")) {
     throw new Error("file has binary content");

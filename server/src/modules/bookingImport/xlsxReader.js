@@ -1,20 +1,12 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
 import { unzipSync } from "fflate";
+// Unlike the Node entry point, this one never inflates a ZIP entry past its declared size.
+import readXlsxFile from "read-excel-file/universal";
 import { PayloadTooLargeError } from "../../http/errors.js";
-import { MAX_UNPACKED_MEGABYTES } from "./importLimits.js";
-
-const WORKER_URL = new URL("./xlsxWorker.js", import.meta.url);
-const WORKER_HEAP_MEGABYTES = 256;
-const WORKER_TIMEOUT_MS = 45_000;
-
-function createSizeError() {
-  return new PayloadTooLargeError(
-    "WORKBOOK_TOO_LARGE",
-    `file unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`,
-    { maxUnpackedMegabytes: MAX_UNPACKED_MEGABYTES },
-  );
-}
+import {
+  MAX_COLUMN_COUNT,
+  MAX_READ_ROW_COUNT,
+  MAX_UNPACKED_MEGABYTES,
+} from "./importLimits.js";
 
 /** Reads the sizes from the ZIP directory, and inflates nothing. */
 function getUnpackedMegabytes(bytes) {
@@ -28,28 +20,28 @@ function getUnpackedMegabytes(bytes) {
   return byteCount / 1024 / 1024;
 }
 
-/**
- * Parses in a worker with a heap limit. The parser pads every row to the widest one,
- * so a small file with one cell at a high column index would otherwise exhaust the server's memory.
- * @returns {Promise<{ name: string, rows: string[][] }[]>}
- */
+function formatCell(value) {
+  // A date cell has no time zone. The library returns its wall-clock time as UTC.
+  return value instanceof Date
+    ? value.toISOString().slice(0, 10)
+    : String(value ?? "");
+}
+
+/** @returns {Promise<{ name: string, rows: string[][] }[]>} */
 export async function readXlsxSheets(bytes) {
   if (getUnpackedMegabytes(bytes) > MAX_UNPACKED_MEGABYTES) {
-    throw createSizeError();
+    throw new PayloadTooLargeError(
+      "WORKBOOK_TOO_LARGE",
+      `file unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`,
+      { maxUnpackedMegabytes: MAX_UNPACKED_MEGABYTES },
+    );
   }
 
-  const worker = new Worker(WORKER_URL, {
-    workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES },
-  });
-  try {
-    const [sheets] = await once(worker, "message", {
-      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
-    });
-    return sheets;
-  } catch (error) {
-    throw error.code === "ERR_WORKER_OUT_OF_MEMORY" ? createSizeError() : error;
-  } finally {
-    await worker.terminate();
-  }
+  const sheets = await readXlsxFile(bytes);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data
+      .slice(0, MAX_READ_ROW_COUNT)
+      .map((cells) => cells.slice(0, MAX_COLUMN_COUNT + 1).map(formatCell)),
+  }));
 }

@@ -1,10 +1,13 @@
 import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import chunk from "lodash-es/chunk.js";
 import { equalsAny } from "../../db/conditions.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { acquireAdvisoryLock } from "../../db/transaction.js";
 import { propagateBookingChanges } from "./bookingChanges.js";
 import { planBookingUpsert, SOURCE_FIELDS } from "./bookingUpsert.rules.js";
+
+const WRITE_BATCH_SIZE = 2000;
 
 // Each field with its SQL type, in the order of Drizzle's insert column list.
 const recordDefinition = sql.join(
@@ -79,16 +82,14 @@ export async function upsertBookings(
     return outcomes;
   }
 
-  const createdAt = context.clock.now();
-  await writeBookings(
-    tx,
-    bookingsToWrite.map((booking) => ({
-      ...booking,
-      hostelId,
-      createdBy,
-      createdAt,
-    })),
-  );
+  const createdAt = context.clock.now().toISOString();
+  // Other requests run between the batches of a large import.
+  for (const batch of chunk(bookingsToWrite, WRITE_BATCH_SIZE)) {
+    await writeBookings(
+      tx,
+      batch.map((booking) => ({ hostelId, createdBy, createdAt, ...booking })),
+    );
+  }
 
   const updatedBookingIds = outcomes
     .filter(({ action }) => action === "updated")
