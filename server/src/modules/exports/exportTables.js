@@ -20,6 +20,11 @@ function isInDateRange(instantColumn, { startDate, endDate, timezone }) {
   );
 }
 
+/** The joins imply this condition. Without it, the planner may scan the stays of every hostel. */
+function isHostelStay(hostelId) {
+  return and(eq(stays.hostelId, hostelId), eq(bookings.hostelId, hostelId));
+}
+
 /** Returns `{ record, localTime, reference, room, guestName }` for the rows of `table` with `instantColumn` in the range. */
 function listStayRecords(db, { table, instantColumn, range }) {
   return db
@@ -37,6 +42,7 @@ function listStayRecords(db, { table, instantColumn, range }) {
     .where(
       and(
         eq(table.hostelId, range.hostelId),
+        isHostelStay(range.hostelId),
         isInDateRange(instantColumn, range),
       ),
     )
@@ -121,7 +127,7 @@ async function buildCheckInTable(
     .where(
       and(
         isListedCheckIn({ hostelId, status: "confirmed" }),
-        eq(bookings.hostelId, hostelId),
+        isHostelStay(hostelId),
         between(bookings.arrival, startDate, endDate),
       ),
     )

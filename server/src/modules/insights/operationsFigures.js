@@ -13,6 +13,7 @@ import { bookings } from "../../db/schema/bookings.js";
 import { offers } from "../../db/schema/offers.js";
 import { orders } from "../../db/schema/orders.js";
 import { requests } from "../../db/schema/requests.js";
+import { stays } from "../../db/schema/stays.js";
 import {
   isListedCheckIn,
   selectCheckIns,
@@ -42,14 +43,19 @@ export async function getSalesFigures(db, period) {
 
 export function listBestSellers(db, period) {
   const quantity = sum(orders.quantity).mapWith(Number);
+  // With a join, the planner scans the offers of every hostel.
+  const titleQuery = db
+    .select({ title: offers.title })
+    .from(offers)
+    .where(eq(offers.id, orders.offerId));
+  const title = sql`${titleQuery}`.as("title");
 
   return db
-    .select({ offerId: offers.id, title: offers.title, quantity, revenueMinor })
+    .select({ offerId: orders.offerId, title, quantity, revenueMinor })
     .from(orders)
-    .innerJoin(offers, eq(offers.id, orders.offerId))
     .where(isPaidInPeriod(period))
-    .groupBy(offers.id)
-    .orderBy(desc(revenueMinor), desc(quantity), offers.title)
+    .groupBy(orders.offerId)
+    .orderBy(desc(revenueMinor), desc(quantity), title)
     .limit(BEST_SELLER_COUNT);
 }
 
@@ -64,7 +70,11 @@ export async function getCheckInFigures(db, { hostelId, startDate, endDate }) {
   const [{ checkedInCount }] = await selectCheckIns(db, {
     checkedInCount: countDistinct(bookings.id),
   }).where(
-    and(isArrivalInPeriod, isListedCheckIn({ hostelId, status: "confirmed" })),
+    and(
+      isArrivalInPeriod,
+      eq(stays.hostelId, hostelId),
+      isListedCheckIn({ hostelId, status: "confirmed" }),
+    ),
   );
   return {
     arrivalCount,
