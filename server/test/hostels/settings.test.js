@@ -1,8 +1,14 @@
 import { beforeEach, expect, test } from "vitest";
-import { createOffer, createPendingOrder } from "../factories/extras.js";
+import { pmsSyncItems } from "../../src/db/schema/pms.js";
+import {
+  createOffer,
+  createPendingOrder,
+  postOrder,
+} from "../factories/extras.js";
 import { createHostel } from "../factories/hostels.js";
 import { createJpeg, uploadImage } from "../factories/images.js";
 import { createGuest } from "../factories/stays.js";
+import { sendConcurrently } from "../support/concurrentWrite.js";
 import { connectSocket, listReceivedEvents } from "../support/sockets.js";
 import { server } from "../support/testServer.js";
 
@@ -93,6 +99,19 @@ test("the currency cannot change after the first order", async () => {
   expect((await patchHostel({ currency: "EUR" })).body.code).toBe(
     "CURRENCY_LOCKED",
   );
+});
+
+test("the currency cannot change while the first order is being created", async () => {
+  const guest = await createGuest(hostel);
+  // A free order queues its PMS item after its own insert, so it waits there uncommitted.
+  const offer = await createOffer(hostel, { priceMinor: 0 });
+
+  const [, response] = await sendConcurrently(server, {
+    tables: [pmsSyncItems],
+    requests: [postOrder(guest, offer), patchHostel({ currency: "EUR" })],
+  });
+
+  expect(response.body.code).toBe("CURRENCY_LOCKED");
 });
 
 test("a profile that repeats the locked currency is saved", async () => {

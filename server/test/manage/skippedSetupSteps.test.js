@@ -1,13 +1,16 @@
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
+import { hostels } from "../../src/db/schema/hostels.js";
 import { createHostel } from "../factories/hostels.js";
 import { createBooking } from "../factories/stays.js";
 import { server } from "../support/testServer.js";
 
+const skipBookingsStep = ({ id, manager }) =>
+  manager.post(`/hostels/${id}/setup-checklist/bookings/skip`);
+
 async function createHostelWithSkippedBookings() {
   const hostel = await createHostel(server);
-  await hostel.manager.post(
-    `/hostels/${hostel.id}/setup-checklist/bookings/skip`,
-  );
+  await skipBookingsStep(hostel);
   return hostel;
 }
 
@@ -34,4 +37,16 @@ test("a skipped step is completed once its data exists", async () => {
     isCompleted: true,
     isSkipped: false,
   });
+});
+
+test("a step that is skipped twice is stored once", async () => {
+  const hostel = await createHostelWithSkippedBookings();
+
+  await skipBookingsStep(hostel);
+
+  const [row] = await server.db
+    .select()
+    .from(hostels)
+    .where(eq(hostels.id, hostel.id));
+  expect(row.skippedSetupSteps).toEqual(["bookings"]);
 });

@@ -2,10 +2,13 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { runTransaction } from "../../src/db/transaction.js";
 import { notifyUsers } from "../../src/modules/notifications/notifications.service.js";
+import { deleteUser } from "../../src/modules/users/users.service.js";
 import { createGuestWithPushToken } from "../factories/campaigns.js";
-import { createHostel } from "../factories/hostels.js";
+import { createHostel, createStaff } from "../factories/hostels.js";
 import { buildNotification, notifyGuest } from "../factories/notifications.js";
+import { createGuest } from "../factories/stays.js";
 import { createUser } from "../factories/users.js";
+import { sendDuringWrite } from "../support/concurrentWrite.js";
 import { connectSocket, listReceivedEvents } from "../support/sockets.js";
 import { server } from "../support/testServer.js";
 
@@ -58,6 +61,23 @@ test("a rolled-back transaction pushes nothing", async () => {
 
   await expect(transaction).rejects.toThrow("Rollback");
   expect(listPushedTitles(guest)).toEqual([]);
+});
+
+test("a notification skips a recipient whose account is being deleted", async () => {
+  const hostel = await createHostel(server);
+  const staff = await createStaff(hostel);
+  const guest = await createGuest(hostel);
+
+  const response = await sendDuringWrite(server, {
+    write: (tx) => deleteUser(tx, staff.id),
+    request: guest.post("/requests", {
+      stayId: guest.stay.id,
+      category: "other",
+      text: "A towel, please.",
+    }),
+  });
+
+  expect(response.status).toBe(201);
 });
 
 test("an expired session is not pushed", async () => {

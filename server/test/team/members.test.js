@@ -1,6 +1,8 @@
 import { beforeEach, expect, test } from "vitest";
-import { createHostel, createStaff } from "../factories/hostels.js";
+import { memberships } from "../../src/db/schema/team.js";
 import { getStaffRoom } from "../../src/realtime/rooms.js";
+import { createHostel, createStaff } from "../factories/hostels.js";
+import { sendConcurrently } from "../support/concurrentWrite.js";
 import {
   connectSocket,
   listReceivedEvents,
@@ -91,18 +93,30 @@ test("the last manager cannot be demoted", async () => {
   });
 });
 
-test("when all managers leave at once, one remains", async () => {
-  const otherManagers = await Promise.all(
-    Array.from({ length: 4 }, () => createStaff(hostel, { role: "manager" })),
-  );
+test("when both managers leave at once, one remains", async () => {
+  const otherManager = await createStaff(hostel, { role: "manager" });
 
-  const responses = await Promise.all(
-    [hostel.manager, ...otherManagers].map((manager) =>
-      manager.delete(getMemberPath(manager)),
-    ),
-  );
+  const responses = await sendConcurrently(server, {
+    tables: [memberships],
+    requests: [
+      hostel.manager.delete(getMemberPath(hostel.manager)),
+      otherManager.delete(getMemberPath(otherManager)),
+    ],
+  });
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([
-    204, 204, 204, 204, 409,
-  ]);
+  expect(responses.map(({ status }) => status)).toEqual([204, 409]);
+});
+
+test("a manager cannot promote themselves during their demotion", async () => {
+  const otherManager = await createStaff(hostel, { role: "manager" });
+
+  const responses = await sendConcurrently(server, {
+    tables: [memberships],
+    requests: [
+      hostel.manager.patch(getMemberPath(otherManager), { role: "staff" }),
+      otherManager.patch(getMemberPath(otherManager), { role: "manager" }),
+    ],
+  });
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 403]);
 });

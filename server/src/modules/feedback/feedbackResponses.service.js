@@ -1,4 +1,4 @@
-import { and, eq, isNull, max } from "drizzle-orm";
+import { and, eq, max } from "drizzle-orm";
 import { bookings } from "../../db/schema/bookings.js";
 import { alerts, feedbackResponses } from "../../db/schema/feedback.js";
 import { hostels } from "../../db/schema/hostels.js";
@@ -97,7 +97,7 @@ export async function listFeedbackResponses(
   return { ...page, items: page.items.map(serializeResponse) };
 }
 
-/** Counts the first tap on the review button of a response or of its follow-up score. */
+/** Marks the response whose review button, or whose follow-up score's, was tapped. */
 export async function recordReviewOpen({ db, clock }, { caller, responseId }) {
   const { stayId, overallScore } = await loadFeedbackResponse(db, responseId);
   getOwnStay(caller, stayId);
@@ -116,10 +116,5 @@ export async function recordReviewOpen({ db, clock }, { caller, responseId }) {
   await db
     .update(feedbackResponses)
     .set({ reviewOpenedAt: clock.now() })
-    .where(
-      and(
-        eq(feedbackResponses.id, responseId),
-        isNull(feedbackResponses.reviewOpenedAt),
-      ),
-    );
+    .where(eq(feedbackResponses.id, responseId));
 }

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { alerts } from "../../db/schema/feedback.js";
 import { hostels } from "../../db/schema/hostels.js";
+import { stays } from "../../db/schema/stays.js";
 import { runTransaction } from "../../db/transaction.js";
 import { ConflictError, NotFoundError } from "../../http/errors.js";
 import { getOwnActiveStay } from "../access/access.rules.js";
@@ -9,12 +10,8 @@ import { openAlert } from "./alertDelivery.service.js";
 import { getReviewUrl, isUnhappyScore } from "./feedback.rules.js";
 import { announceFeedbackChange } from "./feedbackChanges.js";
 
-async function lockAlert(tx, alertId) {
-  const [alert] = await tx
-    .select()
-    .from(alerts)
-    .where(eq(alerts.id, alertId))
-    .for("update");
+async function loadAlert(tx, alertId) {
+  const [alert] = await tx.select().from(alerts).where(eq(alerts.id, alertId));
   if (!alert) {
     throw new NotFoundError(
       "ALERT_NOT_FOUND",
@@ -22,6 +19,15 @@ async function lockAlert(tx, alertId) {
     );
   }
   return alert;
+}
+
+/** Serializes a stay's follow-up scores. A lock on the alert would deadlock with account deletion, which locks the stay first. */
+function lockStay(tx, stayId) {
+  return tx
+    .select({ id: stays.id })
+    .from(stays)
+    .where(eq(stays.id, stayId))
+    .for("no key update");
 }
 
 async function recordFollowUpScore(
@@ -54,13 +60,17 @@ async function recordFollowUpScore(
 }
 
 /** An unhappy `score` opens a new alert. A repeat with the same values gets the first result. */
-export function submitFollowUpScore(
+export async function submitFollowUpScore(
   context,
   { caller, alertId, score, comment = null },
 ) {
+  const { stayId } = await loadAlert(context.db, alertId);
+  getOwnActiveStay(caller, stayId);
+
   return runTransaction(context.db, async (tx) => {
-    const alert = await lockAlert(tx, alertId);
-    getOwnActiveStay(caller, alert.stayId);
+    await lockStay(tx, stayId);
+    await assertUserExists(tx, caller.userId);
+    const alert = await loadAlert(tx, alertId);
     if (!alert.isFollowUpRequested) {
       throw new ConflictError(
         "FEEDBACK_NOT_OPEN",
@@ -69,7 +79,6 @@ export function submitFollowUpScore(
     }
 
     if (alert.followUpScore === null) {
-      await assertUserExists(tx, caller.userId);
       await recordFollowUpScore(context, tx, {
         guest: caller.user,
         alert,

@@ -6,11 +6,7 @@ import { hostels } from "../../db/schema/hostels.js";
 import { invites } from "../../db/schema/team.js";
 import { runTransaction } from "../../db/transaction.js";
 import { sendEmail } from "../../email/sendEmail.js";
-import {
-  ConflictError,
-  ForbiddenError,
-  NotFoundError,
-} from "../../http/errors.js";
+import { ConflictError, NotFoundError } from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { getTranslator } from "../../i18n.js";
 import { enqueueJob } from "../../jobs/jobQueue.js";
@@ -18,8 +14,8 @@ import { getStaffRoom } from "../../realtime/rooms.js";
 import { assertManagerAccess } from "../access/access.rules.js";
 import { findUserByEmail } from "../users/users.service.js";
 import {
+  assertCurrentManager,
   grantMembership,
-  lockManagers,
   propagateMembershipChange,
 } from "./memberships.service.js";
 
@@ -71,17 +67,6 @@ export async function acceptPendingInvites(context, tx, user) {
   for (const { hostelId, role } of acceptedInvites) {
     await grantMembership(tx, { userId: user.id, hostelId, role });
     propagateMembershipChange(context, tx, { userId: user.id, hostelId });
-  }
-}
-
-/** Checks the role again under a lock, so that a concurrent removal or demotion cannot miss the new invite. */
-async function assertCurrentManager(tx, { userId, hostelId }) {
-  const managerIds = await lockManagers(tx, hostelId);
-  if (!managerIds.includes(userId)) {
-    throw new ForbiddenError(
-      "MANAGER_ROLE_REQUIRED",
-      `userId=${userId} is no longer a manager of hostelId=${hostelId}`,
-    );
   }
 }
 

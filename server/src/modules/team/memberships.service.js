@@ -2,7 +2,11 @@ import { and, eq, isNull } from "drizzle-orm";
 import { invites, memberships } from "../../db/schema/team.js";
 import { users } from "../../db/schema/users.js";
 import { runAfterCommit, runTransaction } from "../../db/transaction.js";
-import { ConflictError, NotFoundError } from "../../http/errors.js";
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+} from "../../http/errors.js";
 import { selectPage } from "../../http/pagination.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
 import { assertManagerAccess } from "../access/access.rules.js";
@@ -51,7 +55,7 @@ export async function grantMembership(tx, { userId, hostelId, role }) {
 }
 
 /** Returns the managers' user ids. Their rows stay locked until `tx` ends. */
-export async function lockManagers(tx, hostelId) {
+async function lockManagers(tx, hostelId) {
   const managers = await tx
     .select({ userId: memberships.userId })
     .from(memberships)
@@ -61,6 +65,17 @@ export async function lockManagers(tx, hostelId) {
     .orderBy(memberships.userId)
     .for("update");
   return managers.map(({ userId }) => userId);
+}
+
+/** Checks the role again under a lock, so that a manager cannot change the team during their own removal or demotion. */
+export async function assertCurrentManager(tx, { userId, hostelId }) {
+  const managerIds = await lockManagers(tx, hostelId);
+  if (!managerIds.includes(userId)) {
+    throw new ForbiddenError(
+      "MANAGER_ROLE_REQUIRED",
+      `userId=${userId} is no longer a manager of hostelId=${hostelId}`,
+    );
+  }
 }
 
 /** Throws LAST_MANAGER when `userId` is the only manager of `hostelId`. */
@@ -105,6 +120,7 @@ export function updateTeamMember(context, { caller, hostelId, userId, role }) {
   assertManagerAccess(caller, hostelId);
 
   return runTransaction(context.db, async (tx) => {
+    await assertCurrentManager(tx, { userId: caller.userId, hostelId });
     if (role !== "manager") {
       await assertNotLastManager(tx, { userId, hostelId });
       await revokeSentInvites(tx, { userId, hostelId });
@@ -130,6 +146,7 @@ export function removeTeamMember(context, { caller, hostelId, userId }) {
   assertManagerAccess(caller, hostelId);
 
   return runTransaction(context.db, async (tx) => {
+    await assertCurrentManager(tx, { userId: caller.userId, hostelId });
     await assertNotLastManager(tx, { userId, hostelId });
     await revokeSentInvites(tx, { userId, hostelId });
     await tx.delete(memberships).where(matchesMembership({ userId, hostelId }));
