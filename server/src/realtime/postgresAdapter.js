@@ -1,20 +1,21 @@
 import { EventEmitter, once } from "node:events";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
-import { createPublisher } from "./publisher.js";
+import { createPool } from "../db/pool.js";
 
 // NOTIFY rejects 8000 bytes, and the adapter's default threshold lets exactly that size through.
-const PAYLOAD_THRESHOLD_BYTES = 7900;
+export const PAYLOAD_THRESHOLD_BYTES = 7900;
 
-/**
- * Relays the events of `io` between processes. Resolves once the listener has connected,
- * with a function that closes the publishing connection.
- */
+/** Carries the events of `io` between processes. Resolves once the listener has connected. */
 export async function attachPostgresAdapter(io, { config, logger }) {
   const logError = (error) =>
     logger.warn({ error }, "Socket adapter connection failed");
   const listenerEvents = new EventEmitter();
-  const publisher = createPublisher({ config, logger });
+  // One connection preserves the order of events.
+  const publisherPool = createPool(
+    { databaseUrl: config.databaseUrl, databasePoolSize: 1 },
+    logger,
+  );
 
   // The adapter never releases a closed LISTEN client, so that client must not come from a pool.
   async function connectListener() {
@@ -32,7 +33,7 @@ export async function attachPostgresAdapter(io, { config, logger }) {
   }
 
   const connections = {
-    query: publisher.query,
+    query: (text, values) => publisherPool.query(text, values),
     connect: connectListener,
   };
   io.adapter(
@@ -42,5 +43,18 @@ export async function attachPostgresAdapter(io, { config, logger }) {
     }),
   );
   await once(listenerEvents, "connect");
-  return publisher.close;
+
+  /** Resolves once the publishing connection has run the statements that are queued now. */
+  function waitForPublisher() {
+    return publisherPool.connect().then((client) => client.release(), logError);
+  }
+
+  async function closePublisher() {
+    // `end` discards queued statements. A large event is published only after its queued insert, which this one follows.
+    await publisherPool.query("select 1").catch(logError);
+    await waitForPublisher();
+    await publisherPool.end();
+  }
+
+  return { waitForPublisher, closePublisher };
 }

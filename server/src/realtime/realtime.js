@@ -1,12 +1,11 @@
+import castArray from "lodash-es/castArray.js";
 import { Server } from "socket.io";
 import { startPeerMonitor } from "./peerMonitor.js";
 import { attachPostgresAdapter } from "./postgresAdapter.js";
+import { createRelay } from "./relay.js";
 import { getUserRoom } from "./rooms.js";
 import { authenticateSocket, createRoomSynchronizer } from "./socketAccess.js";
 
-const REFRESH_ACCESS_EVENT = "access:refresh";
-const EMIT_BATCH_EVENT = "batch:emit";
-const EXTEND_ACCESS_EVENT = "access:extend";
 // Clients send only the handshake. Every write goes over HTTP.
 const MAX_INBOUND_BYTES = 4096;
 
@@ -17,7 +16,10 @@ export async function createRealtime(context, roomResolvers) {
     serveClient: false,
     maxHttpBufferSize: MAX_INBOUND_BYTES,
   });
-  const closePublisher = await attachPostgresAdapter(io, context);
+  const { waitForPublisher, closePublisher } = await attachPostgresAdapter(
+    io,
+    context,
+  );
   const synchronizersBySocketId = new Map();
 
   function listSynchronizers(userIds) {
@@ -37,16 +39,19 @@ export async function createRealtime(context, roomResolvers) {
     );
   }
 
-  function emitLocalBatch(eventName, messages) {
-    messages.forEach(({ room, payload }) =>
-      io.local.to(room).emit(eventName, payload),
-    );
+  function emitLocalEvent({ rooms, excludedRooms, eventName, payload }) {
+    // Socket.IO broadcasts to every socket when the room list is empty, and encodes an event that has no recipient.
+    if (rooms.some((room) => io.sockets.adapter.rooms.has(room))) {
+      io.local.to(rooms).except(excludedRooms).emit(eventName, payload);
+    }
   }
 
+  const relay = createRelay(io, {
+    handlers: { emitLocalEvent, refreshLocalAccess, extendLocalAccess },
+    waitForPublisher,
+  });
+
   io.use((socket, next) => authenticateSocket(context, socket, next));
-  io.on(REFRESH_ACCESS_EVENT, refreshLocalAccess);
-  io.on(EMIT_BATCH_EVENT, emitLocalBatch);
-  io.on(EXTEND_ACCESS_EVENT, extendLocalAccess);
   io.on("connection", (socket) => {
     const synchronizer = createRoomSynchronizer(context, socket, roomResolvers);
     synchronizersBySocketId.set(socket.id, synchronizer);
@@ -63,20 +68,18 @@ export async function createRealtime(context, roomResolvers) {
 
   /** `rooms` is one room or a list. A socket in several of them receives the event once. */
   function emit(rooms, eventName, payload, { excludedRooms = [] } = {}) {
-    // Socket.IO broadcasts to every socket when the room list is empty.
-    if (rooms.length > 0) {
-      io.to(rooms).except(excludedRooms).emit(eventName, payload);
-    }
+    const event = {
+      rooms: castArray(rooms),
+      excludedRooms,
+      eventName,
+      payload,
+    };
+    relay.callPeers("emitLocalEvent", event);
+    emitLocalEvent(event);
   }
 
   return {
     emit,
-
-    /** Emits each `{ room, payload }` of `messages`, with one database round trip for all of them. */
-    emitBatch(eventName, messages) {
-      emitLocalBatch(eventName, messages);
-      io.serverSideEmit(EMIT_BATCH_EVENT, eventName, messages);
-    },
 
     /** Tells the apps in `rooms` to refetch the operations that carry one of `tags`. */
     invalidateTags(rooms, tags) {
@@ -86,14 +89,14 @@ export async function createRealtime(context, roomResolvers) {
     /** Recomputes the rooms of the users' sockets on every process. Their apps then refetch everything. */
     refreshAccess(userIds) {
       if (userIds.length > 0) {
+        relay.callPeers("refreshLocalAccess", userIds);
         refreshLocalAccess(userIds);
-        io.serverSideEmit(REFRESH_ACCESS_EVENT, userIds);
       }
     },
 
     /** Like refreshAccess, for a change that only adds rooms. Resolves once this process's sockets have joined them. */
     async extendAccess(userIds) {
-      io.serverSideEmit(EXTEND_ACCESS_EVENT, userIds);
+      relay.callPeers("extendLocalAccess", userIds);
       await extendLocalAccess(userIds);
     },
 
@@ -109,6 +112,7 @@ export async function createRealtime(context, roomResolvers) {
     async close() {
       stopPeerMonitor();
       await io.close();
+      await relay.flushCalls();
       await closePublisher();
     },
   };

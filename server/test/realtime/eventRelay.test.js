@@ -13,35 +13,66 @@ import { server } from "../support/testServer.js";
 const startOtherServer = () =>
   startServerWithFakeClock({ databaseUrl: server.databaseUrl });
 
-test("a burst of events reaches a socket on another server in order", async () => {
-  const otherServer = await startOtherServer();
-  onTestFinished(otherServer.stop);
-  const user = await createUser(server);
-  const socket = await connectSocket(server, user);
-
-  range(2000).forEach((index) =>
-    otherServer.context.realtime.emit(
-      getUserRoom(user.id),
-      "test:event",
-      index,
-    ),
+function emitToUser({ context }, user, payloads) {
+  payloads.forEach((payload) =>
+    context.realtime.emit(getUserRoom(user.id), "test:event", payload),
   );
+}
+
+async function connectAcrossServers() {
+  const otherServer = await startOtherServer();
+  const user = await createUser(server);
+  return { otherServer, user, socket: await connectSocket(server, user) };
+}
+
+test("a burst of events reaches a socket on another server in order", async () => {
+  const { otherServer, user, socket } = await connectAcrossServers();
+  onTestFinished(otherServer.stop);
+
+  emitToUser(otherServer, user, range(2000));
 
   expect(await listReceivedEvents(otherServer, socket, "test:event")).toEqual(
     range(2000),
   );
 });
 
-test("a stopping server first publishes its waiting events", async () => {
-  const otherServer = await startOtherServer();
-  const user = await createUser(server);
-  const eventReceived = waitForEvent(
-    await connectSocket(server, user),
-    "test:event",
-  );
+test("identical events each reach a socket on another server", async () => {
+  const { otherServer, user, socket } = await connectAcrossServers();
+  onTestFinished(otherServer.stop);
 
-  otherServer.context.realtime.emit(getUserRoom(user.id), "test:event", "last");
+  emitToUser(otherServer, user, ["same", "same"]);
+
+  expect(await listReceivedEvents(otherServer, socket, "test:event")).toEqual([
+    "same",
+    "same",
+  ]);
+});
+
+test("an event above the NOTIFY size limit reaches a socket on another server", async () => {
+  const { otherServer, user, socket } = await connectAcrossServers();
+  onTestFinished(otherServer.stop);
+  const eventReceived = waitForEvent(socket, "test:event");
+
+  emitToUser(otherServer, user, ["😀".repeat(2000)]);
+
+  expect(await eventReceived).toBe("😀".repeat(2000));
+});
+
+test("a stopping server first publishes its waiting events", async () => {
+  const { otherServer, user, socket } = await connectAcrossServers();
+  const eventReceived = waitForEvent(socket, "test:last");
+
+  emitToUser(otherServer, user, range(2000));
+  otherServer.context.realtime.emit(getUserRoom(user.id), "test:last", "last");
   await otherServer.stop();
 
   expect(await eventReceived).toBe("last");
+});
+
+test("an event for an empty room list reaches no socket", async () => {
+  const socket = await connectSocket(server, await createUser(server));
+
+  server.context.realtime.emit([], "test:event", {});
+
+  expect(await listReceivedEvents(server, socket, "test:event")).toEqual([]);
 });
