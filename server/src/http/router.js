@@ -1,5 +1,4 @@
 import { Router } from "express";
-import groupBy from "lodash-es/groupBy.js";
 import { createAuthentication } from "./authentication.js";
 import { BODY_FORMATS } from "./bodyParsers.js";
 import { assertResponseMatchesSchema, parseInput } from "./validation.js";
@@ -65,24 +64,25 @@ function listOperationMiddleware(context, operation) {
   return middleware;
 }
 
-/** Returns the first segment of `path`, such as "/orders". */
-const getMountPath = ({ path }) => path.split("/", 2).join("/");
+/** Returns the first segment of `path`, such as "orders". */
+const getResourceName = (path) => path.split("/", 2)[1];
 
-/** Returns a router that serves `operations`. Express tries routes one by one, so each resource has a nested router. */
+/** Returns middleware that serves `operations`. Express tries routes one by one, so each resource has its own router. */
 export function createOperationRouter(context, operations) {
-  const router = Router();
-  const operationsByMountPath = groupBy(operations, getMountPath);
-
-  for (const mountPath of Object.keys(operationsByMountPath)) {
-    const resourceRouter = Router();
-    for (const operation of operationsByMountPath[mountPath]) {
-      resourceRouter[operation.method](
-        operation.path.slice(mountPath.length) || "/",
-        listOperationMiddleware(context, operation),
-        createOperationHandler(context, operation),
-      );
-    }
-    router.use(mountPath, resourceRouter);
+  const routersByResourceName = new Map(
+    operations.map(({ path }) => [getResourceName(path), Router()]),
+  );
+  for (const operation of operations) {
+    const router = routersByResourceName.get(getResourceName(operation.path));
+    router[operation.method](
+      operation.path,
+      listOperationMiddleware(context, operation),
+      createOperationHandler(context, operation),
+    );
   }
-  return router;
+
+  return (request, response, next) => {
+    const router = routersByResourceName.get(getResourceName(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
