@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 import { findCaller } from "../../src/modules/access/access.service.js";
+import { listMessages } from "../../src/modules/threads/messageHistory.service.js";
 import { loadThreadAccess } from "../../src/modules/threads/threadAccess.service.js";
 import { createHostel } from "../factories/hostels.js";
+import { createMessages } from "../factories/messages.js";
 import { createGuest } from "../factories/stays.js";
 import { createUser, getResponseBody } from "../factories/users.js";
 import { server } from "../support/testServer.js";
@@ -46,5 +48,28 @@ test("each caller of one batch gets their own access to a thread", async () => {
   expect(results.map(({ access }) => access.postRestriction)).toEqual([
     "USER_MUTED",
     null,
+  ]);
+});
+
+test("each call of one batch gets its own page of messages", async () => {
+  const hostel = await createHostel(server);
+  await createMessages(hostel.manager, hostel.id, ["one", "two", "three"]);
+  const [caller] = await findCallers([hostel.manager.token]);
+  const queries = [
+    { limit: 2 },
+    { limit: 2, cursor: 1 },
+    { limit: 1, cursor: 3 },
+  ];
+
+  const pages = await Promise.all(
+    queries.map((query) =>
+      listMessages(server.context, { caller, threadId: hostel.id, ...query }),
+    ),
+  );
+
+  expect(pages.map(({ items }) => items.map(({ text }) => text))).toEqual([
+    ["three", "two"],
+    [],
+    ["two"],
   ]);
 });

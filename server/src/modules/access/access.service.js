@@ -1,10 +1,11 @@
-import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
-import {
-  defineBatchLoader,
-  selectArrayPlaceholder,
-} from "../../db/batchLoader.js";
+import { and, eq, getTableColumns, isNotNull, isNull, sql } from "drizzle-orm";
+import { defineBatchedQuery } from "../../db/batchedQuery.js";
 import { equalsAny } from "../../db/conditions.js";
-import { definePreparedQuery } from "../../db/preparedQuery.js";
+import {
+  buildJsonArray,
+  buildJsonObject,
+  selectJsonRows,
+} from "../../db/json.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { hostels } from "../../db/schema/hostels.js";
 import { stays } from "../../db/schema/stays.js";
@@ -13,52 +14,53 @@ import { sessions, users } from "../../db/schema/users.js";
 import { hashToken } from "../../keyring.js";
 import { getAccessEndsAt, getAccessStatus } from "./access.rules.js";
 
-const membershipsJson = sql`(
-  select coalesce(json_agg(json_build_object(
-    'hostelId', ${memberships.hostelId}, 'role', ${memberships.role}, 'timezone', ${hostels.timezone}
-  )), '[]')
-  from ${memberships}
-  join ${hostels} on ${hostels.id} = ${memberships.hostelId}
-  where ${memberships.userId} = ${users.id}
-)`;
+const selectTimezone = (hostelId) =>
+  sql`(select ${hostels.timezone} from ${hostels} where ${hostels.id} = ${hostelId} limit 1)`;
 
-const staysJson = sql`(
-  select coalesce(json_agg(json_build_object(
-    'id', ${stays.id}, 'hostelId', ${stays.hostelId}, 'joinedAt', ${stays.joinedAt},
-    'timezone', ${hostels.timezone}, 'bookingId', ${bookings.id}, 'bookingStatus', ${bookings.status},
-    'arrival', ${bookings.arrival}, 'departure', ${bookings.departure}
-  )), '[]')
-  from ${stays}
-  join ${bookings} on ${bookings.id} = ${stays.bookingId}
-  join ${hostels} on ${hostels.id} = ${stays.hostelId}
-  where ${stays.userId} = ${users.id} and ${stays.removedAt} is null
-)`;
+function selectUserMemberships(db) {
+  return selectJsonRows(db, {
+    hostelId: memberships.hostelId,
+    role: memberships.role,
+    timezone: selectTimezone(memberships.hostelId),
+  })
+    .from(memberships)
+    .where(eq(memberships.userId, users.id));
+}
+
+function selectUserStays(db) {
+  return selectJsonRows(db, {
+    id: stays.id,
+    hostelId: stays.hostelId,
+    joinedAt: stays.joinedAt,
+    timezone: selectTimezone(stays.hostelId),
+    bookingId: bookings.id,
+    bookingStatus: bookings.status,
+    arrival: bookings.arrival,
+    departure: bookings.departure,
+  })
+    .from(stays)
+    .innerJoin(bookings, eq(bookings.id, stays.bookingId))
+    .where(and(eq(stays.userId, users.id), isNull(stays.removedAt)));
+}
 
 // Every authenticated request runs this, so the session and its access share one statement.
-const selectCallers = definePreparedQuery("select_callers", (db) =>
-  db
-    .select({
+const selectCaller = defineBatchedQuery({
+  name: "select_caller",
+  parameterTypes: { tokenHash: "text" },
+  buildQuery: (db, { tokenHash }) =>
+    selectJsonRows(db, {
       tokenHash: sessions.tokenHash,
       userId: sessions.userId,
       sessionId: sessions.id,
       sessionExpiresAt: sessions.expiresAt,
       pushToken: sessions.pushToken,
-      user: users,
-      memberships: membershipsJson,
-      stays: staysJson,
+      user: buildJsonObject(getTableColumns(users)),
+      memberships: buildJsonArray(selectUserMemberships(db)),
+      stays: buildJsonArray(selectUserStays(db)),
     })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      sql`${sessions.tokenHash} = any(${selectArrayPlaceholder("tokenHashes", "text")})`,
-    ),
-);
-
-const loadCallerRow = defineBatchLoader(async (db, tokenHashes) => {
-  const rows = await selectCallers(db, { tokenHashes });
-  return tokenHashes.map((tokenHash) =>
-    rows.find((row) => row.tokenHash === tokenHash),
-  );
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.tokenHash, tokenHash)),
 });
 
 function addAccessFields(stay, now) {
@@ -78,12 +80,18 @@ function addAccessFields(stay, now) {
 
 /** @returns {Promise<import("./access.rules.js").Caller | null>} Null when `token` has no valid session. */
 export async function findCaller({ db, clock }, token) {
-  const row = await loadCallerRow(db, hashToken(token));
-  const now = clock.now();
-  if (!row || row.sessionExpiresAt <= now) {
+  const [row] = await selectCaller(db, { tokenHash: hashToken(token) });
+  if (!row) {
     return null;
   }
-  return { ...row, stays: row.stays.map((stay) => addAccessFields(stay, now)) };
+
+  const now = clock.now();
+  const caller = {
+    ...row,
+    sessionExpiresAt: new Date(row.sessionExpiresAt),
+    stays: row.stays.map((stay) => addAccessFields(stay, now)),
+  };
+  return now < caller.sessionExpiresAt ? caller : null;
 }
 
 /** Returns the ids of the hostel's staff and managers, or only of those with `role`. */

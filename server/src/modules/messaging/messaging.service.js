@@ -18,8 +18,9 @@ async function applyMessageEffects(context, tx, { thread, message }) {
     return;
   }
 
+  const reply = { ...message, createdAt: new Date(message.createdAt) };
   const request =
-    thread.kind === "request" ? await recordRequestReply(tx, message) : null;
+    thread.kind === "request" ? await recordRequestReply(tx, reply) : null;
   await notifyPrivateMessage(context, tx, {
     thread,
     message,

@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
-import { definePreparedQuery } from "../../db/preparedQuery.js";
+import { defineBatchedQuery } from "../../db/batchedQuery.js";
+import { buildJsonObject, selectJsonRows } from "../../db/json.js";
 import { offers } from "../../db/schema/offers.js";
 import {
   assertContentAccess,
@@ -38,24 +39,31 @@ function selectReservedQuantities({ stayId, firstDate, lastDate, now }) {
   ) end`;
 }
 
-const selectOfferPage = definePreparedQuery("select_offer_page", (db) => {
-  const cursor = sql`${sql.placeholder("cursor")}::uuid`;
-  const isAfterCursor = sql`(
-    ${cursor} is null or (created_at, id) > (select created_at, id from offers where id = ${cursor})
-  )`;
-  const reservedQuantities = selectReservedQuantities({
-    stayId: sql.placeholder("stayId"),
-    firstDate: sql.placeholder("firstDate"),
-    lastDate: sql.placeholder("lastDate"),
-    now: sql.placeholder("now"),
-  });
+const selectOfferPage = defineBatchedQuery({
+  name: "select_offer_page",
+  parameterTypes: {
+    hostelId: "uuid",
+    stayId: "uuid",
+    firstDate: "date",
+    lastDate: "date",
+    now: "timestamptz",
+    cursor: "uuid",
+    rowLimit: "integer",
+  },
+  buildQuery(db, { hostelId, cursor, rowLimit, ...scope }) {
+    const isAfterCursor = sql`(
+      ${cursor} is null or (created_at, id) > (select created_at, id from offers where id = ${cursor})
+    )`;
 
-  return db
-    .select({ ...offerFields, reservedQuantities })
-    .from(offers)
-    .where(and(isActiveOffer(sql.placeholder("hostelId")), isAfterCursor))
-    .orderBy(offers.createdAt, offers.id)
-    .limit(sql.placeholder("limit"));
+    return selectJsonRows(db, {
+      offer: buildJsonObject(offerFields),
+      reservedQuantities: selectReservedQuantities(scope),
+    })
+      .from(offers)
+      .where(and(isActiveOffer(hostelId), isAfterCursor))
+      .orderBy(offers.createdAt, offers.id)
+      .limit(rowLimit);
+  },
 });
 
 export async function loadActiveOffer(db, { hostelId, offerId }) {
@@ -84,16 +92,19 @@ export async function loadCapacity({ clock }, tx, { offerId, ...scope }) {
   return capacity;
 }
 
-function serializeOffer(row, { stay, today }) {
-  const { reservedQuantities, ...offer } = row;
+function serializeOffer({ offer, reservedQuantities }, { stay, today }) {
   if (!stay || today > stay.departure) {
     return { firstServiceDate: null, nextAvailability: null, ...offer };
   }
 
-  const dateRange = getServiceDateRange({ kind: offer.kind, stay, today });
+  const { kind, dailyCapacity } = offer;
+  const dateRange = getServiceDateRange({ kind, stay, today });
   return {
     firstServiceDate: dateRange.firstDate,
-    nextAvailability: findNextAvailability(row, dateRange),
+    nextAvailability: findNextAvailability(
+      { dailyCapacity, reservedQuantities },
+      dateRange,
+    ),
     ...offer,
   };
 }
@@ -117,7 +128,7 @@ export async function listOffers(
     lastDate: stay?.departure,
     now,
     cursor,
-    limit: limit + 1,
+    rowLimit: limit + 1,
   });
 
   const items = rows

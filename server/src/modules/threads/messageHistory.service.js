@@ -1,5 +1,6 @@
-import { and, between, desc, eq, gt, gte, lt, lte, ne, sql } from "drizzle-orm";
-import { definePreparedQuery } from "../../db/preparedQuery.js";
+import { and, between, desc, eq, gt, gte, lt, lte, ne } from "drizzle-orm";
+import { defineBatchedQuery } from "../../db/batchedQuery.js";
+import { selectJsonRows } from "../../db/json.js";
 import { messages, readReceipts } from "../../db/schema/threads.js";
 import { users } from "../../db/schema/users.js";
 import { redactMessage } from "./messages.rules.js";
@@ -12,73 +13,86 @@ import {
   selectLastSequence,
 } from "./threads.sql.js";
 
-const { placeholder } = sql;
-const firstSequence = selectFirstSequence(
-  placeholder("threadId"),
-  placeholder("visibleFrom"),
-);
-const lastSequence = selectLastSequence(
-  placeholder("threadId"),
-  placeholder("visibleUntil"),
-);
+const PAGE_PARAMETER_TYPES = {
+  threadId: "uuid",
+  visibleFrom: "timestamptz",
+  visibleUntil: "timestamptz",
+  blockedUserIds: "uuid[]",
+  rowLimit: "integer",
+};
 
-// The response needs ISO 8601 text, so selecting it saves parsing and serializing a Date per row.
-const createdAt = sql`to_char(${messages.createdAt} at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+function selectVisibleMessages(db, parameters, condition) {
+  const { threadId, visibleFrom, visibleUntil, blockedUserIds, rowLimit } =
+    parameters;
 
-function selectVisibleMessages(db, condition) {
-  return db
-    .select({ ...messageFields, createdAt, authorName: users.displayName })
+  return selectJsonRows(db, { ...messageFields, authorName: users.displayName })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
     .where(
       and(
-        eq(messages.threadId, placeholder("threadId")),
-        between(messages.sequence, firstSequence, lastSequence),
-        isNotBlocked(messages.authorId, placeholder("blockedUserIds")),
+        eq(messages.threadId, threadId),
+        between(
+          messages.sequence,
+          selectFirstSequence(threadId, visibleFrom),
+          selectLastSequence(threadId, visibleUntil),
+        ),
+        isNotBlocked(messages.authorId, blockedUserIds),
         condition,
       ),
     )
-    .limit(placeholder("rowLimit"));
+    .limit(rowLimit);
 }
 
-const selectOlderMessages = definePreparedQuery("select_older_messages", (db) =>
-  selectVisibleMessages(
-    db,
-    lt(messages.sequence, placeholder("beforeSequence")),
-  ).orderBy(desc(messages.sequence)),
-);
-
-const selectChangedMessages = definePreparedQuery(
-  "select_changed_messages",
-  (db) =>
+const selectOlderMessages = defineBatchedQuery({
+  name: "select_older_messages",
+  parameterTypes: { ...PAGE_PARAMETER_TYPES, beforeSequence: "integer" },
+  buildQuery: (db, parameters) =>
     selectVisibleMessages(
       db,
-      and(
-        gt(messages.changeSequence, placeholder("afterSequence")),
-        lte(messages.changeSequence, placeholder("latestSequence")),
-        // Implied by the other conditions. It starts the index scan at the caller's window.
-        gte(messages.changeSequence, firstSequence),
-      ),
-    ).orderBy(messages.changeSequence),
-);
+      parameters,
+      lt(messages.sequence, parameters.beforeSequence),
+    ).orderBy(desc(messages.sequence)),
+});
+
+const selectChangedMessages = defineBatchedQuery({
+  name: "select_changed_messages",
+  parameterTypes: {
+    ...PAGE_PARAMETER_TYPES,
+    afterSequence: "integer",
+    latestSequence: "integer",
+  },
+  buildQuery(db, parameters) {
+    const { threadId, visibleFrom, afterSequence, latestSequence } = parameters;
+    const isChanged = and(
+      gt(messages.changeSequence, afterSequence),
+      lte(messages.changeSequence, latestSequence),
+      // Implied by the other conditions. It starts the index scan at the caller's window.
+      gte(messages.changeSequence, selectFirstSequence(threadId, visibleFrom)),
+    );
+
+    return selectVisibleMessages(db, parameters, isChanged).orderBy(
+      messages.changeSequence,
+    );
+  },
+});
 
 // A private thread has at most two receipts: the guest's and the staff's.
-const selectRecipientReceipt = definePreparedQuery(
-  "select_recipient_receipt",
-  (db) =>
-    db
-      .select({
-        lastReadSequence: readReceipts.lastReadSequence,
-        readAt: readReceipts.readAt,
-      })
+const selectRecipientReceipt = defineBatchedQuery({
+  name: "select_recipient_receipt",
+  parameterTypes: { threadId: "uuid", readerId: "uuid" },
+  buildQuery: (db, { threadId, readerId }) =>
+    selectJsonRows(db, {
+      lastReadSequence: readReceipts.lastReadSequence,
+      readAt: readReceipts.readAt,
+    })
       .from(readReceipts)
       .where(
         and(
-          eq(readReceipts.threadId, placeholder("threadId")),
-          ne(readReceipts.readerId, placeholder("readerId")),
+          eq(readReceipts.threadId, threadId),
+          ne(readReceipts.readerId, readerId),
         ),
       ),
-);
+});
 
 /** Lists messages newest first. With `afterSequence`, lists the changes after it, oldest first. */
 export async function listMessages(

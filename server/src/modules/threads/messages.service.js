@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { buildJsonObject } from "../../db/json.js";
 import { definePreparedQuery } from "../../db/preparedQuery.js";
 import { messages, threads } from "../../db/schema/threads.js";
 import { ConflictError, RateLimitError } from "../../http/errors.js";
@@ -15,6 +16,7 @@ const { placeholder } = sql;
 // The update holds the thread's row lock until the commit, so sequences become visible in order
 // and a cursor cannot pass a message that is still uncommitted.
 // The rate limit counts the author's own rows, which saves a write to the rate limiter's table.
+// It cannot see uncommitted ones, so parallel sends exceed maxCount by at most one per database connection.
 const insertMessage = definePreparedQuery("insert_message", (db) => {
   const recentMessageCount = db.$count(
     messages,
@@ -61,7 +63,7 @@ const insertMessage = definePreparedQuery("insert_message", (db) => {
     .insert(messages)
     .select(message)
     .onConflictDoNothing()
-    .returning(messageFields);
+    .returning({ row: buildJsonObject(messageFields) });
 });
 
 export async function findMessage(db, messageId) {
@@ -89,10 +91,13 @@ async function getRepeatedMessage(tx, { id, threadId, authorId }) {
       `id=${id} belongs to another caller or thread`,
     );
   }
-  return message;
+  return { ...message, createdAt: message.createdAt.toISOString() };
 }
 
-/** Returns `{ message, isRepeat }`. The insert is one statement, so `tx` may be the pool's `db`. */
+/**
+ * Returns `{ message, isRepeat }`, with `message` as the response has it: `createdAt` is text.
+ * The insert is one statement, so `tx` may be the pool's `db`.
+ */
 export async function appendMessage(
   { clock },
   tx,
@@ -108,7 +113,7 @@ export async function appendMessage(
   const now = clock.now();
   const identifiers = { id, threadId, authorId: caller.userId };
 
-  const [insertedRow] = await insertMessage(tx, {
+  const [insertion] = await insertMessage(tx, {
     isFromStaff: access.isStaff,
     text,
     activityId,
@@ -116,14 +121,14 @@ export async function appendMessage(
     rateWindowStart: new Date(now - MESSAGES_PER_USER.windowSeconds * 1000),
     ...identifiers,
   });
-  const row = insertedRow ?? (await getRepeatedMessage(tx, identifiers));
+  const row = insertion?.row ?? (await getRepeatedMessage(tx, identifiers));
 
   return {
     message: redactMessage(
       { authorName: caller.user.displayName, ...row },
       access,
     ),
-    isRepeat: !insertedRow,
+    isRepeat: !insertion,
   };
 }
 

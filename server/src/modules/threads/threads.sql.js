@@ -1,4 +1,4 @@
-import { and, gte, isNotNull, isNull, ne, sql } from "drizzle-orm";
+import { and, gt, gte, isNotNull, isNull, ne, sql } from "drizzle-orm";
 import { addDays } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { stays } from "../../db/schema/stays.js";
@@ -37,7 +37,7 @@ export function selectLastSequence(threadId, visibleUntil) {
   )`;
 }
 
-/** Also true for a null `userIdColumn`. `blockedUserIds` is an array or its placeholder. */
+/** Also true for a null `userIdColumn`. `blockedUserIds` is an array or an SQL expression. */
 export function isNotBlocked(userIdColumn, blockedUserIds) {
   return sql`(${userIdColumn} = any(${sql.param(blockedUserIds)})) is not true`;
 }
@@ -54,13 +54,16 @@ export function isActiveStay(today) {
 
 /** Returns a field for a query on threads: the count of messages after the reader's receipt that meet `condition`. */
 export function selectUnreadCount(readerId, condition) {
+  const lastReadSequence = sql`coalesce((
+    select ${readReceipts.lastReadSequence} from ${readReceipts}
+    where ${readReceipts.threadId} = ${threads.id} and ${readReceipts.readerId} = ${readerId}
+  ), 0)`;
+  // Most threads are read to their end, and this condition then skips the messages table.
+  const isThreadUnread = gt(threads.latestSequence, lastReadSequence);
   const unreadMessages = sql`
     select from ${messages}
-    where ${messages.threadId} = ${threads.id} and ${messages.status} = 'visible' and ${condition}
-      and ${messages.sequence} > coalesce((
-        select ${readReceipts.lastReadSequence} from ${readReceipts}
-        where ${readReceipts.threadId} = ${threads.id} and ${readReceipts.readerId} = ${readerId}
-      ), 0)
+    where ${isThreadUnread} and ${messages.threadId} = ${threads.id}
+      and ${messages.sequence} > ${lastReadSequence} and ${messages.status} = 'visible' and ${condition}
     order by ${messages.sequence} limit ${MAX_UNREAD_COUNT}
   `;
   return sql`(select count(*)::int from (${unreadMessages}) as unread_messages)`;
