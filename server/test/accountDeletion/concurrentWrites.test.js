@@ -6,7 +6,10 @@ import { notifications } from "../../src/db/schema/notifications.js";
 import { encodeImage } from "../../src/modules/images/imageEncoding.js";
 import { insertImage } from "../../src/modules/images/images.service.js";
 import { appendMessage } from "../../src/modules/threads/messages.service.js";
-import { deleteUser } from "../../src/modules/users/users.service.js";
+import {
+  assertUserExists,
+  deleteUser,
+} from "../../src/modules/users/users.service.js";
 import { createSubmittedCheckIn, postCheckIn } from "../factories/checkIns.js";
 import { getActiveForm } from "../factories/feedback.js";
 import { createJpeg } from "../factories/images.js";
@@ -76,6 +79,17 @@ test("feedback that waits for its author's deletion answers 401", async ({
   );
 
   expect(response.status).toBe(401);
+});
+
+test("the deletion waits for a write that has passed assertUserExists", async ({
+  ana,
+}) => {
+  const response = await sendDuringWrite(server, {
+    write: (tx) => assertUserExists(tx, ana.id),
+    request: ana.delete("/me"),
+  });
+
+  expect(response.status).toBe(204);
 });
 
 test("a check-in that commits during the deletion is erased", async ({

@@ -18,7 +18,7 @@ test("one event delivered twice at once creates one booking", async () => {
   const pms = await connectFakePms(hostel);
   const booking = buildPmsBooking();
 
-  await sendConcurrently(server, {
+  const responses = await sendConcurrently(server, {
     tables: [bookings],
     requests: [
       postPmsBookings(hostel, pms, [booking]),
@@ -26,6 +26,7 @@ test("one event delivered twice at once creates one booking", async () => {
     ],
   });
 
+  expect(responses.map(({ status }) => status)).toEqual([204, 204]);
   expect(await listAllBookings(hostel)).toHaveLength(1);
 });
 

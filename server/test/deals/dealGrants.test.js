@@ -92,19 +92,28 @@ test("confirming a check-in grants the on_checkin deals", async () => {
   expect(await listDealCodes(guest)).toEqual(["HELLO"]);
 });
 
-test("checking out emails a future-booking deal and sends it to the PMS, once", async () => {
+async function checkOutWithFutureBookingDeal() {
   const { hostel, guest } = await createOfferScenario();
   const pms = await connectFakePms(hostel);
   await createDeal(hostel, FUTURE_BOOKING_DEAL);
-
   await setBookingStatus(hostel, guest.stay.bookingId, "checked_out");
   await server.runCronJobs();
+  return { guest, pms };
+}
+
+test("checking out emails a future-booking deal once", async () => {
+  const { guest } = await checkOutWithFutureBookingDeal();
+
+  expect(server.smtp.listEmailsTo(guest.email)).toMatchObject([
+    { text: expect.stringContaining("RETURN15") },
+  ]);
+});
+
+test("checking out sends a future-booking deal to the PMS once", async () => {
+  const { pms } = await checkOutWithFutureBookingDeal();
 
   expect(pms.events).toMatchObject([
     { type: "deal.granted", data: { code: "RETURN15", discountPct: 15 } },
-  ]);
-  expect(server.smtp.listEmailsTo(guest.email)).toMatchObject([
-    { text: expect.stringContaining("RETURN15") },
   ]);
 });
 

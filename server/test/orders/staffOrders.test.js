@@ -59,20 +59,30 @@ test("an unpaid order cannot be fulfilled", async () => {
   expect(response.status).toBe(409);
 });
 
-test("flags and counts an order whose booking was cancelled", async () => {
+async function createHostelWithCancelledBooking() {
   const { hostel, guest, offer } = await createOfferScenario();
   await createPaidOrder(server, { guest, offer });
-
   await setBookingStatus(hostel, guest.stay.bookingId, "cancelled");
+  return hostel;
+}
+
+test("flags an order whose booking was cancelled", async () => {
+  const hostel = await createHostelWithCancelledBooking();
+
+  expect(await listStaffOrders(hostel)).toMatchObject([
+    { bookingConflict: "cancelled" },
+  ]);
+});
+
+test("counts the flagged orders of each date", async () => {
+  const hostel = await createHostelWithCancelledBooking();
 
   const { body } = await hostel.manager.get("/order-days", {
     hostelId: hostel.id,
   });
+
   expect(body.items).toEqual([
     { date: "2030-03-14", orderCount: 1, conflictCount: 1 },
-  ]);
-  expect(await listStaffOrders(hostel)).toMatchObject([
-    { bookingConflict: "cancelled" },
   ]);
 });
 

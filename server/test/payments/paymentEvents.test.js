@@ -17,15 +17,31 @@ import {
 } from "../orders/scenario.js";
 import { server } from "../support/testServer.js";
 
-test("a success pays the order and tells the guest", async () => {
-  const { guest, payment, getOrderStatus } = await createPaymentScenario();
+test("a success pays the order", async () => {
+  const { payment, getOrderStatus } = await createPaymentScenario();
 
   await gateway.sendEvent("payment.succeeded", payment);
 
   expect(await getOrderStatus()).toBe("paid");
+});
+
+test("the guest is told about a success", async () => {
+  const { guest, payment } = await createPaymentScenario();
+
+  await gateway.sendEvent("payment.succeeded", payment);
+
   expect(await listNotificationBodies(guest)).toEqual([
     "Walking tour: we received $20.00.",
   ]);
+});
+
+test("a success after a decline of the same payment pays the order", async () => {
+  const { payment, getOrderStatus } = await createPaymentScenario();
+  await gateway.sendEvent("payment.declined", payment);
+
+  await gateway.sendEvent("payment.succeeded", payment);
+
+  expect(await getOrderStatus()).toBe("paid");
 });
 
 test("the PMS receives the charge with its deal", async () => {

@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { createHttpPmsAdapter } from "../../src/adapters/pmsAdapter.js";
+import { runTransaction } from "../../src/db/transaction.js";
 import { deliverPmsSyncItem } from "../../src/modules/pms/pmsDelivery.service.js";
+import { enqueuePmsEvent } from "../../src/modules/pms/pmsQueue.service.js";
 import { createConfirmedCheckIn } from "../factories/checkIns.js";
 import { connectFakePms, createHostel } from "../factories/hostels.js";
 import { createGuest } from "../factories/stays.js";
@@ -126,6 +128,28 @@ test("a manual retry leaves a synced item unchanged", async () => {
   const response = await hostel.manager.post(`/pms-sync-items/${id}/retry`);
 
   expect(response.body.status).toBe("synced");
+});
+
+test("an event that is queued twice is sent once", async () => {
+  const hostel = await createHostel(server);
+  const pms = await connectFakePms(hostel);
+  const checkIn = await createConfirmedCheckIn(
+    hostel,
+    await createGuest(hostel),
+  );
+
+  await runTransaction(server.db, (tx) =>
+    enqueuePmsEvent(server.context, tx, {
+      hostelId: hostel.id,
+      bookingId: checkIn.booking.id,
+      eventType: "checkin.confirmed",
+      sourceId: checkIn.id,
+      data: {},
+    }),
+  );
+  await server.runJobs();
+
+  expect(pms.events).toHaveLength(1);
 });
 
 test("a second job sends nothing during an attempt", async () => {

@@ -4,6 +4,7 @@ import { createHostel } from "../factories/hostels.js";
 import {
   createBooking,
   createGuest,
+  joinBooking,
   setBookingStatus,
 } from "../factories/stays.js";
 import { createUser } from "../factories/users.js";
@@ -121,6 +122,17 @@ test("a guest's join token adds a companion to the booking", async () => {
     bookingId: guest.stay.bookingId,
     joinedGuestCount: 2,
   });
+});
+
+test("a guest is told when a companion joins", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+
+  await joinBooking(hostel, guest.stay.booking);
+
+  expect((await guest.get("/notifications")).body.items).toMatchObject([
+    { title: "Someone joined your booking" },
+  ]);
 });
 
 test("a join token expires after 10 minutes", async () => {
