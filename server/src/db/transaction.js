@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { createDb } from "./pool.js";
 
 const DEADLOCK_DETECTED = "40P01";
+const MAX_ATTEMPT_COUNT = 3;
 
 const commitCallbacksByTransaction = new WeakMap();
 
@@ -24,16 +25,18 @@ async function attemptTransaction(db, callback) {
 /**
  * Runs `callback(tx)` in a READ COMMITTED transaction. The callback must query through `tx` only:
  * a query on the pool can wait forever for a connection that other transactions hold.
- * It runs once more when PostgreSQL aborts it to end a deadlock, so other effects belong in runAfterCommit.
+ * It runs again when PostgreSQL aborts it to end a deadlock, so other effects belong in runAfterCommit.
  */
 export async function runTransaction(db, callback) {
-  try {
-    return await attemptTransaction(db, callback);
-  } catch (error) {
-    if (error.cause?.code !== DEADLOCK_DETECTED) {
-      throw error;
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptTransaction(db, callback);
+    } catch (error) {
+      const isDeadlock = error.cause?.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
     }
-    return attemptTransaction(db, callback);
   }
 }
 
