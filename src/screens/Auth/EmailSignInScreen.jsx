@@ -33,7 +33,7 @@ const EmailSignInScreen = ({ navigation }) => {
   });
 
   return (
-    <Screen>
+    <Screen hasHeader={false}>
       <ScreenScrollView>
         <Row gap="sm" style={styles.logo}>
           <LogoMark />
@@ -64,7 +64,7 @@ const EmailSignInScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  logo: { marginBottom: spacing.xl },
+  logo: { marginVertical: spacing.lg },
 });
 
 export default EmailSignInScreen;

@@ -68,6 +68,7 @@ const CheckInScreen = ({ navigation }) => {
           <QueryContent
             query={checkInQuery}
             skeleton={<Skeleton height={220} />}
+            isCompact={stage === "submitted"}
           >
             {(checkIn) => (
               <>

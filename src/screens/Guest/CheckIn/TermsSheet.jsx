@@ -11,7 +11,11 @@ const TermsSheet = ({ sheet, hostelId }) => {
 
   return (
     <Sheet sheet={sheet} title={t("checkIn.termsTitle")}>
-      <QueryContent query={hostelQuery} skeleton={<Skeleton height={120} />}>
+      <QueryContent
+        query={hostelQuery}
+        skeleton={<Skeleton height={120} />}
+        isCompact
+      >
         {(hostel) => (
           <AppText>
             {hostel.terms ??

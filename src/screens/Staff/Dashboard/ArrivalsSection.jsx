@@ -50,6 +50,7 @@ const ArrivalsSection = ({ arrivalCount }) => {
       <QueryContent
         query={arrivalsQuery}
         skeleton={<RowListSkeleton rowCount={3} />}
+        isCompact
       >
         {({ items }) => (
           <RowGroup isPlain>

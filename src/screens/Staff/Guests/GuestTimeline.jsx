@@ -92,6 +92,7 @@ const GuestTimeline = ({ stay, timelineQuery }) => {
       <QueryContent
         query={timelineQuery}
         skeleton={<RowListSkeleton rowCount={4} />}
+        isCompact
       >
         {() => (
           <View>
