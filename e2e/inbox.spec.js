@@ -83,7 +83,7 @@ test("the Inbox tab counts a message that arrived while the app was closed", asy
   const page = await openApp(guest);
   await waitUntilPersisted(page, "getUnreadCounts");
   const appUrl = page.url();
-  await page.goto("about:blank");
+  await page.goto(new URL("/health", appUrl).href);
 
   await createMessage(hostel.manager, guest.stay.id);
   await page.goto(appUrl);

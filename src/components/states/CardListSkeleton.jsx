@@ -1,6 +1,6 @@
-import Card from "@components/Card";
-import Column from "@components/Column";
-import RowListSkeleton from "@components/states/RowListSkeleton";
+import Card from "../Card";
+import Column from "../Column";
+import RowListSkeleton from "./RowListSkeleton";
 
 /** `children` is the skeleton of one card's content. */
 const CardListSkeleton = ({ children = <RowListSkeleton rowCount={1} /> }) => (
