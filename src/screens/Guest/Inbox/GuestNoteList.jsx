@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { api } from "@api";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useActiveStay } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import BookingNoteCard from "@screens/common/Inbox/BookingNoteCard";
-import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 
 const GuestNoteList = () => {
   const { t } = useTranslation();

@@ -9,12 +9,12 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Sheet from "@components/sheets/Sheet";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { appendToMessageDraft } from "@screens/Chat/messageDrafts";
-import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import routeNames from "@utils/routeNames";
 
 /** Inserts a reply template into the thread's draft, where staff can edit it before sending. */

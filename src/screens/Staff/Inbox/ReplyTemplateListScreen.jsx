@@ -13,12 +13,12 @@ import Column from "@components/Column";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
-import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import AddTextButton from "./AddTextButton";
 
 const ReplyTemplateRow = ({ template: { id, text } }) => {

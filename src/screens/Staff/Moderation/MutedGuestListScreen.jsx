@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { api } from "@api";
 import Notice from "@components/Notice";
 import Screen from "@components/screen/Screen";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import MutedGuestCard from "./MutedGuestCard";
 
 const MutedGuestListScreen = () => {

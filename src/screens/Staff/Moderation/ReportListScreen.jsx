@@ -5,13 +5,13 @@ import { api } from "@api";
 import ChipGroup from "@components/ChipGroup";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import RowListSkeleton from "@components/states/RowListSkeleton";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardListSkeleton from "@screens/common/Inbox/CardListSkeleton";
 import routeNames from "@utils/routeNames";
 import ReportCard from "./ReportCard";
 
