@@ -1,6 +1,11 @@
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { notifications } from "../../src/db/schema/notifications.js";
+import {
+  notifications,
+  pushDeliveries,
+} from "../../src/db/schema/notifications.js";
+import { users } from "../../src/db/schema/users.js";
+import { runTransaction } from "../../src/db/transaction.js";
 import { sendCampaign } from "../../src/modules/campaigns/campaignDelivery.service.js";
 import {
   createCampaign,
@@ -12,6 +17,7 @@ import {
   postCampaignWithdrawal,
 } from "../factories/campaigns.js";
 import { createHostel } from "../factories/hostels.js";
+import { sendDuringWrite } from "../support/concurrentWrite.js";
 import { server } from "../support/testServer.js";
 
 const { pushSender } = server.context;
@@ -85,6 +91,23 @@ test("two job runners send each recipient one notification", async () => {
   ).toBe(350);
 });
 
+test("a runner skips the deliveries that another runner is claiming", async () => {
+  const hostel = await createHostel(server);
+  await insertArrivingGuests(hostel, 101);
+  const campaign = await createCampaign(hostel);
+  await runUntilFirstBatch(campaign, () => {});
+
+  await runTransaction(server.db, async (tx) => {
+    await tx
+      .update(pushDeliveries)
+      .set({ status: "sent" })
+      .where(eq(pushDeliveries.broadcastId, campaign.id));
+    await runSendJob(campaign);
+  });
+
+  expect(listPushedTokens(server, campaign)).toEqual([]);
+});
+
 test("a restart halfway sends each recipient one notification", async () => {
   const hostel = await createHostel(server);
   const pushTokens = await insertArrivingGuests(hostel, 200);
@@ -123,6 +146,20 @@ test("a repeated job does not send a campaign again", async () => {
   await runSendJob(campaign);
 
   expect(listPushedTokens(server, campaign)).toHaveLength(1);
+});
+
+test("an account that is deleted during the send does not stop the rest", async () => {
+  const hostel = await createHostel(server);
+  const [deletedUserId, otherToken] = await insertArrivingGuests(hostel, 2);
+  const campaign = await createCampaign(hostel);
+
+  await sendDuringWrite(server, {
+    write: (tx) => tx.delete(users).where(eq(users.id, deletedUserId)),
+    // Like an HTTP request, a thenable starts only when it is awaited.
+    request: { then: (...handlers) => runSendJob(campaign).then(...handlers) },
+  });
+
+  expect(listPushedTokens(server, campaign)).toEqual([otherToken]);
 });
 
 test("one failing token does not stop the rest", async () => {
