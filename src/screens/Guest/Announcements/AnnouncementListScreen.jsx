@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import Screen from "@components/screen/Screen";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
+import CardTextSkeleton from "@screens/common/CardTextSkeleton";
 import routeNames from "@utils/routeNames";
 import AnnouncementCard from "./AnnouncementCard";
 import { useAnnouncementsQuery } from "./useAnnouncementsQuery";
@@ -16,7 +17,11 @@ const AnnouncementListScreen = ({ navigation }) => {
       <QueryList
         query={announcementsQuery}
         separator="gap"
-        skeleton={<TextCardListSkeleton />}
+        skeleton={
+          <CardListSkeleton>
+            <CardTextSkeleton />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             image="emptyNotifications"

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useNavigation } from "@react-navigation/native";
 import { radii } from "@assets/scales";
 import Column from "@components/Column";
 import Row from "@components/Row";
@@ -10,7 +9,7 @@ import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import { SCORES } from "@screens/common/Feedback/scorePresentation";
 import { omitUnconfirmedData } from "@utils/queries";
-import routeNames from "@utils/routeNames";
+import { useOpenStaffChat } from "../useOpenStaffChat";
 
 const FeedbackSkeleton = () => (
   <Column gap="lg">
@@ -29,7 +28,7 @@ const FeedbackSkeleton = () => (
 /** Shows the loading or error state of `query`, or else that there is nothing to answer. */
 const FeedbackUnavailableScreen = ({ query }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openStaffChat = useOpenStaffChat();
 
   return (
     <Screen>
@@ -44,11 +43,8 @@ const FeedbackUnavailableScreen = ({ query }) => {
               title={t("feedback.unavailableTitle")}
               message={t("feedback.unavailableMessage")}
               action={{
-                title: t("common.backToHome"),
-                onPress: () =>
-                  navigation.popTo(routeNames.tabs, {
-                    screen: routeNames.home,
-                  }),
+                title: t("feedbackResult.chat"),
+                onPress: openStaffChat,
               }}
             />
           )}

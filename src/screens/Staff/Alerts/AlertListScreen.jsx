@@ -5,11 +5,12 @@ import { api } from "@api";
 import { spacing } from "@assets/scales";
 import Screen from "@components/screen/Screen";
 import SegmentedControl from "@components/SegmentedControl";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
+import CardTextSkeleton from "@screens/common/CardTextSkeleton";
 import AlertCard from "./AlertCard";
 
 const FILTERS = ["unresolved", "resolved"];
@@ -37,7 +38,11 @@ const AlertListScreen = ({ route }) => {
       <QueryList
         query={alertsQuery}
         separator="gap"
-        skeleton={<TextCardListSkeleton cardCount={3} />}
+        skeleton={
+          <CardListSkeleton>
+            <CardTextSkeleton />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             image="allDone"

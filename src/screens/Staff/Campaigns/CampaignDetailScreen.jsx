@@ -8,7 +8,7 @@ import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
-import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
+import CardTextSkeleton from "@screens/common/CardTextSkeleton";
 import NotificationPreview from "@screens/Notifications/NotificationPreview";
 import { formatLocalDateTime, formatLocalTime } from "@utils/dates";
 import CampaignActions from "./CampaignActions";
@@ -21,7 +21,9 @@ const CampaignSkeleton = () => (
   <Column gap="lg">
     <Skeleton height={110} />
     <Skeleton height={84} />
-    <TextCardListSkeleton cardCount={1} />
+    <Card>
+      <CardTextSkeleton />
+    </Card>
   </Column>
 );
 

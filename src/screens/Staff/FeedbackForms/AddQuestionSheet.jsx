@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   suggestion: { maxWidth: "100%" },
 });

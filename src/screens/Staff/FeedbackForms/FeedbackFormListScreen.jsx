@@ -4,10 +4,11 @@ import { useListFeedbackFormsQuery } from "@api";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
-import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
+import CardTextSkeleton from "@screens/common/CardTextSkeleton";
 import routeNames from "@utils/routeNames";
 import FeedbackFormCard from "./FeedbackFormCard";
 
@@ -41,7 +42,11 @@ const FeedbackFormListScreen = ({ navigation }) => {
       <QueryList
         query={formsQuery}
         separator="gap"
-        skeleton={<TextCardListSkeleton cardCount={2} />}
+        skeleton={
+          <CardListSkeleton>
+            <CardTextSkeleton />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             image="emptyInbox"

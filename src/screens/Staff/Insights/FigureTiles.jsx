@@ -24,22 +24,17 @@ const FigureTile = ({ label, value, note, onPress }) => {
       onPress={onPress}
       style={[styles.tile, isLargeText && styles.fullWidth]}
     >
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
       <Row gap="xs">
-        <AppText
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.value}
-        >
-          {value}
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
+          {label}
         </AppText>
         {onPress && (
-          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+          <Icon icon={ChevronRight} size={16} color="textSecondary" />
         )}
       </Row>
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
       <AppText variant="caption" weight="medium" color={note.color}>
         {note.text}
       </AppText>
@@ -129,7 +124,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   fullWidth: { flexBasis: "100%" },
   tile: { flexGrow: 1, flexBasis: "40%", gap: 0, padding: spacing.md },
-  value: { flex: 1 },
+  label: { flex: 1 },
 });
 
 export default FigureTiles;
