@@ -63,7 +63,13 @@ test("signing out leaves no account data in either storage", async () => {
     responses: { "DELETE /auth/session": {} },
   });
   await user.press(await screen.findByRole("button", { name: "Check in" }));
-  await user.paste(screen.getByLabelText("Document number"), "XDB482913");
+  await user.paste(
+    await screen.findByLabelText("Document number"),
+    "XDB482913",
+  );
+  await waitFor(() =>
+    expect(device.secureStorage.readAllText()).toContain("XDB482913"),
+  );
   await user.press(screen.getByRole("button", { name: "Back" }));
   await user.press(screen.getByRole("button", { name: "Profile" }));
 

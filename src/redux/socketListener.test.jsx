@@ -15,6 +15,7 @@ const listSocketIds = ({ io }) => [...io.sockets.sockets.keys()];
 async function renderConnectedApp() {
   AppState.addEventListener.mockClear();
   const app = await renderApp({ account: buildGuestAccount() });
+  await screen.findByRole("button", { name: "Check in" });
   await waitFor(() => expect(listSocketIds(app.fakeApiServer)).toHaveLength(1));
   return app;
 }

@@ -28,7 +28,7 @@ test("opens the stored check-in draft", async () => {
 
   await user.press(await screen.findByRole("button", { name: "Continue" }));
 
-  expect(screen.getByLabelText("Document number")).toHaveDisplayValue(
+  expect(await screen.findByLabelText("Document number")).toHaveDisplayValue(
     "XDB482913",
   );
 });
