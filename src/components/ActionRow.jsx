@@ -2,9 +2,9 @@ import { useIsLargeText } from "@hooks/useIsLargeText";
 import Column from "./Column";
 import Row from "./Row";
 
-/** Text in `children` with `action` beside it, or below it when the phone's text is large. */
-const ActionRow = ({ action, style, children }) => {
-  if (useIsLargeText()) {
+/** Text in `children` with `action` beside it, or below it when `isStacked` or when the phone's text is large. */
+const ActionRow = ({ action, isStacked = false, style, children }) => {
+  if (useIsLargeText() || isStacked) {
     return (
       <Column gap="sm" style={style}>
         <Column>{children}</Column>

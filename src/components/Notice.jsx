@@ -6,6 +6,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { tones } from "@assets/colors";
 import { spacing } from "@assets/scales";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import ActionRow from "./ActionRow";
 import AppText from "./AppText";
 import Card from "./Card";
@@ -29,16 +30,17 @@ const Notice = ({
 }) => {
   const color = tones[tone].foreground;
   const isError = tone === "error";
+  const isStacked = useIsNarrowLayout();
   useAnnouncement(isError ? (title ?? message) : null);
 
   return (
     <Card
       tone={tone}
       role={isError ? "alert" : undefined}
-      style={[styles.notice, action && styles.withAction]}
+      style={[styles.notice, action && !isStacked && styles.withAction]}
     >
       <Icon icon={icon} color={color} />
-      <ActionRow action={action} style={styles.content}>
+      <ActionRow action={action} isStacked={isStacked} style={styles.content}>
         {Boolean(title) && (
           <AppText weight="bold" color={color}>
             {title}
@@ -52,7 +54,7 @@ const Notice = ({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", padding: spacing.md },
-  content: { flex: 1 },
+  content: { flex: 1, rowGap: 0 },
   withAction: { alignItems: "center" },
 });
 
