@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import Clock from "lucide-react-native/icons/clock";
-import X from "lucide-react-native/icons/x";
-import IconButton from "@components/IconButton";
 import Notice from "@components/Notice";
+import TextButton from "@components/TextButton";
 import {
   deletionOutcomeDismissed,
   selectDeletionOutcome,
@@ -29,16 +28,17 @@ const AccountDeletionNotice = () => {
   if (!outcome) {
     return null;
   }
+
+  const tone = outcome === "deleted" ? "success" : "error";
   return (
     <Notice
-      tone={outcome === "deleted" ? "success" : "error"}
+      tone={tone}
       title={t(`deletionStatus.${outcome}.title`)}
       message={t(`deletionStatus.${outcome}.message`)}
       action={
-        <IconButton
-          icon={X}
-          variant="plain"
-          label={t("common.close")}
+        <TextButton
+          title={t("deletionStatus.dismiss")}
+          color={tone}
           onPress={() => dispatch(deletionOutcomeDismissed())}
         />
       }

@@ -18,6 +18,8 @@ import { getFirstName } from "@utils/text";
 export const HERO_OVERLAP = 40;
 // A longer hostel name uses smaller type.
 const MAX_DISPLAY_LENGTH = 24;
+// Larger text would reach above the dark part of the gradient.
+const MAX_TEXT_SCALE = 1.3;
 
 function getDayPeriod(hour) {
   if (hour < 5 || hour >= 18) {
@@ -48,7 +50,12 @@ const HomeHero = ({ hostel }) => {
         <AvatarButton isOverImage />
       </Row>
       <Column style={styles.titles}>
-        <AppText weight="medium" color="white" numberOfLines={1}>
+        <AppText
+          weight="medium"
+          color="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {t(`home.greeting.${dayPeriod}`, {
             name: getFirstName(user.displayName),
           })}
@@ -58,6 +65,7 @@ const HomeHero = ({ hostel }) => {
             hostel.name.length > MAX_DISPLAY_LENGTH ? "title" : "display"
           }
           role="heading"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           color="white"
         >
           {hostel.name}

@@ -8,6 +8,7 @@ import Card from "@components/Card";
 import Column from "@components/Column";
 import Divider from "@components/Divider";
 import Row from "@components/Row";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { formatStayDate } from "@utils/dates";
 import { HERO_OVERLAP } from "./HomeHero";
@@ -35,17 +36,20 @@ const StayDate = ({ label, date, align }) => {
 const StayCard = ({ stay }) => {
   const { t } = useTranslation();
   const { arrival, departure, nightCount } = stay.booking;
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <Row gap="xs" justify="space-between">
         <StayDate label={t("stay.arrive")} date={arrival} />
-        <Badge
-          tone="info"
-          icon={isNarrow ? undefined : Moon}
-          label={t("stay.nights", { count: nightCount })}
-        />
+        {!isLargeText && (
+          <Badge
+            tone="info"
+            icon={isNarrow ? undefined : Moon}
+            label={t("stay.nights", { count: nightCount })}
+          />
+        )}
         <StayDate label={t("stay.leave")} date={departure} align="right" />
       </Row>
       <Divider />

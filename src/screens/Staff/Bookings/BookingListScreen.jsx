@@ -15,6 +15,7 @@ import { useStaffMembership } from "@hooks/useAccount";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import routeNames from "@utils/routeNames";
+import { ARRIVALS_PAGE_SIZE, sortArrivals } from "./arrivals";
 import BookingRow from "./BookingRow";
 
 const FILTERS = [
@@ -33,10 +34,12 @@ const BookingListScreen = ({ navigation }) => {
   const search = useDebouncedValue(searchText.trim());
   // A search covers every booking.
   const filter = search ? "all" : selectedFilter;
+  const isArrivingToday = filter === "arriving_today";
   const bookingsQuery = usePagedQuery(api.endpoints.listBookingsPages, {
     hostelId,
     filter,
     search,
+    limit: isArrivingToday ? ARRIVALS_PAGE_SIZE : undefined,
   });
   const filterOptions = FILTERS.map((value) => ({
     value,
@@ -83,6 +86,11 @@ const BookingListScreen = ({ navigation }) => {
       )}
       <QueryList
         query={bookingsQuery}
+        items={
+          isArrivingToday
+            ? sortArrivals(bookingsQuery.currentData?.items)
+            : undefined
+        }
         emptyState={
           <EmptyState
             image="emptySearch"
@@ -97,10 +105,7 @@ const BookingListScreen = ({ navigation }) => {
           />
         }
         renderItem={({ item }) => (
-          <BookingRow
-            booking={item}
-            isArrivingToday={filter === "arriving_today"}
-          />
+          <BookingRow booking={item} isArrivingToday={isArrivingToday} />
         )}
       />
     </Screen>

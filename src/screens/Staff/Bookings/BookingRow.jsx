@@ -8,6 +8,7 @@ import { formatStayRange } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import CheckInStatusBadge from "../CheckIns/CheckInStatusBadge";
+import { getArrivalTime } from "./arrivals";
 import BookingStatusBadge from "./BookingStatusBadge";
 
 // For a group, the row shows the status that most needs attention.
@@ -15,9 +16,6 @@ const CHECK_IN_STATUS_PRIORITY = ["submitted", "rejected", "confirmed"];
 
 export const getBookingName = ({ firstName, surname }) =>
   [firstName, surname].filter(Boolean).join(" ");
-
-export const getArrivalTime = ({ guests }) =>
-  guests.find((guest) => guest.arrivalTime)?.arrivalTime;
 
 const ProgressBadge = ({ booking: { status, guests } }) => {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import FormSheet from "@components/form/FormSheet";
 import TextField from "@components/form/TextField";
 import Row from "@components/Row";
 import { useApiForm } from "@hooks/useApiForm";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { useSheet } from "@hooks/useSheet";
 import { getFirstName } from "@utils/text";
 
@@ -16,6 +17,7 @@ const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
   const [confirmCheckIn] = useConfirmCheckInMutation();
   const [rejectCheckIn] = useRejectCheckInMutation();
   const rejectSheet = useSheet();
+  const isLargeText = useIsLargeText();
 
   // Without this, the buttons would stay until the refetch answers.
   const cacheCheckIn = (checkIn) =>
@@ -38,19 +40,19 @@ const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={isLargeText && styles.stacked}>
       <Button
         title={t("checkInReview.reject")}
         variant="secondary"
         requiresConnection
         onPress={rejectSheet.open}
-        style={styles.rejectButton}
+        style={!isLargeText && styles.rejectButton}
       />
       <Button
         title={t("checkInReview.confirm")}
         requiresConnection
         onPress={handleConfirm}
-        style={styles.confirmButton}
+        style={!isLargeText && styles.confirmButton}
       />
       <FormSheet
         sheet={rejectSheet}
@@ -75,6 +77,7 @@ const CheckInDecisionButtons = ({ checkIn: { id, fullName } }) => {
 };
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: "column", alignItems: "stretch" },
   rejectButton: { flex: 2 },
   confirmButton: { flex: 3 },
 });

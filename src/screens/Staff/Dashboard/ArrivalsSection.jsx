@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
-import sortBy from "lodash/sortBy";
 import { useListBookingsQuery } from "@api";
 import Column from "@components/Column";
 import RowGroup from "@components/RowGroup";
@@ -10,12 +9,10 @@ import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
-import BookingRow, { getArrivalTime } from "../Bookings/BookingRow";
+import { ARRIVALS_PAGE_SIZE, sortArrivals } from "../Bookings/arrivals";
+import BookingRow from "../Bookings/BookingRow";
 
 const MAX_ROW_COUNT = 8;
-const MAX_PAGE_SIZE = 200;
-
-const hasArrived = (booking) => booking.status !== "confirmed";
 
 /** Lists the guests who are expected next. */
 const ArrivalsSection = ({ arrivalCount }) => {
@@ -24,7 +21,7 @@ const ArrivalsSection = ({ arrivalCount }) => {
   const arrivalsQuery = useListBookingsQuery({
     hostelId: useCurrentHostel().id,
     filter: "arriving_today",
-    limit: MAX_PAGE_SIZE,
+    limit: ARRIVALS_PAGE_SIZE,
   });
 
   if (arrivalCount === 0) {
@@ -54,7 +51,7 @@ const ArrivalsSection = ({ arrivalCount }) => {
       >
         {({ items }) => (
           <RowGroup isPlain>
-            {sortBy(items, [hasArrived, getArrivalTime])
+            {sortArrivals(items)
               .slice(0, MAX_ROW_COUNT)
               .map((booking) => (
                 <BookingRow
