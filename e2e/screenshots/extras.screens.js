@@ -40,8 +40,6 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await pressButton(page, t("common.back"));
 
   await openOffer(page, "Old town walking tour");
-  await getText(page, t("offer.pickDay")).waitFor();
-  await capture(page, "extras-offer-top");
   await pressButton(page, increaseQuantity);
   await getText(page, /36[.,]00/).waitFor();
   await capture(page, "extras-offer");
@@ -66,6 +64,9 @@ test("buying an extra", async ({ server, demo, openApp, capture, t }) => {
   await submitCheckoutPage(page, "Approved");
   await getText(page, t("payment.confirmingMessage")).waitFor();
   await capture(page, "extras-confirming", { isLoading: true });
+  await page.clock.setSystemTime(server.clock.now().getTime() + 30_000);
+  await getButton(page, t("payment.payAgain")).waitFor();
+  await capture(page, "extras-confirming-slow", { isLoading: true });
   await gateway.sendEvent("payment.succeeded", gateway.payments.at(-1));
   await getButton(page, t("receipt.invite")).waitFor();
   await capture(page, "extras-receipt");

@@ -1,3 +1,4 @@
+import { expect } from "../support/fixtures.js";
 import { pressRow } from "../support/manageSteps.js";
 import {
   fillField,
@@ -30,7 +31,9 @@ test("offers and deals", async ({ demo, openApp, capture, t }) => {
   await capture(page, "content-deal-editor");
   await fillField(page, t("dealEditor.discount"), "100");
   await pressButton(page, t("common.save"));
-  await getText(page, t("errors.DEAL_LIMIT_REQUIRED")).waitFor();
+  await expect(getText(page, t("errors.DEAL_LIMIT_REQUIRED"))).toBeInViewport({
+    ratio: 1,
+  });
   await capture(page, "content-deal-editor-errors");
 });
 

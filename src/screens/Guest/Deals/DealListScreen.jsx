@@ -8,10 +8,10 @@ import ActionRow from "@components/ActionRow";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Screen from "@components/screen/Screen";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCopyText } from "@hooks/useCopyText";
-import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealCard from "@screens/common/Extras/DealCard";
 import routeNames from "@utils/routeNames";
 import {
@@ -82,7 +82,7 @@ const DealListScreen = () => {
         query={dealsQuery}
         items={deals}
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={146} />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyOffers"

@@ -33,7 +33,7 @@ const OfferCard = ({ offer }) => {
         style={styles.picture}
       >
         <Badge
-          tone={offer.nextAvailability ? "overImage" : "primary"}
+          tone={offer.nextAvailability ? "overImage" : "error"}
           label={formatAvailability(offer, timezone)}
           style={styles.badge}
         />

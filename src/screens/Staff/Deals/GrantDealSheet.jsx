@@ -6,10 +6,10 @@ import Badge from "@components/Badge";
 import Column from "@components/Column";
 import SubmitButton from "@components/form/SubmitButton";
 import Sheet from "@components/sheets/Sheet";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
 import { useApiForm } from "@hooks/useApiForm";
-import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealOption from "@screens/common/Extras/DealOption";
 import { showSuccessToast } from "@utils/toasts";
 
@@ -47,10 +47,7 @@ const GrantDealForm = ({ stayId, onGranted }) => {
     );
 
   return (
-    <QueryContent
-      query={dealsQuery}
-      skeleton={<CardListSkeleton cardHeight={90} />}
-    >
+    <QueryContent query={dealsQuery} skeleton={<CardListSkeleton />}>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState

@@ -5,9 +5,9 @@ import { api } from "@api";
 import Badge from "@components/Badge";
 import Icon from "@components/Icon";
 import Row from "@components/Row";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DealCard from "@screens/common/Extras/DealCard";
 import { getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
@@ -50,7 +50,7 @@ const ManagedDealListScreen = ({ navigation }) => {
       section="deals"
       query={dealsQuery}
       separator="gap"
-      skeleton={<CardListSkeleton cardHeight={126} />}
+      skeleton={<CardListSkeleton />}
       onCreate={openEditor}
       renderItem={({ item }) => (
         <ManagedDealCard deal={item} onPress={() => openEditor(item)} />

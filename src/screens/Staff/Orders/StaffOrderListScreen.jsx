@@ -13,12 +13,12 @@ import MonthCalendar from "@components/MonthCalendar";
 import Screen from "@components/screen/Screen";
 import SectionHeader from "@components/SectionHeader";
 import Sheet from "@components/sheets/Sheet";
+import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { useSheet } from "@hooks/useSheet";
-import CardListSkeleton from "@screens/common/Extras/CardListSkeleton";
 import DayPicker from "@screens/common/Extras/DayPicker";
 import { addDays, formatRelativeDate, getLocalDate } from "@utils/dates";
 import OfferOrdersCard from "./OfferOrdersCard";
@@ -102,7 +102,7 @@ const StaffOrderListScreen = () => {
           />
         }
         separator="gap"
-        skeleton={<CardListSkeleton cardHeight={124} />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyOffers"
