@@ -8,7 +8,7 @@ const LOADER_OPTIONS = {
   cache: false,
   batchScheduleFn: setImmediate,
   // One connection runs a batch serially. A small one leaves work for the pool's other connections.
-  maxBatchSize: 8,
+  maxBatchSize: 6,
 };
 
 function createLoader(db, { name, parameterTypes, buildQuery }) {

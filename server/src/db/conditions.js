@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 
-/** Like Drizzle's `inArray`, but binds `values` as one parameter, so their count has no limit. */
+/** Like Drizzle's `inArray`, but binds `values` as one parameter, so their count has no limit. `values` may be an SQL array. */
 export function equalsAny(column, values) {
   return sql`${column} = any(${sql.param(values)})`;
 }
