@@ -8,6 +8,17 @@ function serializeError(error) {
   return { name, code, message, stack, query: error.query };
 }
 
+/** Returns a destination that writes many lines to standard output at once. SIGKILL loses at most the last 100 ms of them. */
+export function createBufferedDestination() {
+  const destination = pino.destination({
+    sync: true,
+    minLength: 4096,
+    periodicFlush: 100,
+  });
+  process.on("exit", () => destination.flushSync());
+  return destination;
+}
+
 export function createLogger(level, destination) {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

@@ -3,7 +3,7 @@ import { createAdapters } from "./adapters/index.js";
 import { runCommand } from "./cli/runCommand.js";
 import { loadConfig } from "./config.js";
 import { isJobResultWriteError } from "./jobs/jobRunner.js";
-import { createLogger } from "./logger.js";
+import { createBufferedDestination, createLogger } from "./logger.js";
 import { startServer } from "./server.js";
 
 // Shorter than the 30 s after which Kubernetes sends SIGKILL.
@@ -32,7 +32,7 @@ function handleRejection({ server, logger, error }) {
 
 await runCommand(async () => {
   const config = loadConfig(process.env);
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, createBufferedDestination());
   const server = await startServer({
     config,
     logger,
