@@ -8,6 +8,8 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A high cost estimate would make PostgreSQL compile a statement on every run, which takes longer than running it.
+    onConnect: (client) => client.query("set jit = off"),
   });
   const logConnectionError = (error) =>
     logger.warn({ error }, "Database connection failed");

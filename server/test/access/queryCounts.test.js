@@ -7,8 +7,8 @@ import { createScenario } from "../support/operations/scenario.js";
 import { sendOperationRequest } from "../support/operations/sendOperationRequest.js";
 import { server } from "../support/testServer.js";
 
-// The socket adapter runs these in the background.
-const ADAPTER_QUERY_PATTERN = /pg_notify|socket_io_attachments/;
+// The socket adapter and each new connection run these.
+const UNRELATED_QUERY_PATTERN = /pg_notify|socket_io_attachments|^set jit/;
 const OTHER_LIST_IDS = [
   "getCampaignLinkOptions",
   "getOrderQuote",
@@ -34,7 +34,7 @@ async function measureLongerList(operation, scenario) {
 
   return {
     itemCount: Object.values(body).filter(Array.isArray).flat().length,
-    queryCount: statements.filter((text) => !ADAPTER_QUERY_PATTERN.test(text))
+    queryCount: statements.filter((text) => !UNRELATED_QUERY_PATTERN.test(text))
       .length,
   };
 }
