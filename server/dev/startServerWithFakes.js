@@ -17,7 +17,7 @@ import { recordPushMessages } from "./pushRecorder.js";
 export async function startServerWithFakes({ settings, dependencies }) {
   const url = `http://127.0.0.1:${settings.PORT}`;
   const smtp = await startFakeSmtpServer();
-  const pms = await startFakePms();
+  const pms = await startFakePms(dependencies?.clock);
   const paymentGateway = await startFakePaymentGateway({ apiUrl: url });
   const oidcProvider = await startFakeOidcProvider({ apiUrl: url });
   const pushMessages = [];

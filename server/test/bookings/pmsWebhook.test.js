@@ -49,6 +49,16 @@ test("an older event does not overwrite a newer one", async () => {
   expect(await listBookings(hostel)).toMatchObject([{ room: "New" }]);
 });
 
+test("rejects an event with a future timestamp", async () => {
+  const { pms } = await createConnectedHostel();
+
+  const request = pms.sendBookings([buildPmsBooking()], "2031-03-14T12:00:00Z");
+
+  await expect(request).rejects.toMatchObject({
+    response: { status: 422, data: { code: "TIMESTAMP_IN_FUTURE" } },
+  });
+});
+
 test("a manual booking and a PMS booking with its reference as channelReference are one booking", async () => {
   const { hostel, pms } = await createConnectedHostel();
   const { id } = await createBooking(hostel, { reference: "571204418" });

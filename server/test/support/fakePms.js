@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import express from "express";
 import { Webhook } from "standardwebhooks";
 import { startLoopbackServer } from "../../dev/loopbackServer.js";
+import { systemClock } from "../../src/adapters/clock.js";
 import { postSignedJson } from "../../src/adapters/signedRequest.js";
 
 /**
@@ -9,7 +10,7 @@ import { postSignedJson } from "../../src/adapters/signedRequest.js";
  * `events` holds what it accepted, `attempts` every webhook-id it saw, and `isDown` makes it answer 503.
  * It awaits the account's `beforeResponse()`, when set, after it has stored an event.
  */
-export async function startFakePms() {
+export async function startFakePms(clock = systemClock) {
   const accountsByHostelId = new Map();
 
   const app = express();
@@ -47,7 +48,7 @@ export async function startFakePms() {
       isDown: false,
       events: [],
       attempts: [],
-      sendBookings: (bookings, timestamp = new Date()) =>
+      sendBookings: (bookings, timestamp = clock.now()) =>
         postSignedJson({
           url: `${apiUrl}/webhooks/pms/${hostelId}`,
           secret: account.secret,

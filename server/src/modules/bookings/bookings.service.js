@@ -176,18 +176,3 @@ export async function updateBookingStatus(
     return loadBooking(tx, bookingId);
   });
 }
-
-export async function applyPmsBookingsEvent(context, { hostelId, event }) {
-  // The PMS sends a separate surname, which supersedes a single name column from an earlier import.
-  const rows = event.data.bookings.map((booking) => ({
-    ...booking,
-    fullName: null,
-  }));
-  await runTransaction(context.db, (tx) =>
-    upsertBookings(context, tx, {
-      hostelId,
-      rows,
-      pmsUpdatedAt: event.timestamp,
-    }),
-  );
-}
