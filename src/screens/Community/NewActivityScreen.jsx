@@ -61,6 +61,7 @@ const NewActivityScreen = ({ navigation, route }) => {
         label={t("newActivity.name")}
         placeholder={t("newActivity.namePlaceholder")}
         isRequired
+        isWrapping
         maxLength={MAX_TITLE_LENGTH}
         nextFieldName="time"
       />

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     flexWrap: "wrap",
+    alignContent: "center",
     rowGap: spacing.xs,
   },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { api } from "@api";
-import Notice from "@components/Notice";
+import AppText from "@components/AppText";
 import Screen from "@components/screen/Screen";
 import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
@@ -23,7 +23,11 @@ const MutedGuestListScreen = () => {
         separator="gap"
         skeleton={<CardListSkeleton />}
         header={
-          hasMutedGuests && <Notice message={t("mutedGuestList.explanation")} />
+          hasMutedGuests && (
+            <AppText variant="small" color="textSecondary">
+              {t("mutedGuestList.explanation")}
+            </AppText>
+          )
         }
         emptyState={
           <EmptyState
