@@ -65,7 +65,7 @@ test("acceptance 4: a confirmed check-in shows the QR code and is synced", async
   await expect(getCheckInQrCode(guestPage)).toBeVisible();
   await pressButton(staffPage, "Done");
   await openTab(staffPage, "Dashboard");
-  await expect(getButton(staffPage, "Synced to PMS today: 1")).toBeVisible();
+  await expect(getButton(staffPage, "PMS syncs today: 1")).toBeVisible();
 });
 
 test("acceptance 4: with the PMS down, the dashboard shows the sync as failed after the retries", async ({

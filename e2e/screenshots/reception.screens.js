@@ -5,6 +5,7 @@ import {
 import { connectFakePms } from "../../server/test/factories/hostels.js";
 import { createGuest } from "../../server/test/factories/stays.js";
 import { exhaustPmsRetries } from "../support/arrivalSteps.js";
+import { expect } from "../support/fixtures.js";
 import {
   fillField,
   getButton,
@@ -115,11 +116,11 @@ test("PMS sync", async ({
       hostel,
       await createGuest(hostel, { booking: { surname } }),
     );
-    await server.runJobs();
   }
 
   const pms = await connectFakePms(hostel);
   await confirmGuest("Seo");
+  await expect.poll(() => pms.events).toHaveLength(1);
   pms.isDown = true;
   await confirmGuest("Wolfeschlegelsteinhausen");
   await exhaustPmsRetries(server, hostel);

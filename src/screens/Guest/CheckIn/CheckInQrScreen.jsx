@@ -115,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  code: { letterSpacing: 4 },
+  code: { marginTop: spacing.xs, letterSpacing: 4 },
   details: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -14,9 +14,9 @@ const BUTTON_VARIANTS = {
   open: "primary",
   draft: "primary",
   rejected: "primary",
-  submitted: "secondary",
+  submitted: "accent",
   confirmed: "primary",
-  inHouse: "secondary",
+  inHouse: "accent",
 };
 const TITLE_COLORS = {
   rejected: "error",

@@ -147,8 +147,13 @@ const BookingDetailScreen = ({ route }) => {
                 trailing={<BookingStatusBadge status={booking.status} />}
               />
               <BookingCard booking={booking} />
-              <SectionHeader title={t("booking.guests")} />
-              <GuestList guests={booking.guests} />
+              {(booking.status !== "cancelled" ||
+                booking.guests.length > 0) && (
+                <>
+                  <SectionHeader title={t("booking.guests")} />
+                  <GuestList guests={booking.guests} />
+                </>
+              )}
               <BookingActions booking={booking} />
             </>
           )}

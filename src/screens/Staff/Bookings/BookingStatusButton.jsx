@@ -18,7 +18,8 @@ const BookingStatusButton = ({ booking, isSmall = false }) => {
   const [updateBookingStatus] = useUpdateBookingStatusMutation();
   const checkOutSheet = useSheet();
   const { nextStatus, titleKey } = TRANSITIONS[booking.status];
-  const isPrimary = booking.status === "confirmed" && !isSmall;
+  const footerVariant =
+    booking.status === "confirmed" ? "primary" : "secondary";
 
   const updateStatus = (status) =>
     updateBookingStatus({ id: booking.id, body: { status } }).unwrap();
@@ -33,7 +34,7 @@ const BookingStatusButton = ({ booking, isSmall = false }) => {
     <>
       <Button
         title={t(titleKey)}
-        variant={isPrimary ? "primary" : "secondary"}
+        variant={isSmall ? "accent" : footerVariant}
         isSmall={isSmall}
         requiresConnection
         onPress={handlePress}
