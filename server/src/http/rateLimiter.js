@@ -60,6 +60,10 @@ export function createRateLimiter({ pool, keyring }) {
     }
 
     await refund(limit, key);
+    // The request that reached the limit may have failed before it called `lock`.
+    if (limit.lockSeconds && msBeforeNext > limit.lockSeconds * 1000) {
+      await lock(limit, key);
+    }
     throw createRateLimitError(limit, msBeforeNext);
   }
 

@@ -1,4 +1,6 @@
+import { like } from "drizzle-orm";
 import { expect, test } from "vitest";
+import { rateLimits } from "../../src/db/schema/infrastructure.js";
 import { createHostel } from "../factories/hostels.js";
 import { createBooking } from "../factories/stays.js";
 import { createUser, signIn } from "../factories/users.js";
@@ -33,6 +35,21 @@ test("the lock ends after 15 minutes", async () => {
   const { reference } = await createBooking(await createHostel(server));
   const user = await createUser(server);
   await failJoins(user, 6);
+
+  await server.advanceTime({ minutes: 15 });
+
+  expect((await postJoin(user, reference)).status).toBe(201);
+});
+
+test("the lock ends after 15 minutes when the fifth attempt was interrupted", async () => {
+  const { reference } = await createBooking(await createHostel(server));
+  const user = await createUser(server);
+  await failJoins(user, 4);
+  await server.db
+    .update(rateLimits)
+    .set({ points: 5 })
+    .where(like(rateLimits.key, "joinFailuresPerUser:%"));
+  await failJoins(user, 1);
 
   await server.advanceTime({ minutes: 15 });
 
