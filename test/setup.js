@@ -16,7 +16,7 @@ const { measureInWindow } =
 measureInWindow.mockImplementation((callback) => callback(0, 0, 390, 48));
 
 // A screen's modules load when it first opens, which is slow with a cold transform cache.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // Responses and socket events from the fake API arrive at any time, so they cannot be wrapped in act().
 beforeEach(() => {
