@@ -96,6 +96,27 @@ test("house guide sections are saved in their new order", async ({
   ]);
 });
 
+test("a confirmed removal deletes only that house guide section", async ({
+  hostel,
+  openApp,
+}) => {
+  await hostel.manager.patch(`/hostels/${hostel.id}`, {
+    houseGuideSections: [
+      { title: "Lockers", body: "One per bed." },
+      { title: "Breakfast", body: "From 08:00." },
+    ],
+  });
+  const page = await openApp(hostel.manager);
+  await openSetting(page, "Wi-Fi and house guide");
+
+  await pressButton(page, "Remove topic 1");
+  await pressSheetButton(page, "Remove topic");
+
+  expect((await saveHostel(page, hostel)).houseGuideSections).toEqual([
+    { title: "Breakfast", body: "From 08:00." },
+  ]);
+});
+
 test("discarding a restored draft shows the saved value", async ({
   hostel,
   openApp,
@@ -214,6 +235,7 @@ test("the poster opens in the chosen language", async ({ hostel, openApp }) => {
   await selectOption(page, "Español");
 
   await pressButton(page, "Open to print");
+  await expect.poll(() => listOpenedUrls(page)).toHaveLength(1);
   const [posterUrl] = await listOpenedUrls(page);
   await page.goto(posterUrl);
 

@@ -41,7 +41,7 @@ export const manageRoutes = [
   },
   {
     name: routeNames.poster,
-    access: "manager",
+    access: "staff",
     getComponent: () =>
       require("@screens/Staff/Manage/Settings/PosterScreen").default,
   },

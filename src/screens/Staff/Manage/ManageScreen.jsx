@@ -7,6 +7,8 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useStaffMembership } from "@hooks/useAccount";
 import { useRefreshAll } from "@hooks/useRefreshAll";
+import DeskHostelCard from "./Desk/DeskHostelCard";
+import DeskShortcuts from "./Desk/DeskShortcuts";
 import { listManageSections } from "./manageSections";
 import SetupProgressCard from "./Setup/SetupProgressCard";
 
@@ -22,7 +24,7 @@ const ManageScreen = ({ navigation }) => {
   return (
     <Screen hasLargeTitle title={t("manage.title")}>
       <ScreenScrollView onRefresh={refreshAll}>
-        {role === "manager" && <SetupProgressCard />}
+        {role === "manager" ? <SetupProgressCard /> : <DeskHostelCard />}
         <RowGroup>
           {listManageSections(role).map(
             ({ name, icon, routeName, getSubtitle }) => (
@@ -36,6 +38,7 @@ const ManageScreen = ({ navigation }) => {
             ),
           )}
         </RowGroup>
+        <DeskShortcuts />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildStaffAccount } from "../../../../test/builders/account";
+import { buildHostelProfile } from "../../../../test/builders/local";
 import { renderApp } from "../../../../test/renderApp";
 
 const SUMMARY = {
@@ -11,15 +12,20 @@ const SUMMARY = {
 };
 
 async function openManageTab(role, steps = []) {
-  const { user } = await renderApp({
+  const app = await renderApp({
     account: buildStaffAccount(role),
     responses: {
       "GET /manage-summary": SUMMARY,
+      "GET /hostels/hostel-1": buildHostelProfile({
+        wifiName: "Seaside",
+        wifiPassword: "anchor-42",
+      }),
       "GET /hostels/hostel-1/setup-checklist": { steps },
     },
   });
-  await user.press(await screen.findByRole("tab", { name: "Manage" }));
+  await app.user.press(await screen.findByRole("tab", { name: "Manage" }));
   await screen.findByText("6 orders for today");
+  return app;
 }
 
 test("staff see no manager section", async () => {
@@ -28,6 +34,24 @@ test("staff see no manager section", async () => {
   expect(
     screen.queryByText(/^(Insights|Content|Campaigns|Settings)$/),
   ).toBeNull();
+});
+
+test("staff can show the Wi-Fi password", async () => {
+  const { user } = await openManageTab("staff");
+
+  await user.press(screen.getByText("Guest Wi-Fi"));
+
+  expect(await screen.findByText("anchor-42")).toBeOnTheScreen();
+});
+
+test("staff can open the poster", async () => {
+  const { user } = await openManageTab("staff");
+
+  await user.press(screen.getByText("QR poster"));
+
+  expect(
+    await screen.findByRole("button", { name: "Open to print" }),
+  ).toBeVisible();
 });
 
 test("a manager's rows show the summary", async () => {

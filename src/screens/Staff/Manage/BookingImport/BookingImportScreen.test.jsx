@@ -33,9 +33,16 @@ async function previewFile(response) {
     responses: { "POST /bookings/import": response },
   });
   await app.user.press(await screen.findByRole("tab", { name: "Manage" }));
-  await app.user.press(screen.getByText("Bookings"));
-  await app.user.press(screen.getByRole("button", { name: "Import bookings" }));
-  await app.user.press(screen.getByRole("button", { name: "Choose a file" }));
+  await app.user.press(await screen.findByText("Bookings"));
+  await app.user.press(
+    await screen.findByRole("button", { name: "Import bookings" }),
+  );
+  await app.user.press(
+    await screen.findByRole("button", {
+      name: "Choose a file",
+      disabled: false,
+    }),
+  );
   return app;
 }
 

@@ -6,6 +6,7 @@ import Column from "@components/Column";
 import Notice from "@components/Notice";
 import EmptyState from "@components/states/EmptyState";
 import ErrorState from "@components/states/ErrorState";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { formatFullDate } from "@utils/dates";
 import { getErrorMessage } from "@utils/errorMessages";
 
@@ -21,13 +22,13 @@ const DateOrderQuestion = ({
   onAnswer,
 }) => {
   const { t } = useTranslation();
+  const question = t("bookingImport.dateQuestion", { value });
+  useAnnouncement(question);
 
   return (
     <Card tone="info">
       <Column gap="xs">
-        <AppText variant="heading">
-          {t("bookingImport.dateQuestion", { value })}
-        </AppText>
+        <AppText variant="heading">{question}</AppText>
         <AppText variant="small" color="textSecondary">
           {t("bookingImport.dateQuestionMessage", { rowNumber })}
         </AppText>
@@ -45,9 +46,21 @@ const DateOrderQuestion = ({
   );
 };
 
-const PreviewError = ({ error, onSelectDateOrder, onRetry }) => {
+const FileError = ({ error }) => {
   const { t } = useTranslation();
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
 
+  return (
+    <EmptyState
+      image="emptySearch"
+      title={t("bookingImport.fileErrorTitle")}
+      message={message}
+    />
+  );
+};
+
+const PreviewError = ({ error, onSelectDateOrder, onRetry }) => {
   if (error.code === "AMBIGUOUS_DATE_ORDER") {
     return (
       <DateOrderQuestion details={error.details} onAnswer={onSelectDateOrder} />
@@ -57,13 +70,7 @@ const PreviewError = ({ error, onSelectDateOrder, onRetry }) => {
     return <Notice tone="warning" message={getErrorMessage(error)} />;
   }
   if (isFileError(error)) {
-    return (
-      <EmptyState
-        image="emptySearch"
-        title={t("bookingImport.fileErrorTitle")}
-        message={getErrorMessage(error)}
-      />
-    );
+    return <FileError error={error} />;
   }
   return <ErrorState error={error} onRetry={onRetry} />;
 };

@@ -25,6 +25,7 @@ const SelectRow = ({
   const valueText = isMissing
     ? t("common.choose")
     : options.find((option) => option.value === value).title;
+  const valueColor = value === null ? "textSecondary" : "text";
 
   function selectOption(selectedValue) {
     sheet.close();
@@ -43,7 +44,7 @@ const SelectRow = ({
             <AppText color="textSecondary">{label}</AppText>
             <AppText
               weight="medium"
-              color={isMissing ? "error" : "text"}
+              color={isMissing ? "error" : valueColor}
               numberOfLines={2}
             >
               {valueText}

@@ -6,17 +6,26 @@ import {
   useTestPmsConnectionMutation,
 } from "@api";
 import Button from "@components/Button";
+import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import ConfirmSheet from "@components/sheets/ConfirmSheet";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useSheet } from "@hooks/useSheet";
 import { showErrorToast, showSuccessToast } from "@utils/toasts";
 import PmsConnectionDetails from "./PmsConnectionDetails";
 import PmsIntro from "./PmsIntro";
 import PmsUrlSheet from "./PmsUrlSheet";
+
+const PmsConnectionSkeleton = () => (
+  <Column gap="lg">
+    <Skeleton height={68} />
+    <Skeleton height={170} />
+    <Skeleton height={160} />
+  </Column>
+);
 
 const PmsConnectionScreen = () => {
   const { t } = useTranslation();
@@ -58,7 +67,7 @@ const PmsConnectionScreen = () => {
       footer={statusQuery.currentData && footerButton}
     >
       <ScreenScrollView onRefresh={statusQuery.refetch}>
-        <QueryContent query={statusQuery} skeleton={<DetailSkeleton />}>
+        <QueryContent query={statusQuery} skeleton={<PmsConnectionSkeleton />}>
           {(status) =>
             connection ? (
               <PmsConnectionDetails

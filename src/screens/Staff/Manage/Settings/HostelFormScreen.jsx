@@ -2,17 +2,31 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import identity from "lodash/identity";
+import times from "lodash/times";
 import { useGetHostelSettingsQuery, useUpdateHostelMutation } from "@api";
+import { radii, sizes } from "@assets/scales";
+import Column from "@components/Column";
 import FormScreen from "@components/form/FormScreen";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent, { getVisibleData } from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
 import { pickChangedFields } from "@utils/changedFields";
 import { showSuccessToast } from "@utils/toasts";
+
+const FieldListSkeleton = () => (
+  <Column gap="xl">
+    {times(4, (index) => (
+      <Column key={index} gap="sm">
+        <Skeleton width="35%" height={14} />
+        <Skeleton height={sizes.input} radius={radii.input} />
+      </Column>
+    ))}
+  </Column>
+);
 
 const HostelForm = ({
   title,
@@ -72,7 +86,10 @@ const HostelFormScreen = ({
     return (
       <Screen title={title}>
         <ScreenScrollView>
-          <QueryContent query={settingsQuery} skeleton={<DetailSkeleton />} />
+          <QueryContent
+            query={settingsQuery}
+            skeleton={<FieldListSkeleton />}
+          />
         </ScreenScrollView>
       </Screen>
     );

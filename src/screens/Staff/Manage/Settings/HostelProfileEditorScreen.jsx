@@ -66,11 +66,13 @@ const HostelProfileEditorScreen = () => {
               name="checkInTime"
               label={t("hostelProfile.checkInTime")}
               isRequired
+              nextFieldName="checkOutTime"
             />
             <TimeField
               name="checkOutTime"
               label={t("hostelProfile.checkOutTime")}
               isRequired
+              nextFieldName="phone"
             />
           </FieldRow>
 

@@ -1,4 +1,4 @@
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -11,8 +11,39 @@ import Column from "@components/Column";
 import TextField from "@components/form/TextField";
 import IconButton from "@components/IconButton";
 import Row from "@components/Row";
+import ConfirmSheet from "@components/sheets/ConfirmSheet";
+import { useSheet } from "@hooks/useSheet";
 
 const MAX_SECTION_COUNT = 20;
+
+/** Asks first, unless the section is empty. */
+const RemoveSectionButton = ({ index, onRemove }) => {
+  const { t } = useTranslation();
+  const section = useWatch({ name: `houseGuideSections.${index}` });
+  const sheet = useSheet();
+  const number = index + 1;
+  const hasText = Boolean(section?.title || section?.body);
+
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        label={t("houseGuideEditor.remove", { number })}
+        onPress={hasText ? sheet.open : onRemove}
+      />
+      <ConfirmSheet
+        sheet={sheet}
+        title={t("houseGuideEditor.removeTitle", {
+          title: section?.title || t("houseGuideEditor.section", { number }),
+        })}
+        message={t("houseGuideEditor.removeMessage")}
+        confirmTitle={t("houseGuideEditor.removeConfirm")}
+        requiresConnection={false}
+        onConfirm={onRemove}
+      />
+    </>
+  );
+};
 
 const SectionCard = ({ index, sections }) => {
   const { t } = useTranslation();
@@ -38,10 +69,9 @@ const SectionCard = ({ index, sections }) => {
           isDisabled={number === sections.fields.length}
           onPress={() => sections.swap(index, index + 1)}
         />
-        <IconButton
-          icon={Trash}
-          label={t("houseGuideEditor.remove", { number })}
-          onPress={() => sections.remove(index)}
+        <RemoveSectionButton
+          index={index}
+          onRemove={() => sections.remove(index)}
         />
       </Row>
       <TextField

@@ -15,8 +15,9 @@ import QrCode from "@components/QrCode";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import ApiUrlContext from "@context/ApiUrlContext";
-import { useCurrentHostel } from "@hooks/useAccount";
+import { useStaffMembership } from "@hooks/useAccount";
 import { useDevice } from "@hooks/useDevice";
+import { useExternalApps } from "@hooks/useExternalApps";
 import { LANGUAGE_NAMES } from "@locales/languages";
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
@@ -25,20 +26,27 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
 
 const PosterScreen = () => {
   const { t, i18n } = useTranslation();
-  const { links, shareSheet } = useDevice();
+  const { shareSheet } = useDevice();
+  const { openUrl } = useExternalApps();
   const apiUrl = useContext(ApiUrlContext);
-  const hostel = useCurrentHostel();
+  const { role, hostel } = useStaffMembership();
   const [completeSetupStep] = useCompleteSetupStepMutation();
   const [language, setLanguage] = useState(i18n.language);
   const posterUrl = `${apiUrl}/hostels/${hostel.id}/poster?locale=${language}`;
 
+  function completePosterStep() {
+    if (role === "manager") {
+      completeSetupStep({ id: hostel.id, stepName: "poster" });
+    }
+  }
+
   function openPoster() {
-    completeSetupStep({ id: hostel.id, stepName: "poster" });
-    return links.openUrl(posterUrl);
+    completePosterStep();
+    return openUrl(posterUrl);
   }
 
   function sharePoster() {
-    completeSetupStep({ id: hostel.id, stepName: "poster" });
+    completePosterStep();
     return shareSheet.shareText(posterUrl);
   }
 

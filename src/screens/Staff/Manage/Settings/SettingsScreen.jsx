@@ -1,4 +1,3 @@
-import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import BookOpen from "lucide-react-native/icons/book-open";
@@ -8,19 +7,27 @@ import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import Star from "lucide-react-native/icons/star";
 import Users from "lucide-react-native/icons/users";
 import { useGetHostelSettingsQuery } from "@api";
-import images from "@assets/images";
-import { spacing } from "@assets/scales";
-import Card from "@components/Card";
-import ContentImage from "@components/ContentImage";
+import Column from "@components/Column";
 import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import SectionHeader from "@components/SectionHeader";
-import DetailSkeleton from "@components/states/DetailSkeleton";
 import QueryContent from "@components/states/QueryContent";
+import Skeleton from "@components/states/Skeleton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
+import HostelCard from "../HostelCard";
+
+const SettingsSkeleton = () => (
+  <Column gap="lg">
+    <Skeleton height={200} />
+    <Skeleton width="35%" height={22} />
+    <Skeleton height={160} />
+    <Skeleton width="35%" height={22} />
+    <Skeleton height={160} />
+  </Column>
+);
 
 /** @param {{ hostel: import("@api/generated/schema").HostelSettings }} props */
 const SettingsRows = ({ hostel }) => {
@@ -29,20 +36,12 @@ const SettingsRows = ({ hostel }) => {
 
   return (
     <>
-      <Card style={styles.profileCard}>
-        <ContentImage
-          imageUrl={hostel.coverImageUrl}
-          defaultImage={images.defaultHostelCover}
-          style={styles.cover}
-        />
-        <View style={styles.profileRow}>
-          <ListRow
-            title={t("hostelProfile.title")}
-            subtitle={hostel.name}
-            onPress={() => navigate(routeNames.hostelProfileEditor)}
-          />
-        </View>
-      </Card>
+      <HostelCard
+        coverImageUrl={hostel.coverImageUrl}
+        title={t("hostelProfile.title")}
+        subtitle={hostel.name}
+        onPress={() => navigate(routeNames.hostelProfileEditor)}
+      />
 
       <SectionHeader title={t("settings.forGuests")} />
       <RowGroup>
@@ -100,18 +99,12 @@ const SettingsScreen = () => {
   return (
     <Screen title={t("manage.sections.settings")}>
       <ScreenScrollView onRefresh={settingsQuery.refetch}>
-        <QueryContent query={settingsQuery} skeleton={<DetailSkeleton />}>
+        <QueryContent query={settingsQuery} skeleton={<SettingsSkeleton />}>
           {(hostel) => <SettingsRows hostel={hostel} />}
         </QueryContent>
       </ScreenScrollView>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  profileCard: { gap: 0, padding: 0, overflow: "hidden" },
-  cover: { aspectRatio: 2.6 },
-  profileRow: { paddingHorizontal: spacing.lg },
-});
 
 export default SettingsScreen;

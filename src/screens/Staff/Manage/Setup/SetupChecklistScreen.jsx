@@ -12,10 +12,11 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
+import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import SetupProgress from "./SetupProgress";
-import { isStepPending, SETUP_STEPS } from "./setupSteps";
+import { SETUP_STEPS } from "./setupSteps";
 import { useSetupChecklist } from "./useSetupChecklist";
 
 function getStepPresentation({ name, isCompleted, isSkipped }) {
@@ -29,7 +30,7 @@ function getStepPresentation({ name, isCompleted, isSkipped }) {
   return { icon, tone: "info", subtitleKey: `setup.steps.${name}.description` };
 }
 
-const StepRow = ({ step, onPress }) => {
+const StepRow = ({ step, isNext, onPress }) => {
   const { t } = useTranslation();
   const hostel = useCurrentHostel();
   const [skipSetupStep] = useSkipSetupStepMutation();
@@ -43,11 +44,11 @@ const StepRow = ({ step, onPress }) => {
           leading={<IconTile icon={icon} tone={tone} />}
           title={title}
           subtitle={t(subtitleKey)}
-          trailing={null}
+          trailing={isNext ? null : undefined}
           onPress={onPress}
         />
       </Column>
-      {isStepPending(step) && (
+      {isNext && (
         <TextButton
           title={t("setup.skip")}
           accessibilityLabel={t("setup.skipStep", { step: title })}
@@ -61,6 +62,13 @@ const StepRow = ({ step, onPress }) => {
     </Row>
   );
 };
+
+const ChecklistSkeleton = () => (
+  <Column gap="xl">
+    <Skeleton height={74} />
+    <RowListSkeleton />
+  </Column>
+);
 
 const SetupChecklistScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -78,7 +86,7 @@ const SetupChecklistScreen = ({ navigation }) => {
   return (
     <Screen title={t("setup.title")} footer={query.currentData && footerButton}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={<RowListSkeleton />}>
+        <QueryContent query={query} skeleton={<ChecklistSkeleton />}>
           {({ steps }) => (
             <>
               <Card tone="info">
@@ -94,6 +102,7 @@ const SetupChecklistScreen = ({ navigation }) => {
                   <StepRow
                     key={step.name}
                     step={step}
+                    isNext={step === nextStep}
                     onPress={() => openStep(step)}
                   />
                 ))}

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { api } from "@api";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
+import Card from "@components/Card";
 import Column from "@components/Column";
+import Illustration from "@components/Illustration";
 import SectionHeader from "@components/SectionHeader";
 import QueryContent from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
@@ -11,6 +13,19 @@ import TextButton from "@components/TextButton";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import InviteCard from "./InviteCard";
+
+const NoInvitesCard = () => {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <Illustration name="emptyInbox" width={140} />
+      <AppText color="textSecondary" align="center">
+        {t("team.noInvites")}
+      </AppText>
+    </Card>
+  );
+};
 
 const PendingInvites = () => {
   const { t } = useTranslation();
@@ -27,7 +42,7 @@ const PendingInvites = () => {
       >
         {({ items }) =>
           items.length === 0 ? (
-            <AppText color="textSecondary">{t("team.noInvites")}</AppText>
+            <NoInvitesCard />
           ) : (
             items.map((invite) => (
               <InviteCard key={invite.email} invite={invite} />
