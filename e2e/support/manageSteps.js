@@ -1,8 +1,17 @@
 import { getButton, openTab, pressButton } from "./phone.js";
 
+export const LONG_HOSTEL_NAME =
+  "海辺のホステル Backpackers & Surf House Montevideo Ciudad Vieja Хостел";
+
 /** Presses the row whose text starts with `title`. */
 export function pressRow(page, title) {
   return pressButton(page, new RegExp(`^${title}`));
+}
+
+/** `t` translates into the app's language. */
+export async function openSettings(page, t) {
+  await openTab(page, t("manage.title"));
+  await pressRow(page, t("manage.sections.settings"));
 }
 
 /** Opens a screen through Manage and Settings. */
