@@ -34,7 +34,7 @@ const Skeleton = ({
           width,
           height,
           borderRadius: radius,
-          backgroundColor: colors.surface,
+          backgroundColor: colors.border,
         },
         pulseStyle,
         style,
