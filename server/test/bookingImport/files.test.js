@@ -115,6 +115,15 @@ test("a UTF-8 name is read among English notes", async () => {
   expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Díaz" }]);
 });
 
+test("adjacent accents in Windows-1252 are not read as another script", async () => {
+  await importBookings(
+    hostel,
+    iconv.encode(CSV.replace("Díaz", "Núñez"), "windows-1252"),
+  );
+
+  expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Núñez" }]);
+});
+
 test("a file of 50,000 rows is accepted", async () => {
   const { layout } = await importBookings(hostel, HEADER + ROW.repeat(50_000));
 
