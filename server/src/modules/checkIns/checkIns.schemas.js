@@ -1,4 +1,5 @@
-import countries from "i18n-iso-countries";
+// This entry point omits the 2 MB of translated names.
+import countries from "i18n-iso-countries/index.js";
 import { z } from "zod";
 import { documentType } from "../../db/schema/checkIns.js";
 import { HostelPageQuery } from "../../http/pagination.js";

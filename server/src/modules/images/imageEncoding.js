@@ -1,4 +1,3 @@
-import sharp from "sharp";
 import { FieldError } from "../../http/errors.js";
 
 export const MAX_IMAGE_MEGABYTES = 10;
@@ -8,8 +7,12 @@ const ALLOWED_FORMATS = ["jpeg", "png", "webp"];
 const FULL_EDGE_PIXELS = 1600;
 const LIST_EDGE_PIXELS = 800;
 
+// Loaded on first use, because it would add 17 MB to the memory peak that follows start-up.
+const importSharp = async () => (await import("sharp")).default;
+
 // sharp writes no metadata unless asked to, which removes EXIF and its GPS position.
-function encodeJpeg(bytes, maxEdgePixels) {
+async function encodeJpeg(bytes, maxEdgePixels) {
+  const sharp = await importSharp();
   return sharp(bytes, { failOn: "truncated" })
     .autoOrient()
     .resize(maxEdgePixels, maxEdgePixels, {
@@ -31,6 +34,7 @@ function throwUnreadableImageError() {
 
 /** Validates uploaded `bytes` and returns both stored sizes. It is slow, so call it before the transaction. */
 export async function encodeImage(bytes) {
+  const sharp = await importSharp();
   const { format, width, height } = await sharp(bytes, {
     limitInputPixels: false,
   })
