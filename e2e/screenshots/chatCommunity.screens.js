@@ -17,10 +17,10 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
-  restartWithoutCache,
   selectOption,
   setOffline,
 } from "../support/phone.js";
+import { captureSegmentStates } from "./chatSegments.js";
 import { test } from "./fixtures.js";
 
 test("guest community", async ({ demo, openApp, capture, t }) => {
@@ -80,18 +80,10 @@ test("community loading, error and empty", async ({
     },
   ];
 
-  for (const { name, url, emptyKey } of segments) {
-    await captureLoadStates(page, `community-${name}`, {
-      url,
-      async open() {
-        await restartWithoutCache(page);
-        await openTab(page, t("community.title"));
-        await selectOption(page, t(`community.${name}`));
-      },
-    });
-    await getText(page, t(emptyKey)).waitFor();
-    await capture(page, `community-${name}-empty`);
-  }
+  await captureSegmentStates(
+    { capture, captureLoadStates, t },
+    { page, tabName: "community", segments },
+  );
 });
 
 test("uncached chat offline", async ({ hostel, openApp, capture, t }) => {

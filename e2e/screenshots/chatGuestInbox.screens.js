@@ -17,10 +17,10 @@ import {
   openTab,
   pressButton,
   pressSheetButton,
-  restartWithoutCache,
   selectOption,
   setOffline,
 } from "../support/phone.js";
+import { captureSegmentStates } from "./chatSegments.js";
 import { test } from "./fixtures.js";
 
 const PHOTO_PATH = path.join(
@@ -130,18 +130,10 @@ test("guest inbox loading, error and empty", async ({
     { name: "notes", url: /\/notes/, emptyKey: "bookingNotes.emptyTitle" },
   ];
 
-  for (const { name, url, emptyKey } of segments) {
-    await captureLoadStates(page, `inbox-${name}`, {
-      url,
-      async open() {
-        await restartWithoutCache(page);
-        await openTab(page, t("inbox.title"));
-        await selectOption(page, t(`inbox.${name}`));
-      },
-    });
-    await getText(page, t(emptyKey)).waitFor();
-    await capture(page, `inbox-${name}-empty`);
-  }
+  await captureSegmentStates(
+    { capture, captureLoadStates, t },
+    { page, tabName: "inbox", segments },
+  );
 });
 
 test("request photo loading and error", async ({
