@@ -45,8 +45,6 @@ test("recovery", async ({ demo, openApp, capture, t }) => {
   await pressButton(page, t("alerts.claim"));
   await getButton(page, t("alerts.resolveWithoutFollowUp")).waitFor();
   await capture(page, "alert-guest-timeline");
-  await getButton(page, t("booking.markCheckedOut")).scrollIntoViewIfNeeded();
-  await capture(page, "alert-guest-timeline-end");
   await pressButton(page, t("common.back"));
   await getText(page, t("alerts.claimedByYou")).waitFor();
   await capture(page, "alert-dashboard-claimed");

@@ -10,8 +10,10 @@ import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import TextButton from "@components/TextButton";
 import { useCurrentHostel, useMode } from "@hooks/useAccount";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { requestNotificationPermission } from "@redux/notificationSync";
 import CampaignPreferenceRow from "./CampaignPreferenceRow";
+import LockScreenClock from "./LockScreenClock";
 import NotificationPreview from "./NotificationPreview";
 
 const EXAMPLE_NAMES = {
@@ -24,6 +26,7 @@ const NotificationPermissionScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const mode = useMode();
   const hostel = useCurrentHostel();
+  const isNarrowLayout = useIsNarrowLayout();
   const examples = EXAMPLE_NAMES[mode].map((name) => ({
     title: t(`notificationPermission.examples.${name}.title`),
     body: t(`notificationPermission.examples.${name}.body`),
@@ -63,7 +66,13 @@ const NotificationPermissionScreen = ({ navigation }) => {
             <CampaignPreferenceRow />
           </RowGroup>
         )}
-        <NotificationPreview notifications={examples} style={styles.examples} />
+        <NotificationPreview
+          notifications={examples}
+          header={
+            !isNarrowLayout && <LockScreenClock timezone={hostel.timezone} />
+          }
+          style={styles.examples}
+        />
       </ScreenScrollView>
     </Screen>
   );

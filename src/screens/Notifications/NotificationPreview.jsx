@@ -31,13 +31,14 @@ const PreviewText = (textProps) => (
   <AppText variant="small" maxFontSizeMultiplier={1.4} {...textProps} />
 );
 
-/** Draws `notifications`, each `{ title, body, time }`, as on a lock screen. */
-const NotificationPreview = ({ notifications, style }) => {
+/** Draws `notifications`, each `{ title, body, time }`, as on a lock screen, below an optional `header`. */
+const NotificationPreview = ({ notifications, header, style }) => {
   const styles = useStyles();
 
   return (
     <Column gap="sm" style={[styles.container, style]}>
       <GradientBackground />
+      {header}
       {notifications.map(({ title, body, time }, index) => (
         <Row key={index} accessible style={styles.notification}>
           <LogoMark size={sizes.smallButton} />
