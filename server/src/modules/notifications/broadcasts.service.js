@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { and, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/conditions.js";
 import { campaignAudienceMembers } from "../../db/schema/campaigns.js";
@@ -10,6 +11,8 @@ import { notificationFields } from "./notificationList.service.js";
 import { sendPush } from "./pushDelivery.service.js";
 
 const BATCH_SIZE = 100;
+// Back-to-back batches would delay every other socket event.
+const BATCH_DELAY_MS = 25;
 
 const hasStatus = (broadcastId, status) =>
   and(
@@ -77,6 +80,7 @@ export async function sendBroadcast(context, broadcastId) {
   let deliveryIds = await claimDeliveries(context.db, broadcastId);
   while (deliveryIds.length > 0) {
     await sendDeliveries(context, deliveryIds);
+    await setTimeout(BATCH_DELAY_MS);
     deliveryIds = await claimDeliveries(context.db, broadcastId);
   }
 }
