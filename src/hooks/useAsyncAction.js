@@ -3,7 +3,7 @@ import ActionErrorContext from "@context/ActionErrorContext";
 
 /** Wraps `action`. While its promise is pending, `isPending` is true and further calls are ignored. */
 export function useAsyncAction(action, onError) {
-  const showError = useContext(ActionErrorContext);
+  const { showError, clearError } = useContext(ActionErrorContext);
   const handleError = onError ?? showError;
   const [isPending, setIsPending] = useState(false);
   // State changes only on the next render, which is too late for a fast second tap.
@@ -13,6 +13,7 @@ export function useAsyncAction(action, onError) {
     if (isPendingRef.current) {
       return;
     }
+    clearError();
     const result = action(...args);
     if (typeof result?.then !== "function") {
       return;

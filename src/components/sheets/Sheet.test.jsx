@@ -1,5 +1,6 @@
 import "@locales/i18n";
 import { View } from "react-native";
+import Toast from "react-native-toast-message";
 import { Provider } from "react-redux";
 import {
   createNavigationContainerRef,
@@ -41,6 +42,7 @@ function renderOpenSheet(children) {
           <Stack.Screen name="Second" component={View} />
         </Stack.Navigator>
       </NavigationContainer>
+      <Toast autoHide={false} />
     </Provider>,
   );
   return { navigation, sheet };
@@ -67,6 +69,38 @@ test("shows the error of a button inside it", async () => {
   expect(
     await screen.findByText("This stay is no longer available."),
   ).toBeVisible();
+});
+
+test("removes the error when a retry succeeds", async () => {
+  const saveChanges = jest
+    .fn()
+    .mockRejectedValueOnce({ code: "STAY_NOT_FOUND" })
+    .mockResolvedValue();
+  renderOpenSheet(<Button title="Save" onPress={saveChanges} />);
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await screen.findByText("This stay is no longer available.");
+
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(screen.queryByText("This stay is no longer available.")).toBeNull();
+});
+
+test("shows a toast for an action that fails after the sheet is gone", async () => {
+  let rejectSave;
+  const saveResult = new Promise((resolve, reject) => {
+    rejectSave = reject;
+  });
+  const { navigation } = renderOpenSheet(
+    <Button title="Save" onPress={() => saveResult} />,
+  );
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  act(() => navigation.navigate("Second"));
+
+  await act(async () => rejectSave({ code: "STAY_NOT_FOUND" }));
+
+  expect(
+    await screen.findByText("This stay is no longer available."),
+  ).toBeOnTheScreen();
 });
 
 test("does not cover a screen that opens above its own", () => {

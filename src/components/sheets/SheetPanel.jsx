@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +12,7 @@ import IconButton from "../IconButton";
 import Notice from "../Notice";
 import Row from "../Row";
 import ScreenScrollView from "../screen/ScreenScrollView";
+import { useSheetError } from "./useSheetError";
 import { useSheetMotion } from "./useSheetMotion";
 
 const SheetPanel = ({ title, onClose, children }) => {
@@ -20,7 +20,7 @@ const SheetPanel = ({ title, onClose, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { panelStyle, dragHandlers } = useSheetMotion(onClose);
-  const [actionError, setActionError] = useState(null);
+  const { error, errorHandlers } = useSheetError();
 
   return (
     <Animated.View
@@ -39,15 +39,13 @@ const SheetPanel = ({ title, onClose, children }) => {
           </AppText>
           <IconButton icon={X} label={t("common.close")} onPress={onClose} />
         </Row>
-        {actionError && (
-          <Notice tone="error" message={getErrorMessage(actionError)} />
-        )}
+        {error && <Notice tone="error" message={getErrorMessage(error)} />}
       </Column>
       <ScreenScrollView
         alwaysBounceVertical={false}
         contentStyle={styles.content}
       >
-        <ActionErrorContext value={setActionError}>
+        <ActionErrorContext value={errorHandlers}>
           {children}
         </ActionErrorContext>
       </ScreenScrollView>
