@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { fillField, getText, pressButton } from "./phone.js";
 
 /** Starts on the sign-in screen. */
-export async function requestSignInCode(page, email) {
+async function requestSignInCode(page, email) {
   await fillField(page, "Email", email);
   await pressButton(page, "Send me a code");
   await getText(page, "Check your email").waitFor();

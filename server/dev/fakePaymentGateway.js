@@ -6,7 +6,7 @@ import { postSignedJson } from "../src/adapters/signedRequest.js";
 import { verifyWebhook } from "../src/http/webhookSignature.js";
 import { formatMoney } from "../src/money.js";
 
-export const TEST_CARDS = {
+const TEST_CARDS = {
   approved: "4242 4242 4242 4242",
   declined: "4000 0000 0000 0002",
 };

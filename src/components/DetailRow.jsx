@@ -3,18 +3,13 @@ import AppText from "./AppText";
 import Row from "./Row";
 
 /** A label with its `value`, or with `children` such as a Badge. A value that does not fit moves below the label. */
-const DetailRow = ({ label, value, valueColor, children }) => (
+const DetailRow = ({ label, value, children }) => (
   <Row justify="space-between" style={styles.row}>
     <AppText color="textSecondary" style={styles.text}>
       {label}
     </AppText>
     {children ?? (
-      <AppText
-        weight="medium"
-        color={valueColor}
-        selectable
-        style={styles.text}
-      >
+      <AppText weight="medium" selectable style={styles.text}>
         {value}
       </AppText>
     )}

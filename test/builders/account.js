@@ -34,7 +34,7 @@ export function buildBooking(fields) {
   };
 }
 
-export function buildStay(fields) {
+function buildStay(fields) {
   return {
     id: "stay-1",
     userId: "user-1",

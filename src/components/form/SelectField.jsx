@@ -8,7 +8,6 @@ import SheetSelect from "./select/SheetSelect";
 const SelectField = ({
   name,
   options,
-  placeholder,
   isSearchable = false,
   isRequired,
   validate,
@@ -28,7 +27,6 @@ const SelectField = ({
         label={frameProps.label}
         options={options}
         selectedLabel={selectedLabel}
-        placeholder={placeholder}
         isSearchable={isSearchable}
       />
     </FieldFrame>

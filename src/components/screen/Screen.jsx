@@ -15,7 +15,6 @@ import ScreenHeader from "./ScreenHeader";
  * @param {boolean} [props.hasLargeTitle] For a tab. `overline` is the line above that title.
  * @param {boolean} [props.hasHero] No header: the content starts with a picture under the status bar.
  * @param {React.ReactNode} [props.footer] Stays above the keyboard and the home indicator.
- * @param {boolean} [props.avoidsKeyboard] Set it to false when the content handles the keyboard itself.
  */
 const Screen = ({
   title,
@@ -26,7 +25,6 @@ const Screen = ({
   hasHeader = !hasHero,
   footer,
   background = "background",
-  avoidsKeyboard = true,
   children,
 }) => {
   const styles = useStyles();
@@ -46,7 +44,6 @@ const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={avoidsKeyboard}
       keyboardVerticalOffset={-bottomInset}
       style={[styles.flexible, { backgroundColor: colors[background] }]}
     >

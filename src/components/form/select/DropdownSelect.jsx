@@ -18,7 +18,6 @@ const DropdownSelect = ({
   label,
   options,
   selectedLabel,
-  placeholder,
   isSearchable,
 }) => {
   const { t } = useTranslation();
@@ -48,7 +47,7 @@ const DropdownSelect = ({
       valueField="value"
       value={field.value}
       onChange={(item) => field.onChange(item.value)}
-      placeholder={placeholder ?? t("common.choose")}
+      placeholder={t("common.choose")}
       search={isSearchable}
       onChangeText={setSearchText}
       // Dropdown's own search cannot sort, so `items` is already filtered.
