@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Screen from "@components/screen/Screen";
-import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
-import CardTextSkeleton from "@screens/common/CardTextSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import AnnouncementCard from "./AnnouncementCard";
 import { useAnnouncementsQuery } from "./useAnnouncementsQuery";
@@ -17,11 +16,7 @@ const AnnouncementListScreen = ({ navigation }) => {
       <QueryList
         query={announcementsQuery}
         separator="gap"
-        skeleton={
-          <CardListSkeleton>
-            <CardTextSkeleton />
-          </CardListSkeleton>
-        }
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyNotifications"

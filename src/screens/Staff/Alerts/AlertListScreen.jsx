@@ -5,12 +5,11 @@ import { api } from "@api";
 import { spacing } from "@assets/scales";
 import Screen from "@components/screen/Screen";
 import SegmentedControl from "@components/SegmentedControl";
-import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardTextSkeleton from "@screens/common/CardTextSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import AlertCard from "./AlertCard";
 
 const FILTERS = ["unresolved", "resolved"];
@@ -38,11 +37,7 @@ const AlertListScreen = ({ route }) => {
       <QueryList
         query={alertsQuery}
         separator="gap"
-        skeleton={
-          <CardListSkeleton>
-            <CardTextSkeleton />
-          </CardListSkeleton>
-        }
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="allDone"

@@ -3,12 +3,11 @@ import Plus from "lucide-react-native/icons/plus";
 import { api } from "@api";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
-import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { usePagedQuery } from "@hooks/usePagedQuery";
-import CardTextSkeleton from "@screens/common/CardTextSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import CampaignCard from "./CampaignCard";
 
@@ -36,11 +35,7 @@ const CampaignListScreen = ({ navigation }) => {
       <QueryList
         query={campaignsQuery}
         separator="gap"
-        skeleton={
-          <CardListSkeleton>
-            <CardTextSkeleton />
-          </CardListSkeleton>
-        }
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyNotifications"

@@ -4,11 +4,10 @@ import { useListFeedbackFormsQuery } from "@api";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
-import CardListSkeleton from "@components/states/CardListSkeleton";
 import EmptyState from "@components/states/EmptyState";
 import QueryList from "@components/states/QueryList";
 import { useCurrentHostel } from "@hooks/useAccount";
-import CardTextSkeleton from "@screens/common/CardTextSkeleton";
+import TextCardListSkeleton from "@screens/common/TextCardListSkeleton";
 import routeNames from "@utils/routeNames";
 import FeedbackFormCard from "./FeedbackFormCard";
 
@@ -42,11 +41,7 @@ const FeedbackFormListScreen = ({ navigation }) => {
       <QueryList
         query={formsQuery}
         separator="gap"
-        skeleton={
-          <CardListSkeleton>
-            <CardTextSkeleton />
-          </CardListSkeleton>
-        }
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             image="emptyInbox"
