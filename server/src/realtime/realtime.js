@@ -1,4 +1,5 @@
 import castArray from "lodash-es/castArray.js";
+import chunk from "lodash-es/chunk.js";
 import { Server } from "socket.io";
 import { startPeerMonitor } from "./peerMonitor.js";
 import { attachPostgresAdapter } from "./postgresAdapter.js";
@@ -8,6 +9,8 @@ import { authenticateSocket, createRoomSynchronizer } from "./socketAccess.js";
 
 // Clients send only the handshake. Every write goes over HTTP.
 const MAX_INBOUND_BYTES = 4096;
+// Keeps a relayed access change within one batch, so that no later event overtakes it.
+const MAX_USER_IDS_PER_CALL = 100;
 
 /** `context` needs `config`, `db`, `clock` and `logger`. Call the returned methods after the commit. */
 export async function createRealtime(context, roomResolvers) {
@@ -88,10 +91,10 @@ export async function createRealtime(context, roomResolvers) {
 
     /** Recomputes the rooms of the users' sockets on every process. Their apps then refetch everything. */
     refreshAccess(userIds) {
-      if (userIds.length > 0) {
-        relay.callPeers("refreshLocalAccess", userIds);
-        refreshLocalAccess(userIds);
+      for (const userIdChunk of chunk(userIds, MAX_USER_IDS_PER_CALL)) {
+        relay.callPeers("refreshLocalAccess", userIdChunk);
       }
+      refreshLocalAccess(userIds);
     },
 
     /** Like refreshAccess, for a change that only adds rooms. Resolves once this process's sockets have joined them. */

@@ -37,7 +37,7 @@ export function createRelay(io, { handlers, waitForPublisher }) {
   );
 
   return {
-    /** `argument` is sent as JSON. */
+    /** `argument` is sent as JSON. Above MAX_BATCH_BYTES, the call can arrive after later ones. */
     callPeers(handlerName, argument) {
       pendingCalls.push([handlerName, argument]);
       if (pendingCalls.length === 1) {

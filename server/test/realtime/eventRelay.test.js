@@ -1,6 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
 import range from "lodash-es/range.js";
 import { expect, onTestFinished, test } from "vitest";
-import { getUserRoom } from "../../src/realtime/rooms.js";
+import { stays } from "../../src/db/schema/stays.js";
+import { getHostelRoom, getUserRoom } from "../../src/realtime/rooms.js";
+import { createHostel } from "../factories/hostels.js";
+import { createGuest } from "../factories/stays.js";
 import { createUser } from "../factories/users.js";
 import {
   connectSocket,
@@ -56,6 +61,26 @@ test("an event above the NOTIFY size limit reaches a socket on another server", 
   emitToUser(otherServer, user, ["😀".repeat(2000)]);
 
   expect(await eventReceived).toBe("😀".repeat(2000));
+});
+
+test("an access change of 500 users applies on another server before the next event", async () => {
+  const otherServer = await startOtherServer();
+  onTestFinished(otherServer.stop);
+  const { db, clock, realtime } = otherServer.context;
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+  const socket = await connectSocket(server, guest);
+  await db
+    .update(stays)
+    .set({ removedAt: clock.now() })
+    .where(eq(stays.id, guest.stay.id));
+
+  realtime.refreshAccess([...range(499).map(() => randomUUID()), guest.id]);
+  realtime.emit(getHostelRoom(hostel.id), "test:event", {});
+
+  expect(await listReceivedEvents(otherServer, socket, "test:event")).toEqual(
+    [],
+  );
 });
 
 test("a stopping server first publishes its waiting events", async () => {
