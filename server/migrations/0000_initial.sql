@@ -97,6 +97,7 @@ CREATE TABLE "campaigns" (
 	"send_at" timestamp (3) with time zone NOT NULL,
 	"status" "campaign_status" DEFAULT 'scheduled' NOT NULL,
 	"started_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
 	"audience_count" integer DEFAULT 0 NOT NULL,
 	"skipped_count" integer DEFAULT 0 NOT NULL,
 	"failed_count" integer DEFAULT 0 NOT NULL,
@@ -270,6 +271,8 @@ CREATE TABLE "user_blocks" (
 CREATE TABLE "user_mutes" (
 	"hostel_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"muted_by" uuid,
+	"muted_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "user_mutes_hostel_id_user_id_pk" PRIMARY KEY("hostel_id","user_id")
 );
 --> statement-breakpoint
@@ -494,6 +497,11 @@ CREATE TABLE "apple_token_revocations" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_account_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pending_identities" (
 	"link_token_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -583,6 +591,7 @@ ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_user_id_users_id_fk" FOREI
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_mutes" ADD CONSTRAINT "user_mutes_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_mutes" ADD CONSTRAINT "user_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_mutes" ADD CONSTRAINT "user_mutes_muted_by_users_id_fk" FOREIGN KEY ("muted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_hostel_id_hostels_id_fk" FOREIGN KEY ("hostel_id") REFERENCES "public"."hostels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -674,6 +683,7 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_user_id_index" ON "user_blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "user_mutes_user_id_index" ON "user_mutes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "user_mutes_muted_by_index" ON "user_mutes" USING btree ("muted_by");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint

@@ -56,9 +56,8 @@ export const userMutes = pgTable(
   {
     hostelId: foreignId(hostels).notNull(),
     userId: foreignId(users).notNull(),
-    // Both are null for a mute that version 1.0.0 stored.
     mutedBy: foreignId(users, "set null"),
-    mutedAt: instant(),
+    mutedAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.hostelId, table.userId] }),

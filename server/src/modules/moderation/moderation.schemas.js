@@ -39,5 +39,5 @@ export const MutedUser = RestrictedUser.extend({
     description: "The room of the guest's latest booking at the hostel.",
   }),
   mutedByName: z.string().nullable(),
-  mutedAt: Instant.nullable(),
+  mutedAt: Instant,
 }).meta({ id: "MutedUser" });

@@ -33,12 +33,7 @@ const MutedGuestCard = ({ guest }) => {
       />
       <Column gap="xs" style={styles.muteDetails}>
         <IconText icon={VolumeX} text={mutedByText} />
-        {mutedAt && (
-          <IconText
-            icon={Clock}
-            text={formatLocalDateTime(mutedAt, timezone)}
-          />
-        )}
+        <IconText icon={Clock} text={formatLocalDateTime(mutedAt, timezone)} />
       </Column>
     </RowGroup>
   );
