@@ -86,7 +86,7 @@ export const test = baseTest.extend({
         .toEqual([]);
 
       // React Navigation sets the document title to the name of the focused route.
-      const routeName = await page.title();
+      const routeName = (await page.title()).replaceAll(" ", "");
       await page.screenshot({
         path: path.join(
           PROJECT_DIRECTORY,

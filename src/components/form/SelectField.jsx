@@ -18,7 +18,9 @@ const SelectField = ({
     ({ value }) => value === field.value,
   )?.label;
   // Dropdown wraps its menu in one touchable, inside which VoiceOver reaches no option.
-  const Select = useIsVoiceOverEnabled() ? SheetSelect : DropdownSelect;
+  const isVoiceOverEnabled = useIsVoiceOverEnabled();
+  const Select =
+    isSearchable && !isVoiceOverEnabled ? DropdownSelect : SheetSelect;
 
   return (
     <FieldFrame field={field} {...frameProps}>

@@ -13,13 +13,8 @@ import SearchBox from "../../SearchBox";
 import { useInputBoxStyles } from "../../TextBox";
 import { searchOptions } from "./searchOptions";
 
-const DropdownSelect = ({
-  field,
-  label,
-  options,
-  selectedLabel,
-  isSearchable,
-}) => {
+/** A search box over a virtualized list, for hundreds of options. */
+const DropdownSelect = ({ field, label, options, selectedLabel }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -47,8 +42,9 @@ const DropdownSelect = ({
       valueField="value"
       value={field.value}
       onChange={(item) => field.onChange(item.value)}
-      placeholder={t("common.choose")}
-      search={isSearchable}
+      // Dropdown shows the placeholder while the search has filtered out the selected item.
+      placeholder={selectedLabel ?? t("common.choose")}
+      search
       onChangeText={setSearchText}
       // Dropdown's own search cannot sort, so `items` is already filtered.
       searchQuery={() => true}
@@ -68,8 +64,7 @@ const DropdownSelect = ({
       style={[boxStyles.box, field.errorMessage && boxStyles.invalid]}
       containerStyle={[
         styles.menu,
-        { width: windowWidth - 2 * spacing.lg },
-        isSearchable && [styles.topMenu, { marginTop: insets.top }],
+        { width: windowWidth - 2 * spacing.lg, marginTop: insets.top },
       ]}
       placeholderStyle={[boxStyles.text, styles.value, styles.placeholder]}
       selectedTextStyle={[boxStyles.text, styles.value]}
@@ -80,8 +75,8 @@ const DropdownSelect = ({
 const useStyles = createThemedStyles((colors) => ({
   value: { paddingVertical: spacing.md, lineHeight: 22 },
   placeholder: { color: colors.textSecondary },
-  topMenu: { marginBottom: "auto" },
   menu: {
+    marginBottom: "auto",
     maxHeight: 320,
     overflow: "hidden",
     borderRadius: radii.input,
