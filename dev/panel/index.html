@@ -33,6 +33,14 @@
         Deny location</label
       >
       <label
+        ><input data-setting="isCameraPermissionDenied" type="checkbox" /> Deny
+        camera</label
+      >
+      <label
+        ><input data-setting="isCameraUnavailable" type="checkbox" /> No
+        camera</label
+      >
+      <label
         ><input data-setting="isLargeText" type="checkbox" /> 200% text</label
       >
       <div class="grid">

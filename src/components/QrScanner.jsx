@@ -3,15 +3,32 @@ import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useIsFocused } from "@react-navigation/native";
 import CameraOff from "lucide-react-native/icons/camera-off";
-import { radii } from "@assets/scales";
+import { radii, spacing } from "@assets/scales";
 import { useDevice } from "@hooks/useDevice";
 import { createThemedStyles } from "@hooks/useTheme";
-import Notice from "./Notice";
-import TextButton from "./TextButton";
+import AppText from "./AppText";
+import Button from "./Button";
+import IconTile from "./IconTile";
 
 const REPEAT_INTERVAL_MS = 3000;
+const MAX_VIEWFINDER_SIZE = 220;
 
-const QrScanner = ({ onScan }) => {
+const CameraFallback = ({ message, action }) => {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.frame, styles.fallback]}>
+      <IconTile icon={CameraOff} tone="warning" size={56} isRound />
+      <AppText weight="medium" align="center">
+        {message}
+      </AppText>
+      {action}
+    </View>
+  );
+};
+
+/** Takes the screen's free height, so it shrinks for the keyboard or an error. `hint` shows only over a working camera. */
+const QrScanner = ({ hint, onScan }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { links, QrCamera } = useDevice();
@@ -30,9 +47,9 @@ const QrScanner = ({ onScan }) => {
   }
 
   const settingsButton = (
-    <TextButton
+    <Button
       title={t("common.settings")}
-      color="warning"
+      variant="accent"
       onPress={links.openSettings}
     />
   );
@@ -41,39 +58,48 @@ const QrScanner = ({ onScan }) => {
     <QrCamera
       isActive={isFocused}
       onScan={handleScan}
-      style={styles.camera}
+      style={[styles.frame, styles.camera]}
       deniedFallback={
-        <Notice
-          tone="warning"
-          icon={CameraOff}
-          message={t("camera.denied")}
-          action={settingsButton}
-        />
+        <CameraFallback message={t("camera.denied")} action={settingsButton} />
       }
-      unavailableFallback={
-        <Notice
-          tone="neutral"
-          icon={CameraOff}
-          message={t("camera.unavailable")}
-        />
-      }
+      unavailableFallback={<CameraFallback message={t("camera.unavailable")} />}
     >
-      <View style={styles.viewfinder} />
+      {Boolean(hint) && (
+        <View style={styles.hint}>
+          <AppText variant="small" color="white" align="center">
+            {hint}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.scanArea}>
+        <View style={styles.viewfinder} />
+      </View>
     </QrCamera>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  camera: {
-    aspectRatio: 1,
-    overflow: "hidden",
+  frame: { flexGrow: 1, overflow: "hidden", borderRadius: radii.sheet },
+  camera: { backgroundColor: colors.black },
+  fallback: {
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: radii.sheet,
-    backgroundColor: colors.black,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    backgroundColor: colors.surface,
+  },
+  hint: { padding: spacing.lg, backgroundColor: colors.black },
+  scanArea: {
+    flexGrow: 1,
+    minHeight: 160,
+    alignItems: "center",
+    justifyContent: "center",
   },
   viewfinder: {
-    width: "56%",
+    position: "absolute",
+    height: "60%",
+    maxWidth: MAX_VIEWFINDER_SIZE,
+    maxHeight: MAX_VIEWFINDER_SIZE,
     aspectRatio: 1,
     borderRadius: radii.sheet,
     borderWidth: 3,

@@ -2,26 +2,36 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@assets/scales";
 import TextBox from "@components/TextBox";
 
-const QrCamera = ({ onScan, style, children }) => (
-  <View style={style}>
-    {children}
-    <View style={styles.input}>
-      <TextBox
-        aria-label="QR code text"
-        placeholder="Paste a code and press Enter"
-        onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
-      />
+const QrCamera = ({
+  onScan,
+  deniedFallback,
+  unavailableFallback,
+  style,
+  children,
+}) => {
+  // The dev panel and the browser tests set these keys.
+  if (sessionStorage.getItem("isCameraPermissionDenied") === "true") {
+    return deniedFallback;
+  }
+  if (sessionStorage.getItem("isCameraUnavailable") === "true") {
+    return unavailableFallback;
+  }
+  return (
+    <View style={style}>
+      {children}
+      <View style={styles.input}>
+        <TextBox
+          aria-label="QR code text"
+          placeholder="Paste a code and press Enter"
+          onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
+        />
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
-  input: {
-    position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
-    bottom: spacing.md,
-  },
+  input: { margin: spacing.md, marginTop: 0 },
 });
 
 export default QrCamera;

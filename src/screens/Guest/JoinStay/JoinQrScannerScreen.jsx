@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import AppText from "@components/AppText";
 import Button from "@components/Button";
 import Notice from "@components/Notice";
 import QrScanner from "@components/QrScanner";
@@ -33,13 +32,10 @@ const JoinQrScannerScreen = ({ navigation }) => {
       }
     >
       <ScreenScrollView>
-        <QrScanner onScan={handleScan} />
+        <QrScanner hint={t("joinQrScanner.hint")} onScan={handleScan} />
         {isCodeUnknown && (
           <Notice tone="error" message={t("joinQrScanner.unknownCode")} />
         )}
-        <AppText color="textSecondary" align="center">
-          {t("joinQrScanner.hint")}
-        </AppText>
       </ScreenScrollView>
     </Screen>
   );
