@@ -56,6 +56,7 @@ const StreetMap = ({
   colorScheme,
   isInteractive,
   markers,
+  ringCenter,
   onReady,
   onPress,
   onCameraChange,
@@ -107,9 +108,14 @@ const StreetMap = ({
   useEffect(() => {
     const baseUrl = `${window.location.origin}/preview/map`;
     map?.setStyle(
-      createMapStyle({ baseUrl, colorScheme, center: initialCamera.center }),
+      createMapStyle({
+        baseUrl,
+        colorScheme,
+        center: initialCamera.center,
+        ringCenter,
+      }),
     );
-  }, [colorScheme, initialCamera, map]);
+  }, [colorScheme, initialCamera, map, ringCenter]);
 
   return (
     <div

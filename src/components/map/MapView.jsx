@@ -17,12 +17,14 @@ const MOVE_DURATION_MS = 350;
  * The street map with its legend, between optional `controls` and `footer` at the bottom edge.
  * @param {{ lat, lng, zoom? }} props.target The map opens on it, and moves whenever it is a new object.
  * @param {{ id, position, anchor?, onPress?, element }[]} [props.markers]
+ * @param {{ lat, lng }} [props.ringCenter] Gets distance rings when the map opens outside the bundled area.
  * @param {(camera: { center, zoom }) => void} [props.onCameraChange] Called when a movement ends.
  */
 const MapView = ({
   target,
   initialZoom,
   markers = [],
+  ringCenter,
   isInteractive = true,
   onPress,
   onCameraChange,
@@ -73,6 +75,7 @@ const MapView = ({
           colorScheme={colorScheme}
           isInteractive={isInteractive}
           markers={markers}
+          ringCenter={ringCenter}
           onReady={() => setIsReady(true)}
           onPress={onPress}
           onCameraChange={handleCameraChange}

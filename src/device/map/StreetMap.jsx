@@ -20,6 +20,7 @@ const StreetMap = ({
   colorScheme,
   isInteractive,
   markers,
+  ringCenter,
   onReady,
   onPress,
   onCameraChange,
@@ -29,6 +30,7 @@ const StreetMap = ({
       baseUrl: "asset://map",
       colorScheme,
       center: initialCamera.center,
+      ringCenter,
     })}
     // A SurfaceView ignores rounded corners and the opacity of a screen transition.
     androidView="texture"

@@ -8,6 +8,7 @@ import {
   SOURCE_ID,
 } from "./mapLayers";
 import mapPalettes from "./mapPalettes";
+import { addDistanceRings } from "./mapRings";
 
 const GRID_ID = "grid";
 // Further out, the grid's lines would merge.
@@ -31,10 +32,10 @@ function addGrid(style, { center, palette }) {
 }
 
 /**
- * Returns the MapLibre style, with a grid when `center` is outside the bundled map.
+ * Returns the MapLibre style, which has a grid when `center` is outside the bundled map, and then also rings around `ringCenter`.
  * `baseUrl` is the address of the directory that scripts/unpackMap.mjs writes.
  */
-export function createMapStyle({ baseUrl, colorScheme, center }) {
+export function createMapStyle({ baseUrl, colorScheme, center, ringCenter }) {
   const palette = mapPalettes[colorScheme];
 
   const style = {
@@ -60,5 +61,12 @@ export function createMapStyle({ baseUrl, colorScheme, center }) {
       ...createLabelLayers(palette),
     ],
   };
-  return isInBundledMap(center) ? style : addGrid(style, { center, palette });
+  if (isInBundledMap(center)) {
+    return style;
+  }
+
+  const gridStyle = addGrid(style, { center, palette });
+  return ringCenter
+    ? addDistanceRings(gridStyle, { center: ringCenter, palette })
+    : gridStyle;
 }

@@ -86,6 +86,7 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
         target={target}
         initialZoom={INITIAL_ZOOM}
         markers={markers}
+        ringCenter={hostel}
         onPress={() => onSelect(undefined)}
         onCameraChange={(camera) => setZoom(camera.zoom)}
         controls={
