@@ -65,7 +65,10 @@ test("email code", async ({
 
   await captureLoadStates(page, "entry-account", {
     url: "**/me",
-    open: () => fillField(page, t("signInCode.label"), code),
+    async open() {
+      await fillField(page, t("signInCode.label"), code);
+      await getText(page, t("accountLoading.title")).waitFor();
+    },
   });
   await fillField(page, t("displayName.label"), "Ana Lopez");
   await capture(page, "entry-name");
