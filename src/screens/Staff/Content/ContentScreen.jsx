@@ -1,45 +1,69 @@
+import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import MapPin from "lucide-react-native/icons/map-pin";
-import MessageSquareHeart from "lucide-react-native/icons/message-square-heart";
-import Ticket from "lucide-react-native/icons/ticket";
-import TicketPercent from "lucide-react-native/icons/ticket-percent";
+import images from "@assets/images";
+import offerImages from "@assets/offerImages";
+import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
 import Column from "@components/Column";
+import ContentImage from "@components/ContentImage";
 import Icon from "@components/Icon";
-import IconTile from "@components/IconTile";
 import Row from "@components/Row";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
+import { useIsLargeText } from "@hooks/useIsLargeText";
+import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import routeNames from "@utils/routeNames";
 
 const SECTIONS = [
   {
-    key: "offers",
-    icon: Ticket,
-    tone: "info",
+    name: "offers",
+    image: offerImages.tour,
     routeName: routeNames.managedOfferList,
   },
   {
-    key: "deals",
-    icon: TicketPercent,
-    tone: "warning",
+    name: "deals",
+    image: offerImages.other,
     routeName: routeNames.managedDealList,
   },
   {
-    key: "tips",
-    icon: MapPin,
-    tone: "success",
+    name: "tips",
+    image: images.onboardingExplore,
     routeName: routeNames.managedTipList,
   },
   {
-    key: "feedbackForms",
-    icon: MessageSquareHeart,
-    tone: "error",
+    name: "feedbackForms",
+    image: images.onboardingCheckIn,
     routeName: routeNames.feedbackFormList,
   },
 ];
+
+const SectionCard = ({ name, image, onPress }) => {
+  const { t } = useTranslation();
+  const isStacked = useIsLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
+
+  return (
+    <Card onPress={onPress} style={[styles.card, !isStacked && styles.row]}>
+      <ContentImage
+        defaultImage={image}
+        style={isStacked ? styles.topImage : styles.sideImage}
+      />
+      <Row gap="sm" style={[styles.body, !isStacked && styles.sideBody]}>
+        <Column gap="xs" isFlexible>
+          <AppText variant="heading">{t(`content.${name}.title`)}</AppText>
+          <AppText variant="small" color="textSecondary">
+            {t(`content.${name}.description`)}
+          </AppText>
+        </Column>
+        {!isNarrowLayout && (
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        )}
+      </Row>
+    </Card>
+  );
+};
 
 const ContentScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -48,27 +72,29 @@ const ContentScreen = ({ navigation }) => {
     <Screen title={t("content.title")}>
       <ScreenScrollView>
         <AppText color="textSecondary">{t("content.intro")}</AppText>
-        <Column gap="md">
-          {SECTIONS.map(({ key, icon, tone, routeName }) => (
-            <Card key={key} onPress={() => navigation.navigate(routeName)}>
-              <Row gap="lg">
-                <IconTile icon={icon} tone={tone} size={56} />
-                <Column gap="xs" isFlexible>
-                  <AppText variant="heading">
-                    {t(`content.${key}.title`)}
-                  </AppText>
-                  <AppText variant="small" color="textSecondary">
-                    {t(`content.${key}.description`)}
-                  </AppText>
-                </Column>
-                <Icon icon={ChevronRight} size={18} color="textSecondary" />
-              </Row>
-            </Card>
+        <Column gap="md" style={styles.list}>
+          {SECTIONS.map(({ name, image, routeName }) => (
+            <SectionCard
+              key={name}
+              name={name}
+              image={image}
+              onPress={() => navigation.navigate(routeName)}
+            />
           ))}
         </Column>
       </ScreenScrollView>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: "hidden" },
+  row: { flexDirection: "row" },
+  topImage: { height: 110 },
+  sideImage: { width: "32%" },
+  body: { padding: spacing.md },
+  sideBody: { flex: 1 },
+});
 
 export default ContentScreen;
