@@ -99,6 +99,27 @@ test("check-in statuses", async ({
   await captureHome("cancelled");
 });
 
+test("check-in before it opens", async ({ server, openApp, capture, t }) => {
+  const hostel = await createHostel(server, { wifiName: "Guests" });
+  const guest = await createGuest(hostel, {
+    booking: { arrival: "2030-03-20", departure: "2030-03-31" },
+  });
+  const page = await openApp(guest);
+  await pressButton(page, t("home.wifi"));
+  await pressSheetButton(page, t("wifi.openCheckIn"));
+  await getText(page, t("checkIn.explanation.notOpen")).waitFor();
+  await capture(page, "check-in-not-open");
+});
+
+test("check-in after it closes", async ({ hostel, openApp, capture, t }) => {
+  const guest = await createGuest(hostel);
+  const page = await openApp(guest);
+  await pressButton(page, t("stayStatus.open.action"));
+  await setBookingStatus(hostel, guest.stay.bookingId, "checked_out");
+  await getText(page, t("checkIn.explanation.closed")).waitFor();
+  await capture(page, "check-in-closed");
+});
+
 test("home before and after the stay", async ({
   server,
   hostel,

@@ -13,6 +13,7 @@ import {
   setOffline,
 } from "../support/phone.js";
 import { test } from "./fixtures.js";
+import { captureRefetchStates } from "./refetchStates.js";
 
 const LONG_TITLE =
   "Miradouro de São Pedro de Alcântara & Elevador da Glória bar";
@@ -127,6 +128,29 @@ test("load states", async ({
       await pressButton(page, t("home.houseGuide"));
     },
   });
+  await captureLoadStates(page, "local-wifi", {
+    url: `**/hostels/${hostel.id}`,
+    async open() {
+      await restartWithoutCache(page);
+      await pressButton(page, t("home.wifi"));
+    },
+  });
+  await getText(page, t("wifi.missingTitle")).waitFor();
+});
+
+test("load states of a tip", async ({ hostel, openApp, capture, t }) => {
+  const tip = await createTip(hostel, { lat: null, lng: null });
+  const page = await openApp(await createGuest(hostel));
+  await openTab(page, t("local.title"));
+  await getText(page, tip.title).click();
+
+  await captureRefetchStates(page, "local-tip", {
+    url: "**/tips?*",
+    invalidate: () => createTip(hostel, { title: "Empanada stall" }),
+    capture,
+    t,
+  });
+  await getText(page, tip.body).waitFor();
 });
 
 test("clustered pins", async ({ hostel, openApp, capture, t }) => {

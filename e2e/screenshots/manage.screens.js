@@ -1,7 +1,14 @@
 import { createStaff } from "../../server/test/factories/hostels.js";
 import { LONG_HOSTEL_NAME, pressRow } from "../support/manageSteps.js";
-import { getText, openTab, pressButton, setOffline } from "../support/phone.js";
+import {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  setOffline,
+} from "../support/phone.js";
 import { test } from "./fixtures.js";
+import { captureRefetchStates } from "./refetchStates.js";
 
 test("manage tab", async ({ demo: { hostel, staff }, openApp, capture, t }) => {
   const page = await openApp(hostel.manager);
@@ -71,4 +78,36 @@ test("set-up checklist", async ({ hostel, openApp, capture, t }) => {
   await skipStep("houseGuide");
   await getText(page, t("setup.completedHeading")).waitFor();
   await capture(page, "manage-checklist-completed");
+});
+
+test("load states of the set-up checklist and a hostel editor", async ({
+  hostel,
+  openApp,
+  capture,
+  captureLoadStates,
+  t,
+}) => {
+  const page = await openApp(hostel.manager);
+  await captureLoadStates(page, "manage-profile", {
+    url: "**/hostels/*/settings",
+    async open() {
+      await openTab(page, t("manage.title"));
+      await pressRow(page, t("setup.heading"));
+      await getText(page, t("setup.steps.profile.title")).click();
+    },
+  });
+  await getButton(page, t("common.save")).waitFor();
+  await pressButton(page, t("common.back"));
+
+  await captureRefetchStates(page, "manage-checklist", {
+    url: "**/setup-checklist",
+    invalidate: () =>
+      pressButton(
+        page,
+        t("setup.skipStep", { step: t("setup.steps.profile.title") }),
+      ),
+    capture,
+    t,
+  });
+  await getText(page, t("setup.skipped")).waitFor();
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useNavigation } from "@react-navigation/native";
 import { useGetHostelQuery } from "@api";
+import { radii, sizes } from "@assets/scales";
+import Column from "@components/Column";
 import Sheet from "@components/sheets/Sheet";
 import EmptyState from "@components/states/EmptyState";
 import QueryContent from "@components/states/QueryContent";
@@ -9,6 +11,14 @@ import { useCurrentHostel } from "@hooks/useAccount";
 import routeNames from "@utils/routeNames";
 import { useOpenStaffChat } from "../useOpenStaffChat";
 import WifiCredentials from "./WifiCredentials";
+
+const WifiSkeleton = () => (
+  <Column gap="lg" align="center">
+    <Skeleton width={160} height={160} />
+    <Skeleton height={136} />
+    <Skeleton height={sizes.button} radius={radii.pill} />
+  </Column>
+);
 
 const WifiSheet = ({ sheet }) => {
   const { t } = useTranslation();
@@ -58,7 +68,7 @@ const WifiSheet = ({ sheet }) => {
 
   return (
     <Sheet sheet={sheet} title={t("home.wifi")}>
-      <QueryContent query={hostelQuery} skeleton={<Skeleton height={320} />}>
+      <QueryContent query={hostelQuery} skeleton={<WifiSkeleton />}>
         {renderContent}
       </QueryContent>
     </Sheet>

@@ -6,6 +6,7 @@ import PageIntro from "@components/PageIntro";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import { useAnnouncement } from "@hooks/useAnnouncement";
+import { useIsLargeText } from "@hooks/useIsLargeText";
 import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { getOrderStage } from "@screens/common/Extras/orderStage";
 import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
@@ -36,6 +37,8 @@ const OrderReceiptScreen = ({ order, onRefresh, onDone }) => {
   const canInvite =
     outcome === "paid" && order.offerKind === "tour" && isCurrentStay;
   const isNarrowLayout = useIsNarrowLayout();
+  // With large text, the picture would push the total off the screen.
+  const hasIllustration = !useIsLargeText();
   useAnnouncement(title);
 
   const openNewActivity = () =>
@@ -60,10 +63,12 @@ const OrderReceiptScreen = ({ order, onRefresh, onDone }) => {
       }
     >
       <ScreenScrollView onRefresh={onRefresh}>
-        <Illustration
-          name={getOrderStage(order) === "paid" ? "success" : "emptyOffers"}
-          width={isNarrowLayout ? 96 : 160}
-        />
+        {hasIllustration && (
+          <Illustration
+            name={getOrderStage(order) === "paid" ? "success" : "emptyOffers"}
+            width={isNarrowLayout ? 96 : 160}
+          />
+        )}
         <PageIntro
           title={title}
           message={t(`receipt.${outcome}.message`)}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { radii } from "@assets/scales";
 import Column from "@components/Column";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
@@ -9,10 +10,12 @@ import OrderPaymentScreen from "./OrderPaymentScreen";
 import { useOrderQuery } from "./orderQueries";
 import OrderReceiptScreen from "./OrderReceiptScreen";
 
-const OrderSkeleton = () => (
-  <Column gap="lg">
+const ReceiptSkeleton = () => (
+  <Column gap="lg" align="center">
+    <Skeleton width={96} height={96} radius={radii.pill} />
+    <Skeleton width="55%" height={28} />
+    <Skeleton width="75%" />
     <Skeleton height={230} />
-    <Skeleton height={70} />
   </Column>
 );
 
@@ -32,7 +35,7 @@ const OrderScreen = ({ navigation, route }) => {
     return (
       <Screen title={t("order.title")}>
         <ScreenScrollView>
-          <QueryContent query={orderQuery} skeleton={<OrderSkeleton />} />
+          <QueryContent query={orderQuery} skeleton={<ReceiptSkeleton />} />
         </ScreenScrollView>
       </Screen>
     );

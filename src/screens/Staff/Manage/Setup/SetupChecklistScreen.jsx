@@ -10,7 +10,7 @@ import Row from "@components/Row";
 import RowGroup from "@components/RowGroup";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
-import QueryContent from "@components/states/QueryContent";
+import QueryContent, { getVisibleData } from "@components/states/QueryContent";
 import RowListSkeleton from "@components/states/RowListSkeleton";
 import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
@@ -84,7 +84,10 @@ const SetupChecklistScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title={t("setup.title")} footer={query.currentData && footerButton}>
+    <Screen
+      title={t("setup.title")}
+      footer={getVisibleData(query) && footerButton}
+    >
       <ScreenScrollView onRefresh={query.refetch}>
         <QueryContent query={query} skeleton={<ChecklistSkeleton />}>
           {({ steps }) => (
