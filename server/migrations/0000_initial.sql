@@ -728,7 +728,7 @@ CREATE UNIQUE INDEX "messages_thread_id_change_sequence_index" ON "messages" USI
 CREATE INDEX "messages_thread_id_created_at_sequence_index" ON "messages" USING btree ("thread_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "messages_author_id_created_at_index" ON "messages" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "messages_activity_id_index" ON "messages" USING btree ("activity_id") WHERE activity_id is not null;--> statement-breakpoint
-CREATE INDEX "read_receipts_reader_id_index" ON "read_receipts" USING btree ("reader_id");--> statement-breakpoint
+CREATE INDEX "read_receipts_reader_index" ON "read_receipts" USING btree ("reader_id","thread_id","last_read_sequence");--> statement-breakpoint
 CREATE INDEX "threads_hostel_id_kind_last_message_at_id_index" ON "threads" USING btree ("hostel_id","kind","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_stay_id_index" ON "threads" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "tips_hostel_id_created_at_id_index" ON "tips" USING btree ("hostel_id","created_at","id");--> statement-breakpoint

@@ -88,6 +88,11 @@ export const readReceipts = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.threadId, table.readerId] }),
-    index().on(table.readerId),
+    // Keeps a hostel's receipts on a few index pages, for its count of unread chats.
+    index("read_receipts_reader_index").on(
+      table.readerId,
+      table.threadId,
+      table.lastReadSequence,
+    ),
   ],
 );
