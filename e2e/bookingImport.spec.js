@@ -89,6 +89,8 @@ test("the preview names the row that will be skipped", async ({
     getImportFixturePath("agency-style.csv"),
   );
 
+  await pressButton(page, /^Díaz, Inés/);
+
   await expect(
     getText(
       page,
@@ -113,6 +115,22 @@ test("the answer to an ambiguous date decides the arrival", async ({
   expect(await listAllBookings(hostel)).toMatchObject([
     { arrival: "2030-04-03" },
   ]);
+});
+
+test("the chosen spelling decides the surname in a file that is not Unicode", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await previewFile(
+    openApp,
+    hostel,
+    getImportFixturePath("windows-1250.csv"),
+  );
+
+  await pressButton(page, "Wałęsa");
+  await importOneBooking(page);
+
+  expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Wałęsa" }]);
 });
 
 test("a manager maps a column that was not recognized", async ({

@@ -70,6 +70,12 @@ test("booking import", async ({ hostel, openApp, capture, t }) => {
   await capture(page, "import-preview-error");
 
   await pressButton(page, t("common.retry"));
+  await getText(page, t("bookingImport.codePageQuestion")).waitFor();
+  await capture(page, "import-code-page");
+  await pressButton(page, t("bookingImport.moreCodePages"));
+  await capture(page, "import-code-page-all");
+
+  await pressButton(page, /^Díaz, Inés/);
   const importButton = getButton(page, t("bookingImport.submit", { count: 2 }));
   await importButton.waitFor();
   await capture(page, "import-preview");

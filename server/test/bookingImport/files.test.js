@@ -29,6 +29,7 @@ beforeEach(async () => {
 
 test.each([
   ["tabs in UTF-16", iconv.encode(CSV.replaceAll(",", "\t"), "utf-16")],
+  ["big-endian UTF-16", iconv.encode(CSV, "utf-16be", { addBOM: true })],
   ["pipes", CSV.replaceAll(",", "|")],
   ["a sep= line", `sep=;\n${CSV.replaceAll(",", ";")}`],
   [

@@ -1,12 +1,14 @@
 import { z } from "zod";
 import { CalendarDate, Id } from "../../http/schemas.js";
 import { ROW_ERROR_CODES } from "./bookingRows.rules.js";
+import { CODE_PAGES, DEFAULT_CODE_PAGE } from "./codePages.rules.js";
 import { IMPORT_FIELDS } from "./columnMapping.rules.js";
 import { DATE_ORDERS } from "./dates.rules.js";
 import { MAX_REPORTED_ROW_ERROR_COUNT } from "./importLimits.js";
 
 const ImportField = z.enum(IMPORT_FIELDS);
 const DateOrder = z.enum(DATE_ORDERS);
+const CodePage = z.enum(CODE_PAGES);
 const ColumnMapping = z.strictObject(
   Object.fromEntries(
     IMPORT_FIELDS.map((field) => [field, z.string().nullable()]),
@@ -26,6 +28,9 @@ export const BookingImportInput = z.object({
   hostelId: Id,
   dryRun: z.stringbool().optional(),
   dateOrder: DateOrder.optional(),
+  codePage: CodePage.optional().meta({
+    description: `The encoding of a CSV file that is not Unicode. Default: ${DEFAULT_CODE_PAGE}.`,
+  }),
   columnMapping: JsonText.pipe(ColumnMapping.partial()).optional().meta({
     description:
       'JSON that corrects the detected columns, such as {"reference":"Code","room":null}.',
@@ -35,6 +40,12 @@ export const BookingImportInput = z.object({
 const BookingImportLayout = z
   .object({
     sheetName: z.string().nullable(),
+    codePageOptions: z
+      .array(z.object({ codePage: CodePage, sampleText: z.string() }))
+      .meta({
+        description:
+          "The distinct readings of a CSV file that is not Unicode. Otherwise empty.",
+      }),
     rowCount: z.int(),
     columns: z.array(z.object({ name: z.string(), sampleValue: z.string() })),
     columnMapping: ColumnMapping,

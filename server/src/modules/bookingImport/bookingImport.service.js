@@ -40,6 +40,7 @@ export async function importBookings(
     caller,
     hostelId,
     bytes,
+    codePage,
     dryRun,
     columnMapping,
     dateOrder: requestedDateOrder,
@@ -51,6 +52,7 @@ export async function importBookings(
   const { format, layout, dateOrder, bookingRows, rowErrors } =
     await parseBookingFile({
       bytes,
+      codePage,
       savedFormats: await listImportFormats(context.db, hostelId),
       columnMapping,
       requestedDateOrder,

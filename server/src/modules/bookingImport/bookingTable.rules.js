@@ -14,7 +14,10 @@ const MAX_EXCERPT_LENGTH = 60;
 const getExcerpt = (text) => text.slice(0, MAX_EXCERPT_LENGTH).toWellFormed();
 
 /** Returns what the app needs to show and correct the column mapping. */
-function describeLayout({ sheetName, columnNames, rows }, mappingOverrides) {
+function describeLayout(
+  { sheetName, codePageOptions, columnNames, rows },
+  mappingOverrides,
+) {
   const columns = columnNames.map((name, index) => {
     const sampleRow = rows.find(({ cells }) => cells[index]);
     return { name, sampleValue: getExcerpt(sampleRow?.cells[index] ?? "") };
@@ -22,6 +25,7 @@ function describeLayout({ sheetName, columnNames, rows }, mappingOverrides) {
 
   return {
     sheetName,
+    codePageOptions,
     rowCount: rows.length,
     columns,
     columnMapping: { ...detectColumnMapping(columnNames), ...mappingOverrides },

@@ -3,6 +3,7 @@ import { chardet } from "jschardet";
 import maxBy from "lodash-es/maxBy.js";
 import Papa from "papaparse";
 import { FieldError } from "../../http/errors.js";
+import { DEFAULT_CODE_PAGE, listCodePageOptions } from "./codePages.rules.js";
 import { findHeader } from "./header.rules.js";
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -13,14 +14,15 @@ import {
 const ENCODING_DETECTION_OPTIONS = {
   // By default only the start of a file is examined, and its first accent can be on the last row.
   maxBytes: MAX_FILE_MEGABYTES * 1024 * 1024,
-  // A list of names is too little text to distinguish Windows-1252 from other code pages.
+  // A list of names is too little text to distinguish code pages, so DEFAULT_CODE_PAGE stands for all of them.
   includeEncodings: [
     "utf-8",
     "utf-16",
     "utf-16-le",
     "utf-16-be",
-    "windows-1252",
+    DEFAULT_CODE_PAGE,
   ],
+  compatNames: false,
 };
 const DELIMITERS = [",", ";", "\t", "|"];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
@@ -38,17 +40,23 @@ function detectDelimiter(text) {
   });
 }
 
-/** Returns the rows as lists of text. Empty rows stay, so that an index gives the file's own row number. */
-export function readCsvRows(bytes) {
+/**
+ * Empty rows stay, so that an index gives the file's own row number. `codePage` applies only to a file that is not Unicode.
+ * @returns {{ name: null, rows: string[][], codePageOptions: object[] }}
+ */
+export function readCsvSheet(bytes, codePage = DEFAULT_CODE_PAGE) {
+  const { encoding } = chardet.detect(bytes, ENCODING_DETECTION_OPTIONS);
+  const usesCodePage = encoding === DEFAULT_CODE_PAGE;
   const text = iconv
-    .decode(bytes, chardet.detect(bytes, ENCODING_DETECTION_OPTIONS).encoding)
+    .decode(bytes, usesCodePage ? codePage : encoding)
     .replace(/\r\n?/g, "\n");
   if (text.includes("\0")) {
     throw new Error("file has binary content");
   }
 
+  const delimiter = detectDelimiter(text);
   const { data, errors } = Papa.parse(text.trimEnd(), {
-    delimiter: detectDelimiter(text),
+    delimiter,
     newline: "\n",
     preview: MAX_READ_ROW_COUNT,
   });
@@ -63,5 +71,9 @@ export function readCsvRows(bytes) {
       { rowNumber },
     );
   }
-  return data;
+  return {
+    name: null,
+    rows: data,
+    codePageOptions: usesCodePage ? listCodePageOptions(bytes, delimiter) : [],
+  };
 }

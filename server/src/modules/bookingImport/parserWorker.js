@@ -5,12 +5,13 @@ import { readBookingTable } from "./tableReader.js";
 
 async function parseFile({
   bytes,
+  codePage,
   savedFormats,
   columnMapping,
   requestedDateOrder,
 }) {
   // A Buffer arrives in a worker as a Uint8Array.
-  const table = await readBookingTable(Buffer.from(bytes));
+  const table = await readBookingTable(Buffer.from(bytes), codePage);
 
   const headerHash = hash(
     "sha256",

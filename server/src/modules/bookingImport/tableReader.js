@@ -4,7 +4,7 @@ import {
   FieldError,
   PayloadTooLargeError,
 } from "../../http/errors.js";
-import { readCsvRows } from "./csvReader.js";
+import { readCsvSheet } from "./csvReader.js";
 import { findHeader, listColumnNames } from "./header.rules.js";
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -19,7 +19,7 @@ const ZIP_SIGNATURE = "504b0304";
 const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
 
 /** The content decides the format, because phones report unreliable file names and media types. */
-async function readSheets(bytes) {
+async function readSheets(bytes, codePage) {
   const signature = bytes.toString("hex", 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw new FieldError(
@@ -30,7 +30,7 @@ async function readSheets(bytes) {
   }
   return signature === ZIP_SIGNATURE
     ? readXlsxSheets(bytes)
-    : [{ name: null, rows: readCsvRows(bytes) }];
+    : [readCsvSheet(bytes, codePage)];
 }
 
 function throwUnreadableFileError(error) {
@@ -57,10 +57,12 @@ function assertColumnCountAllowed({ rows }) {
 
 /**
  * Returns the table of bookings in a CSV or XLSX file, without empty rows and repeats of the header.
- * @returns {Promise<{ sheetName: string | null, columnNames: string[], rows: { rowNumber: number, cells: string[] }[] }>}
+ * @returns {Promise<{ sheetName: string | null, codePageOptions: object[], columnNames: string[], rows: { rowNumber: number, cells: string[] }[] }>}
  */
-export async function readBookingTable(bytes) {
-  const sheets = await readSheets(bytes).catch(throwUnreadableFileError);
+export async function readBookingTable(bytes, codePage) {
+  const sheets = await readSheets(bytes, codePage).catch(
+    throwUnreadableFileError,
+  );
   sheets.forEach(assertColumnCountAllowed);
 
   const sheet = maxBy(sheets, ({ rows }) => findHeader(rows)?.score);
@@ -101,6 +103,7 @@ export async function readBookingTable(bytes) {
   }
   return {
     sheetName: sheet.name,
+    codePageOptions: sheet.codePageOptions ?? [],
     columnNames: listColumnNames(header.cells),
     rows,
   };

@@ -12,6 +12,7 @@ const PREVIEW = {
   dateOrder: null,
   layout: {
     sheetName: null,
+    codePageOptions: [],
     rowCount: 2,
     columns: ["Number", "Last name", "From", "To"].map((name) => ({
       name,
@@ -24,6 +25,19 @@ const PREVIEW = {
       departure: "To",
       status: null,
     },
+  },
+};
+
+const CODE_PAGE_PREVIEW = {
+  ...PREVIEW,
+  layout: {
+    ...PREVIEW.layout,
+    codePageOptions: [
+      { codePage: "cp1252", sampleText: "Jânis" },
+      { codePage: "cp1251", sampleText: "Jвnis" },
+      { codePage: "cp1253", sampleText: "Jβnis" },
+      { codePage: "cp1257", sampleText: "Jānis" },
+    ],
   },
 };
 
@@ -84,4 +98,24 @@ test("a failed import keeps the preview for a retry", async () => {
   expect(
     screen.getByRole("button", { name: "Import 2 bookings" }),
   ).toBeEnabled();
+});
+
+test("a file that is not Unicode cannot be imported before a spelling is chosen", async () => {
+  await previewFile(CODE_PAGE_PREVIEW);
+
+  expect(await screen.findByText("Which spelling is right?")).toBeVisible();
+  expect(
+    screen.queryByRole("button", { name: "Import 2 bookings" }),
+  ).toBeNull();
+});
+
+test("a spelling past the first three can be chosen", async () => {
+  const { user } = await previewFile(CODE_PAGE_PREVIEW);
+
+  await user.press(await screen.findByText("Show more spellings"));
+  await user.press(screen.getByRole("button", { name: "Jānis" }));
+
+  expect(
+    await screen.findByRole("button", { name: "Spelling: Jānis" }),
+  ).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import RowGroup from "@components/RowGroup";
 import SectionHeader from "@components/SectionHeader";
+import { listCodePageOptions } from "./CodePageQuestion";
 import SelectRow from "./SelectRow";
 
 const DATE_ORDER_EXAMPLES = { dmy: "31/12/2030", mdy: "12/31/2030" };
@@ -17,8 +18,15 @@ function listNameFields({ surname, fullName }) {
 const ColumnMapping = ({ bookingImport, isDisabled }) => {
   const { t } = useTranslation();
   const [showsAllFields, setShowsAllFields] = useState(false);
-  const { layout, preview, previewError, setColumn, setDateOrder } =
-    bookingImport;
+  const {
+    layout,
+    preview,
+    previewError,
+    codePage,
+    setCodePage,
+    setColumn,
+    setDateOrder,
+  } = bookingImport;
   const { columns, columnMapping } = layout;
 
   const fields = showsAllFields
@@ -73,6 +81,15 @@ const ColumnMapping = ({ bookingImport, isDisabled }) => {
             value={preview.dateOrder}
             isDisabled={isDisabled}
             onChange={setDateOrder}
+          />
+        )}
+        {Boolean(codePage) && (
+          <SelectRow
+            label={t("bookingImport.codePage")}
+            options={listCodePageOptions(layout)}
+            value={codePage}
+            isDisabled={isDisabled}
+            onChange={setCodePage}
           />
         )}
       </RowGroup>

@@ -33,11 +33,8 @@ const UploadProgress = ({ fraction, isImporting }) => {
 
 const ImportButton = ({ preview, onPress }) => {
   const { t } = useTranslation();
-  if (!preview) {
-    return <Button title={t("bookingImport.title")} isDisabled />;
-  }
-
   const count = preview.createdCount + preview.updatedCount;
+
   return (
     <Button
       title={
@@ -84,6 +81,9 @@ const ImportFooter = ({ bookingImport }) => {
         onPress={bookingImport.pickFile}
       />
     );
+  }
+  if (!preview || bookingImport.needsCodePage) {
+    return <Button title={t("bookingImport.title")} isDisabled />;
   }
   return (
     <>

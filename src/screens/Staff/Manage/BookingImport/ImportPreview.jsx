@@ -7,16 +7,47 @@ import Skeleton from "@components/states/Skeleton";
 import TextButton from "@components/TextButton";
 import { useIsOffline } from "@hooks/useIsOffline";
 import { joinDetails } from "@utils/text";
+import CodePageQuestion from "./CodePageQuestion";
 import ColumnMapping from "./ColumnMapping";
 import ImportCounts from "./ImportCounts";
 import PreviewError, { isFileError } from "./PreviewError";
 import RowErrorList from "./RowErrorList";
 
+const DryRunResult = ({ bookingImport, isBusy }) => {
+  const { t } = useTranslation();
+  const { layout, preview, previewError, isPreviewing } = bookingImport;
+  const isOffline = useIsOffline();
+
+  return (
+    <>
+      {isPreviewing && <Skeleton height={62} />}
+      {isPreviewing && !layout && <Skeleton height={260} />}
+      {!isPreviewing && preview && <ImportCounts result={preview} />}
+      {!isPreviewing && previewError && (
+        <PreviewError
+          error={previewError}
+          onSelectDateOrder={bookingImport.setDateOrder}
+          onRetry={bookingImport.retryPreview}
+        />
+      )}
+
+      {layout && (
+        <ColumnMapping
+          bookingImport={bookingImport}
+          isDisabled={isBusy || isOffline}
+        />
+      )}
+      {preview && (
+        <RowErrorList title={t("bookingImport.rowsToSkip")} result={preview} />
+      )}
+    </>
+  );
+};
+
 const ImportPreview = ({ bookingImport }) => {
   const { t } = useTranslation();
-  const { fileName, layout, preview, previewError, isPreviewing, isImporting } =
+  const { fileName, layout, previewError, isPreviewing, isImporting } =
     bookingImport;
-  const isOffline = useIsOffline();
   const isBusy = isPreviewing || isImporting;
 
   return (
@@ -50,25 +81,13 @@ const ImportPreview = ({ bookingImport }) => {
         />
       </RowGroup>
 
-      {isPreviewing && <Skeleton height={62} />}
-      {isPreviewing && !layout && <Skeleton height={260} />}
-      {!isPreviewing && preview && <ImportCounts result={preview} />}
-      {!isPreviewing && previewError && (
-        <PreviewError
-          error={previewError}
-          onSelectDateOrder={bookingImport.setDateOrder}
-          onRetry={bookingImport.retryPreview}
+      {bookingImport.needsCodePage ? (
+        <CodePageQuestion
+          layout={layout}
+          onAnswer={bookingImport.setCodePage}
         />
-      )}
-
-      {layout && (
-        <ColumnMapping
-          bookingImport={bookingImport}
-          isDisabled={isBusy || isOffline}
-        />
-      )}
-      {preview && (
-        <RowErrorList title={t("bookingImport.rowsToSkip")} result={preview} />
+      ) : (
+        <DryRunResult bookingImport={bookingImport} isBusy={isBusy} />
       )}
     </>
   );

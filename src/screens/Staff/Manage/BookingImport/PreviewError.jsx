@@ -1,14 +1,11 @@
 import { useTranslation } from "react-i18next";
-import AppText from "@components/AppText";
-import Button from "@components/Button";
-import Card from "@components/Card";
-import Column from "@components/Column";
 import Notice from "@components/Notice";
 import EmptyState from "@components/states/EmptyState";
 import ErrorState from "@components/states/ErrorState";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { formatFullDate } from "@utils/dates";
 import { getErrorMessage } from "@utils/errorMessages";
+import QuestionCard from "./QuestionCard";
 
 const FILE_ERROR_STATUSES = [413, 422];
 
@@ -22,27 +19,18 @@ const DateOrderQuestion = ({
   onAnswer,
 }) => {
   const { t } = useTranslation();
-  const question = t("bookingImport.dateQuestion", { value });
-  useAnnouncement(question);
+  const options = Object.entries(datesByOrder).map(([dateOrder, date]) => ({
+    value: dateOrder,
+    title: formatFullDate(date),
+  }));
 
   return (
-    <Card tone="info">
-      <Column gap="xs">
-        <AppText variant="heading">{question}</AppText>
-        <AppText variant="small" color="textSecondary">
-          {t("bookingImport.dateQuestionMessage", { rowNumber })}
-        </AppText>
-      </Column>
-      {Object.entries(datesByOrder).map(([dateOrder, date]) => (
-        <Button
-          key={dateOrder}
-          title={formatFullDate(date)}
-          variant="secondary"
-          requiresConnection
-          onPress={() => onAnswer(dateOrder)}
-        />
-      ))}
-    </Card>
+    <QuestionCard
+      question={t("bookingImport.dateQuestion", { value })}
+      message={t("bookingImport.dateQuestionMessage", { rowNumber })}
+      options={options}
+      onAnswer={onAnswer}
+    />
   );
 };
 

@@ -4,11 +4,11 @@ import { createMultipartBody } from "@api/multipart";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useDevice } from "@hooks/useDevice";
 
-/** Holds one import from the picked file to its result. Every change of file, column or date order runs a dry run. */
+/** Holds one import from the picked file to its result. Every change of file, code page, column or date order runs a dry run. */
 export function useBookingImport() {
   const hostel = useCurrentHostel();
   const { filePicker } = useDevice();
-  // { pickedFile, columnMapping, dateOrder }
+  // { pickedFile, codePage, columnMapping, dateOrder }
   const [input, setInput] = useState(null);
   // { data } or { error }. Unlike the mutation's own result, it stays on screen during the next dry run.
   const [preview, setPreview] = useState({});
@@ -16,11 +16,15 @@ export function useBookingImport() {
   const [requestDryRun, dryRunRequest] = useImportBookingsMutation();
   const [requestImport, importRequest] = useImportBookingsMutation();
 
-  function buildRequest({ pickedFile, columnMapping, dateOrder }, { dryRun }) {
+  function buildRequest(
+    { pickedFile, codePage, columnMapping, dateOrder },
+    { dryRun },
+  ) {
     return {
       body: createMultipartBody({
         hostelId: hostel.id,
         dryRun: String(dryRun),
+        codePage,
         dateOrder,
         columnMapping: JSON.stringify(columnMapping),
         file: pickedFile.file,
@@ -44,16 +48,27 @@ export function useBookingImport() {
     }
   }
 
+  function setCodePage(codePage) {
+    // Column names can differ between code pages, so the last preview and corrections no longer apply.
+    setPreview({});
+    return loadPreview({ ...input, codePage, columnMapping: {} });
+  }
+
   function startImport() {
     setUploadFraction(0);
     return requestImport(buildRequest(input, { dryRun: false }));
   }
 
+  const layout = preview.data?.layout ?? preview.error?.details?.layout;
+
   return {
     fileName: input?.pickedFile.name,
     preview: preview.data,
     previewError: preview.error,
-    layout: preview.data?.layout ?? preview.error?.details?.layout,
+    layout,
+    codePage: input?.codePage,
+    // The bytes do not determine the code page, so nothing is imported until the manager selects one.
+    needsCodePage: layout?.codePageOptions.length > 0 && !input.codePage,
     isPreviewing: dryRunRequest.isLoading,
     isImporting: importRequest.isLoading,
     uploadFraction,
@@ -61,6 +76,7 @@ export function useBookingImport() {
     importError: importRequest.error,
     pickFile,
     retryPreview: () => loadPreview(input),
+    setCodePage,
     setDateOrder: (dateOrder) => loadPreview({ ...input, dateOrder }),
     setColumn: (field, columnName) =>
       loadPreview({
