@@ -51,4 +51,13 @@ test("PMS connection", async ({
   await pressButton(page, t("pmsConnection.test"));
   await untestedTitle.waitFor({ state: "hidden" });
   await capture(page, "manage-pms-test-failed");
+
+  pms.secret = await getText(page, /^whsec_/).textContent();
+  await pressButton(page, t("common.back"));
+  await pressRow(page, t("pmsConnection.title"));
+  await pressButton(page, t("pmsConnection.test"));
+  await getText(page, t("pmsConnection.workingTitle")).waitFor();
+  await capture(page, "manage-pms-working");
+  await pressRow(page, t("pmsConnection.inboundTitle"));
+  await capture(page, "manage-pms-address");
 });

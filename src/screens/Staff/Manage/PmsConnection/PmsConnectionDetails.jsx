@@ -5,11 +5,11 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Unplug from "lucide-react-native/icons/unplug";
 import AppText from "@components/AppText";
 import Card from "@components/Card";
-import Divider from "@components/Divider";
 import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import routeNames from "@utils/routeNames";
 import CopyableValue from "./CopyableValue";
+import PmsAddressRow from "./PmsAddressRow";
 import PmsStatusNotice from "./PmsStatusNotice";
 
 /** `secret` is known only right after connecting. */
@@ -27,20 +27,20 @@ const PmsConnectionDetails = ({
       <PmsStatusNotice connection={connection} />
       {Boolean(secret) && (
         <Card tone="warning">
+          <CopyableValue
+            label={t("pmsConnection.webhookUrl")}
+            value={webhookUrl}
+          />
           <CopyableValue label={t("pmsConnection.secret")} value={secret} />
           <AppText variant="small" weight="medium" color="warning">
             {t("pmsConnection.secretWarning")}
           </AppText>
         </Card>
       )}
-      <Card>
-        <CopyableValue label={t("pmsConnection.url")} value={connection.url} />
-        <Divider />
-        <CopyableValue
-          label={t("pmsConnection.webhookUrl")}
-          value={webhookUrl}
-        />
-      </Card>
+      <RowGroup>
+        <PmsAddressRow direction="inbound" url={webhookUrl} />
+        <PmsAddressRow direction="outbound" url={connection.url} />
+      </RowGroup>
       <RowGroup>
         <ListRow
           icon={RefreshCw}

@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
-import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
-import ArrowUpFromLine from "lucide-react-native/icons/arrow-up-from-line";
-import IconTile from "@components/IconTile";
-import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
 import EmptyState from "@components/states/EmptyState";
+import PmsDirectionRow from "./PmsDirectionRow";
 
 const PmsIntro = () => {
   const { t } = useTranslation();
@@ -17,16 +14,8 @@ const PmsIntro = () => {
         message={t("pmsConnection.introMessage")}
       />
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={ArrowDownToLine} />}
-          title={t("pmsConnection.inboundTitle")}
-          subtitle={t("pmsConnection.inboundMessage")}
-        />
-        <ListRow
-          leading={<IconTile icon={ArrowUpFromLine} />}
-          title={t("pmsConnection.outboundTitle")}
-          subtitle={t("pmsConnection.outboundMessage")}
-        />
+        <PmsDirectionRow direction="inbound" />
+        <PmsDirectionRow direction="outbound" />
       </RowGroup>
     </>
   );
