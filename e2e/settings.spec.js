@@ -70,9 +70,22 @@ test("the time zone is found by its country", async ({ hostel, openApp }) => {
 
   await page.getByLabel(/^Time zone/).click();
   await page.getByRole("searchbox").fill("japan");
-  await getText(page, "Tokyo (GMT+09:00)").click();
+  await getText(page, "Tokyo").click();
 
   expect((await saveHostel(page, hostel)).timezone).toBe("Asia/Tokyo");
+});
+
+test("the phone's currency is suggested after the current one", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openApp(hostel.manager, { locale: "en-NZ" });
+  await openSetting(page, "Hostel profile");
+
+  await pressButton(page, /^Currency/);
+  await page.getByRole("dialog").getByRole("radio").nth(1).click();
+
+  expect((await saveHostel(page, hostel)).currency).toBe("NZD");
 });
 
 test("house guide sections are saved in their new order", async ({

@@ -35,9 +35,12 @@ test("check-in form", async ({ hostel, openApp, capture, t }) => {
 
   await fillField(page, t("checkIn.fullName"), "Ana Lopez");
   await fillField(page, t("checkIn.birthDate"), "03052020");
-  await page.getByLabel(t("checkIn.nationality"), { exact: true }).click();
-  await page.getByRole("searchbox").fill("po");
+  await page.getByLabel(t("checkIn.nationality")).click();
   await capture(page, "check-in-country");
+  await page.getByRole("searchbox").fill("atlantis");
+  await capture(page, "check-in-country-no-matches");
+  await page.getByRole("searchbox").fill("po");
+  await capture(page, "check-in-country-search");
   await getText(page, "Portugal").click();
   await pressButton(page, t("checkIn.submit"));
   await getText(page, t("errors.GUEST_UNDER_AGE")).waitFor();

@@ -35,6 +35,8 @@ test("offers and deals", async ({ demo, openApp, capture, t }) => {
     ratio: 1,
   });
   await capture(page, "content-deal-editor-errors");
+  await page.getByLabel(t("dealEditor.offer")).click();
+  await capture(page, "content-deal-editor-offer");
 });
 
 test("the first offer and deal", async ({

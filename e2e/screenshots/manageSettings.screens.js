@@ -51,9 +51,14 @@ test("settings of a new hostel", async ({ hostel, openApp, capture, t }) => {
   await getText(page, t("errors.TIME_INVALID")).waitFor();
   await capture(page, "manage-profile-errors");
   await page.getByLabel(new RegExp(`^${t("hostelProfile.currency")}`)).click();
-  await page.getByRole("searchbox").fill("peso");
   await capture(page, "manage-profile-currency");
-  await getText(page, /^ARS/).click();
+  await page.getByRole("searchbox").fill("peso");
+  await getText(page, "ARS").click();
+  await page.getByLabel(new RegExp(`^${t("hostelProfile.timezone")}`)).click();
+  await capture(page, "manage-profile-timezone");
+  await page.getByRole("searchbox").fill("argentin");
+  await getText(page, "Buenos Aires").click();
+  await capture(page, "manage-profile-region-changed");
 
   await pressButton(page, t("common.back"));
   await pressRow(page, t("reviewUrl.title"));

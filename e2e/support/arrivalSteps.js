@@ -27,7 +27,7 @@ export async function submitJoinForm(page, { reference, surname }) {
 export async function fillCheckInForm(page, { birthDate = "03051999" } = {}) {
   await fillField(page, "Full name", "Ana Lopez");
   await fillField(page, "Date of birth", birthDate);
-  await page.getByLabel("Nationality", { exact: true }).click();
+  await pressButton(page, "Nationality: Choose");
   await page.getByRole("searchbox").fill("spa");
   await getText(page, "Spain").click();
   await fillField(page, "Document number", "XDB482913");

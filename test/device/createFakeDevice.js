@@ -51,7 +51,12 @@ export function createFakeDevice() {
       openUrl: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
     },
-    locale: { findBestLanguage: jest.fn(() => "en") },
+    locale: {
+      findBestLanguage: jest.fn(() => "en"),
+      getCountryCode: jest.fn(() => "US"),
+      getTimezone: () => "America/New_York",
+      listCurrencies: () => ["USD"],
+    },
     location: createFakeLocation(),
     notifications: createFakeNotifications(),
     photoPicker: { pickPhoto: jest.fn(async () => null) },

@@ -2,6 +2,7 @@ import packageInfo from "../../../package.json";
 import { createConnectivity } from "./connectivity";
 import { filePicker } from "./filePicker";
 import { links } from "./links";
+import { locale } from "./locale";
 import { location } from "./location";
 import { notifications } from "./notifications";
 import PaymentWebView from "./PaymentWebView";
@@ -10,12 +11,6 @@ import { platformSignIn } from "./platformSignIn";
 import QrCamera from "./QrCamera";
 import { secureStorage, storage } from "./storage";
 import StreetMap from "./StreetMap";
-
-function findBestLanguage(languages) {
-  return navigator.languages
-    .map((tag) => tag.split("-")[0])
-    .find((language) => languages.includes(language));
-}
 
 /** The browser's stand-ins for the capabilities in src/device/index.js. */
 export function createBrowserDevice() {
@@ -26,7 +21,7 @@ export function createBrowserDevice() {
     filePicker,
     launchScreen: { hide() {} },
     links,
-    locale: { findBestLanguage },
+    locale,
     location,
     notifications,
     photoPicker,

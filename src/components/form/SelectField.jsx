@@ -4,11 +4,10 @@ import FieldFrame from "./FieldFrame";
 import DropdownSelect from "./select/DropdownSelect";
 import SheetSelect from "./select/SheetSelect";
 
-/** Selects one of many `options`, each `{ value, label, keywords? }`. The search ignores case and accents. */
+/** Selects one of a few `options`, each `{ value, label }`. For a long list, use SearchSelectField. */
 const SelectField = ({
   name,
   options,
-  isSearchable = false,
   isRequired,
   validate,
   ...frameProps
@@ -18,9 +17,7 @@ const SelectField = ({
     ({ value }) => value === field.value,
   )?.label;
   // Dropdown wraps its menu in one touchable, inside which VoiceOver reaches no option.
-  const isVoiceOverEnabled = useIsVoiceOverEnabled();
-  const Select =
-    isSearchable && !isVoiceOverEnabled ? DropdownSelect : SheetSelect;
+  const Select = useIsVoiceOverEnabled() ? SheetSelect : DropdownSelect;
 
   return (
     <FieldFrame field={field} {...frameProps}>
@@ -29,7 +26,6 @@ const SelectField = ({
         label={frameProps.label}
         options={options}
         selectedLabel={selectedLabel}
-        isSearchable={isSearchable}
       />
     </FieldFrame>
   );

@@ -11,8 +11,9 @@ import SheetPanel from "./SheetPanel";
  * A bottom sheet. `sheet` comes from useSheet, or is any `{ isOpen, close }`.
  * It covers toasts while open, so it shows the error of a button in `children` itself.
  * iOS opens or closes one modal at a time: for a second step replace `children`, and close only after a picker has resolved.
+ * @param {boolean} [props.isFullHeight] Fills the space above the keyboard, and leaves scrolling to `children`.
  */
-const Sheet = ({ sheet, title, children }) => {
+const Sheet = ({ sheet, title, isFullHeight = false, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? "none" : "fade";
@@ -41,7 +42,11 @@ const Sheet = ({ sheet, title, children }) => {
         pointerEvents="box-none"
         style={[styles.container, { marginTop: insets.top + spacing.lg }]}
       >
-        <SheetPanel title={title} onClose={sheet.close}>
+        <SheetPanel
+          title={title}
+          isFullHeight={isFullHeight}
+          onClose={sheet.close}
+        >
           {children}
         </SheetPanel>
       </KeyboardAvoidingView>

@@ -15,7 +15,7 @@ import ScreenScrollView from "../screen/ScreenScrollView";
 import { useSheetError } from "./useSheetError";
 import { useSheetMotion } from "./useSheetMotion";
 
-const SheetPanel = ({ title, onClose, children }) => {
+const SheetPanel = ({ title, isFullHeight, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,7 +25,12 @@ const SheetPanel = ({ title, onClose, children }) => {
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { paddingBottom: insets.bottom },
+        panelStyle,
+      ]}
     >
       <Column gap="sm" style={styles.header} {...dragHandlers}>
         <Row>
@@ -41,14 +46,18 @@ const SheetPanel = ({ title, onClose, children }) => {
         </Row>
         {error && <Notice tone="error" message={getErrorMessage(error)} />}
       </Column>
-      <ScreenScrollView
-        alwaysBounceVertical={false}
-        contentStyle={styles.content}
-      >
-        <ActionErrorContext value={errorHandlers}>
-          {children}
-        </ActionErrorContext>
-      </ScreenScrollView>
+      <ActionErrorContext value={errorHandlers}>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScreenScrollView
+            alwaysBounceVertical={false}
+            contentStyle={styles.content}
+          >
+            {children}
+          </ScreenScrollView>
+        )}
+      </ActionErrorContext>
     </Animated.View>
   );
 };
@@ -60,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
+  fullHeight: { flex: 1 },
   header: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,

@@ -1,27 +1,11 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useSheet } from "@hooks/useSheet";
 import OptionList from "../../OptionList";
-import SearchBox from "../../SearchBox";
 import Sheet from "../../sheets/Sheet";
 import PickerButton from "../PickerButton";
-import { searchOptions } from "./searchOptions";
 
-const SheetSelect = ({
-  field,
-  label,
-  options,
-  selectedLabel,
-  isSearchable,
-}) => {
-  const { t } = useTranslation();
+const SheetSelect = ({ field, label, options, selectedLabel }) => {
   const sheet = useSheet();
-  const [searchText, setSearchText] = useState("");
-  const matchingOptions = searchOptions(options, searchText).map((option) => ({
-    value: option.value,
-    title: option.label,
-  }));
 
   function selectValue(value) {
     field.onChange(value);
@@ -38,16 +22,12 @@ const SheetSelect = ({
         onPress={sheet.open}
       />
       <Sheet sheet={sheet} title={label}>
-        {isSearchable && (
-          <SearchBox
-            label={t("common.search")}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )}
         <OptionList
           label={label}
-          options={matchingOptions}
+          options={options.map((option) => ({
+            value: option.value,
+            title: option.label,
+          }))}
           value={field.value}
           onChange={selectValue}
         />

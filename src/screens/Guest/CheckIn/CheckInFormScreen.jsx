@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import pick from "lodash/pick";
 import Lock from "lucide-react-native/icons/lock";
@@ -7,15 +6,16 @@ import CheckboxField from "@components/form/CheckboxField";
 import ChoiceField from "@components/form/ChoiceField";
 import FieldRow from "@components/form/FieldRow";
 import FormScreen from "@components/form/FormScreen";
-import SelectField from "@components/form/SelectField";
+import SearchSelectField from "@components/form/SearchSelectField";
 import TextField from "@components/form/TextField";
 import TimeField from "@components/form/TimeField";
 import IconText from "@components/IconText";
 import Notice from "@components/Notice";
 import TextButton from "@components/TextButton";
 import { useApiForm } from "@hooks/useApiForm";
+import { useDevice } from "@hooks/useDevice";
 import { useSheet } from "@hooks/useSheet";
-import { listCountryOptions } from "@utils/countries";
+import { COUNTRY_CODES, describeCountry } from "@utils/countries";
 import { formatTypedDate, parseTypedDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 import { getCheckInDraftKey } from "./checkInStage";
@@ -47,13 +47,10 @@ const convertToFormValues = (checkIn) => ({
 });
 
 const CheckInFormScreen = ({ stay, rejectedCheckIn }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { locale } = useDevice();
   const [submitCheckIn] = useSubmitCheckInMutation();
   const termsSheet = useSheet();
-  const countryOptions = useMemo(
-    () => listCountryOptions(i18n.language),
-    [i18n.language],
-  );
   const docTypeOptions = DOC_TYPES.map((value) => ({
     value,
     label: t(`docTypes.${value}`),
@@ -114,12 +111,14 @@ const CheckInFormScreen = ({ stay, rejectedCheckIn }) => {
         mask={DATE_MASK}
         inputMode="numeric"
       />
-      <SelectField
+      <SearchSelectField
         name="nationality"
         label={t("checkIn.nationality")}
-        options={countryOptions}
+        searchLabel={t("select.searchCountries")}
+        values={COUNTRY_CODES}
+        describeValue={describeCountry}
+        suggestedValues={[locale.getCountryCode()]}
         isRequired
-        isSearchable
       />
       <ChoiceField
         name="docType"

@@ -1,46 +1,51 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import Lock from "lucide-react-native/icons/lock";
-import SelectField from "@components/form/SelectField";
+import SearchSelectField from "@components/form/SearchSelectField";
 import Notice from "@components/Notice";
+import { useDevice } from "@hooks/useDevice";
 import { joinDetails } from "@utils/text";
-import { CURRENCY_OPTIONS, listTimezoneOptions } from "./regionOptions";
+import {
+  CURRENCIES,
+  describeCurrency,
+  describeTimezone,
+  TIMEZONES,
+} from "./regionOptions";
 
 /** @param {{ hostel: import("@api/generated/schema").HostelSettings }} props */
 const RegionFields = ({ hostel }) => {
-  const { t, i18n } = useTranslation();
-  const timezoneOptions = useMemo(
-    () =>
-      listTimezoneOptions({
-        currentTimezone: hostel.timezone,
-        language: i18n.language,
-      }),
-    [hostel.timezone, i18n.language],
-  );
+  const { t } = useTranslation();
+  const { locale } = useDevice();
 
   return (
     <>
-      <SelectField
+      <SearchSelectField
         name="timezone"
         label={t("hostelProfile.timezone")}
         description={t("hostelProfile.timezoneDescription")}
-        options={timezoneOptions}
-        isSearchable
+        searchLabel={t("select.searchTimezones")}
+        values={TIMEZONES}
+        describeValue={describeTimezone}
+        suggestedValues={[locale.getTimezone()]}
       />
       {hostel.isCurrencyLocked ? (
         <Notice
           tone="neutral"
           icon={Lock}
-          title={joinDetails([t("hostelProfile.currency"), hostel.currency])}
+          title={joinDetails([
+            t("hostelProfile.currency"),
+            describeCurrency(hostel.currency).label,
+          ])}
           message={t("errors.CURRENCY_LOCKED")}
         />
       ) : (
-        <SelectField
+        <SearchSelectField
           name="currency"
           label={t("hostelProfile.currency")}
           description={t("hostelProfile.currencyDescription")}
-          options={CURRENCY_OPTIONS}
-          isSearchable
+          searchLabel={t("select.searchCurrencies")}
+          values={CURRENCIES}
+          describeValue={describeCurrency}
+          suggestedValues={locale.listCurrencies()}
         />
       )}
     </>
