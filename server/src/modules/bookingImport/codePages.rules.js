@@ -1,6 +1,7 @@
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import compact from "lodash-es/compact.js";
+import orderBy from "lodash-es/orderBy.js";
 import union from "lodash-es/union.js";
 import uniq from "lodash-es/uniq.js";
 import uniqBy from "lodash-es/uniqBy.js";
@@ -32,7 +33,7 @@ export const CODE_PAGES = [
 
 // Matches bytes. The later bytes of a Chinese, Japanese or Korean character can be digits, or as low as "@".
 const WORD_PATTERN = /[0-9@-\xff]+/g;
-const LAST_ASCII_BYTE = "\x7f";
+const LAST_ASCII_BYTE = 0x7f;
 const UNDEFINED_CHARACTER_PATTERN = /[\p{Cc}\p{Co}\ufffd]/u;
 // Longer than any value that is imported.
 const MAX_WORD_BYTE_COUNT = 1000;
@@ -48,7 +49,7 @@ function listNonAsciiWords(bytes, delimiter) {
       continue;
     }
     for (const byte of word) {
-      if (byte > LAST_ASCII_BYTE) {
+      if (byte.charCodeAt(0) > LAST_ASCII_BYTE) {
         wordsByByte[byte] ??= word;
       }
     }
@@ -88,13 +89,19 @@ function listDistinctOptions(words, codePages) {
   return uniqBy(options, "sampleText");
 }
 
+function countNonAsciiBytes(word) {
+  return word.filter((byte) => byte > LAST_ASCII_BYTE).length;
+}
+
 /** "Díaz" is the same in cp1250 and cp1252, so the sample also needs the file's "Wałęsa". */
 function selectSampleWords(words, codePages) {
   const countOptions = (sample) =>
     listDistinctOptions(sample, codePages).length;
 
-  const sampleWords = words.slice(0, MIN_SAMPLE_WORD_COUNT);
-  for (const word of words) {
+  // A wrong code page is most visible in the words with the most non-ASCII bytes.
+  const sortedWords = orderBy(words, countNonAsciiBytes, "desc");
+  const sampleWords = sortedWords.slice(0, MIN_SAMPLE_WORD_COUNT);
+  for (const word of sortedWords) {
     if (countOptions([...sampleWords, word]) > countOptions(sampleWords)) {
       sampleWords.push(word);
     }

@@ -119,3 +119,25 @@ test("a spelling past the first three can be chosen", async () => {
     await screen.findByRole("button", { name: "Spelling: Jānis" }),
   ).toBeVisible();
 });
+
+test("a file with an unrecognized required column also lists the optional fields", async () => {
+  const columnMapping = {
+    ...PREVIEW.layout.columnMapping,
+    reference: null,
+    room: null,
+  };
+
+  await previewFile(
+    createErrorResponse(422, {
+      code: "COLUMNS_MISSING",
+      details: {
+        layout: { ...PREVIEW.layout, columnMapping },
+        missingFields: ["reference"],
+      },
+    }),
+  );
+
+  expect(
+    await screen.findByRole("button", { name: "Room: Not in this file" }),
+  ).toBeVisible();
+});

@@ -17,7 +17,6 @@ function listNameFields({ surname, fullName }) {
 
 const ColumnMapping = ({ bookingImport, isDisabled }) => {
   const { t } = useTranslation();
-  const [showsAllFields, setShowsAllFields] = useState(false);
   const {
     layout,
     preview,
@@ -28,6 +27,11 @@ const ColumnMapping = ({ bookingImport, isDisabled }) => {
     setDateOrder,
   } = bookingImport;
   const { columns, columnMapping } = layout;
+  const missingFields = previewError?.details.missingFields ?? [];
+  // When a required column was not recognized, the optional ones probably were not either.
+  const [showsAllFields, setShowsAllFields] = useState(
+    missingFields.length > 0,
+  );
 
   const fields = showsAllFields
     ? Object.keys(columnMapping)
@@ -69,7 +73,7 @@ const ColumnMapping = ({ bookingImport, isDisabled }) => {
             description={t("bookingImport.columnDescription")}
             options={columnOptions}
             value={columnMapping[field]}
-            isMissing={previewError?.details.missingFields?.includes(field)}
+            isMissing={missingFields.includes(field)}
             isDisabled={isDisabled}
             onChange={(columnName) => setColumn(field, columnName)}
           />
