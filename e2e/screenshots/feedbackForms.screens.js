@@ -8,6 +8,7 @@ import {
   pressSheetButton,
   setOffline,
 } from "../support/phone.js";
+import { dragRow, dropRow } from "../support/reorderSteps.js";
 import { test } from "./fixtures.js";
 import { openManageSection } from "./staffSteps.js";
 
@@ -32,19 +33,26 @@ test("form editor", async ({
   await capture(page, "feedback-forms");
   await getText(page, t("feedbackForms.names.mid_stay")).click();
   await capture(page, "feedback-editor");
+  await dragRow(page, { fromIndex: 0, toIndex: 1 });
+  await capture(page, "feedback-editor-dragging");
+  await dropRow(page);
+  await getText(page, t("feedback.questions.atmosphere")).click();
+  await capture(page, "feedback-editor-question");
+  await pressSheetButton(page, t("common.done"));
   await pressButton(page, t("feedbackForms.addQuestion"));
   await capture(page, "feedback-editor-add");
   await getText(
     page,
     t("feedbackForms.questionTypeDescriptions.rating"),
   ).click();
-  await pressButton(page, t("feedbackForms.save"));
+  await pressSheetButton(page, t("common.done"));
   await capture(page, "feedback-editor-error");
   await fillField(
     page,
-    t("feedbackForms.question", { position: 5 }),
+    t("feedbackForms.question"),
     "How comfortable was your bed on the first night?",
   );
+  await pressSheetButton(page, t("common.done"));
   await capture(page, "feedback-editor-long-question");
   await pressButton(page, t("feedbackForms.preview"));
   await capture(page, "feedback-editor-preview");

@@ -23,6 +23,7 @@ import { pickChangedFields } from "@utils/changedFields";
 import routeNames from "@utils/routeNames";
 import { showSuccessToast } from "@utils/toasts";
 import { FEEDBACK_TRIGGERS } from "./feedbackTriggers";
+import { hasLabel } from "./questionList";
 import QuestionListField from "./QuestionListField";
 
 const NEW_FORM = { trigger: "mid_stay", active: true, questions: [] };
@@ -31,7 +32,8 @@ function convertLabels({ trigger, active, questions }, convertLabel) {
   return {
     trigger,
     active,
-    questions: questions.map((question) => ({
+    // A draft stored by version 1.0.0 can hold a question without a label.
+    questions: questions.filter(hasLabel).map((question) => ({
       ...question,
       label: convertLabel(question.label),
     })),

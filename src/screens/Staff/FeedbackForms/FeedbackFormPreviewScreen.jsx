@@ -25,7 +25,7 @@ const FeedbackFormPreviewScreen = ({ navigation, route }) => {
         <FormProvider {...form}>
           <FeedbackFields
             title={t(`feedback.titles.${trigger}`)}
-            questions={questions.filter(({ label }) => label.trim())}
+            questions={questions}
           />
         </FormProvider>
       </ScreenScrollView>

@@ -1,55 +1,83 @@
-import { useFieldArray, useWatch } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { v4 as generateUuid } from "uuid";
-import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
-import Smile from "lucide-react-native/icons/smile";
 import Button from "@components/Button";
 import Column from "@components/Column";
-import Icon from "@components/Icon";
-import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
-import RowGroup from "@components/RowGroup";
+import ReorderableList from "@components/reorder/ReorderableList";
 import SectionHeader from "@components/SectionHeader";
 import { useSheet } from "@hooks/useSheet";
-import AddQuestionSheet from "./AddQuestionSheet";
+import OverallRatingCard from "./OverallRatingCard";
 import QuestionCard from "./QuestionCard";
+import { getPositionAtIndex, hasLabel, upsertQuestion } from "./questionList";
+import QuestionSheet from "./QuestionSheet";
 
 const MAX_QUESTION_COUNT = 15;
 
 const QuestionListField = () => {
   const { t } = useTranslation();
-  const { fields, append, move, remove } = useFieldArray({ name: "questions" });
-  const usedLabels = useWatch({ name: "questions" }).map(({ label }) => label);
-  const addSheet = useSheet();
+  // `exact: false` also subscribes to the server's errors, which are named like `questions.0.label`.
+  const { field, formState } = useController({
+    name: "questions",
+    exact: false,
+  });
+  const questionForm = useForm();
+  const sheet = useSheet();
+  const questions = field.value.filter(hasLabel);
+  const questionErrors = formState.errors.questions;
+
+  function openQuestion(question, index) {
+    questionForm.reset({
+      ...question,
+      position: getPositionAtIndex(index),
+      isNew: index === questions.length,
+    });
+    sheet.open();
+  }
+
+  function openNewQuestion() {
+    openQuestion(
+      { id: generateUuid(), type: null, label: "" },
+      questions.length,
+    );
+  }
+
+  function moveQuestion(fromIndex, toIndex) {
+    const question = questions[fromIndex];
+    field.onChange(upsertQuestion(questions, { question, index: toIndex }));
+    AccessibilityInfo.announceForAccessibility(
+      t("feedbackForms.moved", { position: getPositionAtIndex(toIndex) }),
+    );
+  }
 
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <SectionHeader title={t("feedbackForms.questions")} />
-      <RowGroup tone="neutral">
-        <ListRow
-          icon={Smile}
-          title={t("feedback.overall")}
-          subtitle={t("feedbackForms.overallDescription")}
-          trailing={<Icon icon={Lock} size={18} color="textSecondary" />}
-        />
-      </RowGroup>
-      {fields.map((field, index) => (
-        <QuestionCard
-          key={field.id}
-          type={field.type}
-          index={index}
-          isLast={index === fields.length - 1}
-          onMove={(newIndex) => move(index, newIndex)}
-          onRemove={() => remove(index)}
-        />
-      ))}
-      {fields.length < MAX_QUESTION_COUNT ? (
+      <OverallRatingCard />
+      <ReorderableList
+        items={questions}
+        onMove={moveQuestion}
+        renderItem={({ item, index, dragHandle, isDragged }) => (
+          <QuestionCard
+            question={item}
+            index={index}
+            isLast={index === questions.length - 1}
+            errorMessage={questionErrors?.[index]?.label?.message}
+            dragHandle={dragHandle}
+            isDragged={isDragged}
+            onPress={() => openQuestion(item, index)}
+            onMove={(toIndex) => moveQuestion(index, toIndex)}
+          />
+        )}
+      />
+      {questions.length < MAX_QUESTION_COUNT ? (
         <Button
           title={t("feedbackForms.addQuestion")}
           icon={Plus}
           variant="accent"
-          onPress={addSheet.open}
+          onPress={openNewQuestion}
         />
       ) : (
         <Notice
@@ -59,15 +87,11 @@ const QuestionListField = () => {
           })}
         />
       )}
-      <AddQuestionSheet
-        sheet={addSheet}
-        usedLabels={usedLabels}
-        onAdd={(question) =>
-          append(
-            { id: generateUuid(), ...question },
-            { shouldFocus: !question.label },
-          )
-        }
+      <QuestionSheet
+        sheet={sheet}
+        form={questionForm}
+        questions={questions}
+        onChange={field.onChange}
       />
     </Column>
   );

@@ -24,6 +24,10 @@ export function listStandardQuestions() {
   }));
 }
 
+export function isStandardLabel(displayLabel) {
+  return KEYS.some((key) => getTranslatedLabel(key) === displayLabel);
+}
+
 export function getDisplayLabel(storedLabel) {
   const matchingKey = KEYS.find((key) => getEnglishLabel(key) === storedLabel);
   return matchingKey ? getTranslatedLabel(matchingKey) : storedLabel;

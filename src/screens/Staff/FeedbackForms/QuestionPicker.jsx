@@ -1,8 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import Plus from "lucide-react-native/icons/plus";
-import Star from "lucide-react-native/icons/star";
-import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
@@ -10,36 +8,28 @@ import Column from "@components/Column";
 import IconTile from "@components/IconTile";
 import ListRow from "@components/ListRow";
 import RowGroup from "@components/RowGroup";
-import Sheet from "@components/sheets/Sheet";
 import { listStandardQuestions } from "@screens/common/Feedback/standardQuestions";
+import { QUESTION_TYPE_PRESENTATIONS, QUESTION_TYPES } from "./questionTypes";
 
-/** Calls `onAdd({ type, label })`. It suggests the standard questions whose label is not in `usedLabels`. */
-const AddQuestionSheet = ({ sheet, usedLabels, onAdd }) => {
+/** Offers each question type, and suggests the standard questions whose label is not in `usedLabels`. */
+const QuestionPicker = ({ usedLabels, onSelectType, onSelectSuggestion }) => {
   const { t } = useTranslation();
   const suggestions = listStandardQuestions().filter(
     ({ label }) => !usedLabels.includes(label),
   );
 
-  function addQuestion(question) {
-    sheet.close();
-    onAdd(question);
-  }
-
   return (
-    <Sheet sheet={sheet} title={t("feedbackForms.addQuestion")}>
+    <>
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={Star} tone="warning" />}
-          title={t("feedbackForms.questionTypes.rating")}
-          subtitle={t("feedbackForms.questionTypeDescriptions.rating")}
-          onPress={() => addQuestion({ type: "rating", label: "" })}
-        />
-        <ListRow
-          leading={<IconTile icon={TextAlignStart} />}
-          title={t("feedbackForms.questionTypes.text")}
-          subtitle={t("feedbackForms.questionTypeDescriptions.text")}
-          onPress={() => addQuestion({ type: "text", label: "" })}
-        />
+        {QUESTION_TYPES.map((type) => (
+          <ListRow
+            key={type}
+            leading={<IconTile {...QUESTION_TYPE_PRESENTATIONS[type]} />}
+            title={t(`feedbackForms.questionTypes.${type}`)}
+            subtitle={t(`feedbackForms.questionTypeDescriptions.${type}`)}
+            onPress={() => onSelectType(type)}
+          />
+        ))}
       </RowGroup>
       {suggestions.length > 0 && (
         <Column gap="xs">
@@ -54,14 +44,14 @@ const AddQuestionSheet = ({ sheet, usedLabels, onAdd }) => {
                 icon={Plus}
                 variant="secondary"
                 isSmall
-                onPress={() => addQuestion(question)}
+                onPress={() => onSelectSuggestion(question)}
                 style={styles.suggestion}
               />
             ))}
           </View>
         </Column>
       )}
-    </Sheet>
+    </>
   );
 };
 
@@ -75,4 +65,4 @@ const styles = StyleSheet.create({
   suggestion: { maxWidth: "100%" },
 });
 
-export default AddQuestionSheet;
+export default QuestionPicker;
