@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import {
   createAlert,
+  createFeedback,
   createFollowUpRequest,
   createHostelWithAlert,
   listAlerts,
@@ -16,6 +17,24 @@ async function createPendingFollowUp() {
   const guest = await createGuest(hostel);
   const alert = await createFollowUpRequest(hostel, guest);
   return { hostel, guest, alert, path: `/alerts/${alert.id}/follow-up-score` };
+}
+
+async function createTwoFollowUpRequests() {
+  const { hostel, staff, guest, path } = await createHostelWithAlert(server);
+  await server.advanceTime({ days: 3 });
+  const newerAlert = await createFollowUpRequest(hostel, guest, {
+    trigger: "checkout",
+    answers: {},
+  });
+  await staff.post(`${path}/resolve`, { requestFollowUpScore: true });
+  return { guest, newerAlert };
+}
+
+async function getFollowUpAlertId(guest) {
+  const { body } = await guest.get("/feedback-prompts", {
+    stayId: guest.stay.id,
+  });
+  return body.followUpAlertId;
 }
 
 test("the second claimer is told who was first", async () => {
@@ -41,11 +60,31 @@ test("a resolved alert leaves the unresolved list", async () => {
 test("requesting a follow-up score prompts the guest", async () => {
   const { guest, alert } = await createPendingFollowUp();
 
-  const { body } = await guest.get("/feedback-prompts", {
-    stayId: guest.stay.id,
-  });
+  expect(await getFollowUpAlertId(guest)).toBe(alert.id);
+});
 
-  expect(body.followUpAlertId).toBe(alert.id);
+test("a later response ends the follow-up prompt", async () => {
+  const { guest } = await createPendingFollowUp();
+  await server.advanceTime({ days: 3 });
+
+  await createFeedback(guest, { trigger: "checkout", overallScore: 1 });
+
+  expect(await getFollowUpAlertId(guest)).toBeNull();
+});
+
+test("of two follow-up requests, the guest is asked about the newer alert", async () => {
+  const { guest, newerAlert } = await createTwoFollowUpRequests();
+
+  expect(await getFollowUpAlertId(guest)).toBe(newerAlert.id);
+});
+
+test("one follow-up score answers two requests", async () => {
+  const { guest, newerAlert } = await createTwoFollowUpRequests();
+  await server.advanceTime({ minutes: 1 });
+
+  await guest.post(`/alerts/${newerAlert.id}/follow-up-score`, { score: 5 });
+
+  expect(await getFollowUpAlertId(guest)).toBeNull();
 });
 
 test("resolving twice notifies the guest once", async () => {

@@ -1,4 +1,5 @@
-import { and, eq, isNull, notExists } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, notExists } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { getLocalDate } from "../../calendar.js";
 import { equalsAny } from "../../db/conditions.js";
 import {
@@ -9,6 +10,8 @@ import {
 import { stays } from "../../db/schema/stays.js";
 import { getOwnActiveStay } from "../access/access.rules.js";
 import { getPromptAt, isCheckingOut } from "./feedback.rules.js";
+
+const answeredAlerts = alias(alerts, "answered_alerts");
 
 /** Returns `{ stay, formId, trigger }` for each active form that a stay can still answer, mid-stay first. */
 async function listUnansweredForms({ db, clock }, callerStays) {
@@ -74,14 +77,28 @@ export async function listStayFeedbackPrompts(context, callerStays) {
     .filter(({ promptAt }) => promptAt !== null);
 }
 
-/** Returns what the guest can answer now: the forms, from arrival on, and a requested follow-up score. */
-export async function listFeedbackPrompts(context, { caller, stayId }) {
-  const stay = getOwnActiveStay(caller, stayId);
-  const now = context.clock.now();
-  const hasArrived = getLocalDate(now, stay.timezone) >= stay.arrival;
+/** Any score that the guest sends after a follow-up request answers it. Of several requests, the newest alert's is asked. */
+async function findFollowUpAlertId(db, stayId) {
+  const laterResponseQuery = db
+    .select({ id: feedbackResponses.id })
+    .from(feedbackResponses)
+    .where(
+      and(
+        eq(feedbackResponses.stayId, stayId),
+        gt(feedbackResponses.createdAt, alerts.resolvedAt),
+      ),
+    );
+  const laterFollowUpQuery = db
+    .select({ id: answeredAlerts.id })
+    .from(answeredAlerts)
+    .where(
+      and(
+        eq(answeredAlerts.stayId, stayId),
+        gt(answeredAlerts.followUpAt, alerts.resolvedAt),
+      ),
+    );
 
-  const forms = hasArrived ? await listUnansweredForms(context, [stay]) : [];
-  const [followUpAlert] = await context.db
+  const [alert] = await db
     .select({ id: alerts.id })
     .from(alerts)
     .where(
@@ -89,9 +106,22 @@ export async function listFeedbackPrompts(context, { caller, stayId }) {
         eq(alerts.stayId, stayId),
         eq(alerts.isFollowUpRequested, true),
         isNull(alerts.followUpScore),
+        notExists(laterResponseQuery),
+        notExists(laterFollowUpQuery),
       ),
     )
-    .orderBy(alerts.createdAt);
+    .orderBy(desc(alerts.createdAt))
+    .limit(1);
+  return alert?.id ?? null;
+}
+
+/** Returns what the guest can answer now: the forms, from arrival on, and a requested follow-up score. */
+export async function listFeedbackPrompts(context, { caller, stayId }) {
+  const stay = getOwnActiveStay(caller, stayId);
+  const now = context.clock.now();
+  const hasArrived = getLocalDate(now, stay.timezone) >= stay.arrival;
+
+  const forms = hasArrived ? await listUnansweredForms(context, [stay]) : [];
 
   const items = forms.map(({ formId, trigger }) => {
     const promptAt = getPromptAt(trigger, stay);
@@ -102,6 +132,6 @@ export async function listFeedbackPrompts(context, { caller, stayId }) {
   return {
     items,
     nextCursor: null,
-    followUpAlertId: followUpAlert?.id ?? null,
+    followUpAlertId: await findFollowUpAlertId(context.db, stayId),
   };
 }
