@@ -173,6 +173,19 @@ test("a message sent from the guest screen appears on the timeline", async ({
   await expect(getText(page, "You: The boiler is fixed.")).toBeVisible();
 });
 
+test("a guest who is asked again can still open the check-out form from Home", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createGuest(hostel);
+  await createFollowUpRequest(hostel, guest);
+  const page = await openApp(guest);
+
+  await pressButton(page, /^Give feedback/);
+
+  await expect(getText(page, "How was your stay?")).toBeVisible();
+});
+
 test("a good follow-up score leads to the share button", async ({
   server,
   openApp,

@@ -27,7 +27,24 @@ const PromptCard = ({ title, message, onScorePress }) => (
   </Card>
 );
 
-/** A card with the five faces while a prompt is due, and a plain row before that. */
+const PromptRow = ({ trigger, onPress }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.container}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={Smile} tone="warning" />}
+          title={t("feedback.open")}
+          subtitle={t(`feedback.invitations.${trigger}`)}
+          onPress={onPress}
+        />
+      </RowGroup>
+    </View>
+  );
+};
+
+/** One card with the five faces, for a follow-up request or else a due form. Any other open form is a plain row. */
 const HomeFeedbackCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,46 +55,41 @@ const HomeFeedbackCard = () => {
   // Keeps the forms in the offline cache.
   useListFeedbackFormsQuery({ hostelId: stay.hostelId });
 
+  const prompt = prompts?.items[0];
+  const openForm = (initialScore) =>
+    navigation.navigate(routeNames.feedback, {
+      trigger: prompt.trigger,
+      initialScore,
+    });
+
   if (prompts?.followUpAlertId) {
     return (
-      <PromptCard
-        title={t("followUpScore.title")}
-        message={t("followUpScore.homeMessage")}
-        onScorePress={(initialScore) =>
-          navigation.navigate(routeNames.followUpScore, { initialScore })
-        }
-      />
+      <Column gap="md">
+        <PromptCard
+          title={t("followUpScore.title")}
+          message={t("followUpScore.homeMessage")}
+          onScorePress={(initialScore) =>
+            navigation.navigate(routeNames.followUpScore, { initialScore })
+          }
+        />
+        {prompt && <PromptRow trigger={prompt.trigger} onPress={openForm} />}
+      </Column>
     );
   }
 
-  if (!prompts?.items.length) {
+  if (!prompt) {
     return null;
   }
-  const { trigger, isDue } = prompts.items[0];
-  const openForm = (initialScore) =>
-    navigation.navigate(routeNames.feedback, { trigger, initialScore });
-
-  if (isDue) {
+  if (prompt.isDue) {
     return (
       <PromptCard
-        title={t(`feedback.titles.${trigger}`)}
+        title={t(`feedback.titles.${prompt.trigger}`)}
         message={t("feedback.homeMessage")}
         onScorePress={openForm}
       />
     );
   }
-  return (
-    <View style={styles.container}>
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={Smile} tone="warning" />}
-          title={t("feedback.open")}
-          subtitle={t(`feedback.invitations.${trigger}`)}
-          onPress={openForm}
-        />
-      </RowGroup>
-    </View>
-  );
+  return <PromptRow trigger={prompt.trigger} onPress={openForm} />;
 };
 
 const styles = StyleSheet.create({
