@@ -6,7 +6,10 @@ import {
   createSubmittedCheckIn,
 } from "../factories/checkIns.js";
 import { createOffer, createPaidOrder } from "../factories/extras.js";
-import { createFeedback } from "../factories/feedback.js";
+import {
+  createFeedback,
+  createFollowUpRequest,
+} from "../factories/feedback.js";
 import { createHostel, createStaff } from "../factories/hostels.js";
 import { createGuest } from "../factories/stays.js";
 import { createApiClient, getResponseBody } from "../factories/users.js";
@@ -84,6 +87,40 @@ test.each(["=1+1", "+1", "-1", "@SUM(A1)", "=1+1\nsecond line"])(
     expect(row["What could we do better?"]).toBe(`'${improvement}`);
   },
 );
+
+test.each(["Nice;=1+1;", "Nice\n=1+1;", 'Nice;"=1+1;'])(
+  "the answer %j starts no formula when the file is split at semicolons",
+  async (improvement) => {
+    const hostel = await createHostel(server);
+    await createFeedback(await createGuest(hostel), {
+      answers: { improvement },
+    });
+    const { path } = await createExportLink(hostel, { kind: "feedback" });
+
+    const { text } = await browser.get(path);
+
+    const cells = text.replaceAll('"', "").split(/[;\n]/);
+    expect(cells).toContain("'=1+1");
+  },
+);
+
+test("exports a follow-up score in the row of its response", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+  const alert = await createFollowUpRequest(hostel, guest);
+  await guest.post(`/alerts/${alert.id}/follow-up-score`, {
+    score: 5,
+    comment: "Fixed, thanks.",
+  });
+
+  expect(await downloadRows(hostel, "feedback")).toMatchObject([
+    {
+      "Overall score": "2",
+      "Follow-up score": "5",
+      "Follow-up comment": "Fixed, thanks.",
+    },
+  ]);
+});
 
 test("the date range ends at the hostel's midnight", async () => {
   const hostel = await createHostel(server);

@@ -1,9 +1,11 @@
-import { and, between, eq, gte, lt, sql } from "drizzle-orm";
+import { and, between, eq, gte, isNotNull, lt, sql } from "drizzle-orm";
+import groupBy from "lodash-es/groupBy.js";
 import uniq from "lodash-es/uniq.js";
 import { addDays, getInstant } from "../../calendar.js";
+import { equalsAny } from "../../db/conditions.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { checkIns } from "../../db/schema/checkIns.js";
-import { feedbackResponses } from "../../db/schema/feedback.js";
+import { alerts, feedbackResponses } from "../../db/schema/feedback.js";
 import { orders } from "../../db/schema/orders.js";
 import { stays } from "../../db/schema/stays.js";
 import { users } from "../../db/schema/users.js";
@@ -94,6 +96,33 @@ function getAnswerCell({ questions, answers }, label) {
     .join("\n");
 }
 
+/** Maps a response's id to its `{ score, comment }` follow-ups, oldest first. */
+async function getFollowUpsByResponseId(db, responseIds) {
+  const followUps = await db
+    .select({
+      responseId: alerts.responseId,
+      score: alerts.followUpScore,
+      comment: alerts.followUpComment,
+    })
+    .from(alerts)
+    .where(
+      and(
+        equalsAny(alerts.responseId, responseIds),
+        isNotNull(alerts.followUpScore),
+      ),
+    )
+    .orderBy(alerts.followUpAt);
+  return groupBy(followUps, "responseId");
+}
+
+/** A guest who stays unhappy can be asked more than once. Their follow-ups share a cell. */
+function getFollowUpCell(followUps = [], fieldName) {
+  return followUps
+    .map((followUp) => followUp[fieldName])
+    .filter(Boolean)
+    .join("\n");
+}
+
 async function buildFeedbackTable({ db }, range) {
   const rows = await listStayRecords(db, {
     table: feedbackResponses,
@@ -102,6 +131,10 @@ async function buildFeedbackTable({ db }, range) {
   });
   const labels = uniq(
     rows.flatMap(({ record }) => record.questions.map(({ label }) => label)),
+  );
+  const followUps = await getFollowUpsByResponseId(
+    db,
+    rows.map(({ record }) => record.id),
   );
 
   return buildTable(rows, [
@@ -113,6 +146,14 @@ async function buildFeedbackTable({ db }, range) {
       label,
       ({ record }) => getAnswerCell(record, label),
     ]),
+    [
+      "Follow-up score",
+      ({ record }) => getFollowUpCell(followUps[record.id], "score"),
+    ],
+    [
+      "Follow-up comment",
+      ({ record }) => getFollowUpCell(followUps[record.id], "comment"),
+    ],
   ]);
 }
 

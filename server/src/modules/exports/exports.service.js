@@ -17,6 +17,22 @@ const MAX_DAY_COUNT = 366;
 const BYTE_ORDER_MARK = "\uFEFF";
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+// Where the list separator is a semicolon, a spreadsheet also starts a cell after a semicolon or a line break in our cells.
+const INNER_FORMULA_PATTERN = /[;\r\n](?="*[=+\-@])/g;
+
+function escapeInnerFormulas(cell) {
+  return typeof cell === "string"
+    ? cell.replace(INNER_FORMULA_PATTERN, (separator) => `${separator}'`)
+    : cell;
+}
+
+function formatCsv(rows) {
+  const escapedRows = rows.map((row) => row.map(escapeInnerFormulas));
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse(escapedRows, { escapeFormulae: FORMULA_PATTERN })
+  );
+}
 
 function assertDateRange({ startDate, endDate }) {
   if (endDate < startDate) {
@@ -103,8 +119,6 @@ export async function redeemExportLink(context, token) {
 
   return {
     fileName: `${kebabCase(kind)}-${startDate}-to-${endDate}.csv`,
-    csv:
-      BYTE_ORDER_MARK +
-      Papa.unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN }),
+    csv: formatCsv([header, ...rows]),
   };
 }
