@@ -53,3 +53,23 @@ test("a manager downloads the feedback as CSV", async ({
   const response = await request.get(url);
   expect(await response.text()).toContain("Ana Lopez,5,,,,More hooks");
 });
+
+test("changing the start date clears the error under the end date", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openInsights(openApp, hostel);
+  const orderError = getText(page, "The end can't be before the start.");
+  await pressButton(page, "Export");
+  await pressButton(page, /^To: /);
+  await pressButton(page, "Previous month");
+  await selectOption(page, "10 Feb 2030");
+  await pressButton(page, "Download CSV");
+  await orderError.waitFor();
+
+  await pressButton(page, /^From: /);
+  await selectOption(page, "10 Feb 2030");
+
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
+  await expect(orderError).toBeHidden();
+});

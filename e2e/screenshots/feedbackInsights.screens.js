@@ -13,6 +13,15 @@ import { openManageSection } from "./staffSteps.js";
 const waitForPlot = (page) =>
   page.getByRole("img").locator("svg circle").waitFor();
 
+/** Picks the first day of the month that is `monthCount` months before the field's value. */
+async function selectEarlierMonth(page, { t, fieldName, monthCount }) {
+  await pressButton(page, new RegExp(`^${t(`dataExport.${fieldName}`)}: `));
+  for (let index = 0; index < monthCount; index += 1) {
+    await pressButton(page, t("time.previousMonth"));
+  }
+  await page.getByRole("dialog").getByRole("radio").first().click();
+}
+
 test("insights", async ({ demo, openApp, capture, t }) => {
   const page = await openApp(demo.hostel.manager);
   await openManageSection(page, { t, name: "insights" });
@@ -26,6 +35,25 @@ test("insights", async ({ demo, openApp, capture, t }) => {
   await pressButton(page, t("dataExport.title"));
   await selectOption(page, t("dataExport.kinds.check_ins"));
   await capture(page, "insights-export");
+});
+
+test("export field errors", async ({ hostel, openApp, capture, t }) => {
+  const page = await openApp(hostel.manager);
+  await openManageSection(page, { t, name: "insights" });
+  await pressButton(page, t("dataExport.title"));
+
+  await selectEarlierMonth(page, { t, fieldName: "startDate", monthCount: 12 });
+  await pressButton(page, t("dataExport.submit"));
+  await getText(
+    page,
+    t("errors.EXPORT_RANGE_TOO_LONG", { maxDayCount: 366 }),
+  ).waitFor();
+  await capture(page, "insights-export-range-error");
+
+  await selectEarlierMonth(page, { t, fieldName: "endDate", monthCount: 14 });
+  await pressButton(page, t("dataExport.submit"));
+  await getText(page, t("errors.END_BEFORE_START")).waitFor();
+  await capture(page, "insights-export-order-error");
 });
 
 test("insights of a new hostel", async ({

@@ -1,4 +1,5 @@
-import { useContext } from "react";
+import { useContext, useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import IdCard from "lucide-react-native/icons/id-card";
@@ -47,6 +48,13 @@ const DataExportScreen = ({ route }) => {
       await links.openUrl(`${apiUrl}${path}`);
     },
   });
+  const { clearErrors } = form;
+  const { kind, startDate, endDate } = useWatch({ control: form.control });
+
+  // An error under one date can be corrected by changing the other.
+  useEffect(() => {
+    clearErrors();
+  }, [clearErrors, startDate, endDate]);
 
   return (
     <FormScreen
@@ -59,7 +67,7 @@ const DataExportScreen = ({ route }) => {
         label={t("dataExport.kind")}
         options={kindOptions}
       />
-      {form.watch("kind") === "check_ins" && (
+      {kind === "check_ins" && (
         <Notice
           tone="warning"
           icon={ShieldAlert}
