@@ -66,6 +66,29 @@ test("staff who skip the permission screen can turn notifications on from the ba
     .toMatchObject({ pushToken: expect.any(String) });
 });
 
+test("a failed registration of the push token is retried", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openApp(hostel.manager, PERMISSION_UNDETERMINED);
+  await page.route("**/me", (route) =>
+    route.request().method() === "PATCH"
+      ? route.fulfill({ status: 500, json: { code: "INTERNAL_ERROR" } })
+      : route.fallback(),
+  );
+  await Promise.all([
+    page.waitForResponse((response) => response.status() === 500),
+    pressButton(page, "Turn on notifications"),
+  ]);
+  await page.unroute("**/me");
+
+  await page.clock.fastForward(10_000);
+
+  await expect
+    .poll(() => getAccount(hostel.manager))
+    .toMatchObject({ pushToken: expect.any(String) });
+});
+
 test("the denied banner goes once permission is given in the settings", async ({
   hostel,
   openApp,

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
@@ -13,6 +13,8 @@ import {
 } from "@redux/slices/notificationsSlice";
 import { NOTIFICATION_KINDS } from "./notificationKinds";
 
+const RETRY_DELAY_MS = 10_000;
+
 /** Keeps the channels and the permission status current. The session has a push token exactly while permission is granted. */
 export function usePushRegistration() {
   const { t } = useTranslation();
@@ -21,7 +23,8 @@ export function usePushRegistration() {
   const user = useMe()?.user;
   const isOffline = useIsOffline();
   const permissionStatus = useSelector(selectPermissionStatus);
-  const [updateMe] = useUpdateMeMutation();
+  const [updateMe, { error }] = useUpdateMeMutation();
+  const [retryCount, setRetryCount] = useState(0);
 
   const isGranted = permissionStatus === "granted";
   const isTokenOutdated =
@@ -57,5 +60,16 @@ export function usePushRegistration() {
     if (isTokenOutdated && !isOffline) {
       updateMe({ body: { pushToken: isGranted ? generateUuid() : null } });
     }
-  }, [isGranted, isOffline, isTokenOutdated, updateMe]);
+  }, [isGranted, isOffline, isTokenOutdated, retryCount, updateMe]);
+
+  useEffect(() => {
+    if (!error) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setRetryCount((count) => count + 1),
+      RETRY_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [error]);
 }
