@@ -73,3 +73,14 @@ test("email code", async ({
   await fillField(page, t("displayName.label"), "Ana Lopez");
   await capture(page, "entry-name");
 });
+
+test("email code after a platform sign-in", async ({ openApp, capture, t }) => {
+  const page = await openApp();
+  await pressButton(page, t("welcome.skip"));
+  await pressButton(page, t("signIn.providers.google"));
+  await fillField(page, "Provider account", EMAIL);
+  await page.getByLabel("Email is verified").uncheck();
+  await pressButton(page, "Authorize");
+  await getText(page, t("signInCode.linkNotice")).waitFor();
+  await capture(page, "entry-code-link");
+});

@@ -5,6 +5,7 @@ import { useDispatch } from "react-redux";
 import { useSendSignInCodeMutation, useVerifySignInCodeMutation } from "@api";
 import AppText from "@components/AppText";
 import FormScreen from "@components/form/FormScreen";
+import Notice from "@components/Notice";
 import PageIntro from "@components/PageIntro";
 import Row from "@components/Row";
 import TextButton from "@components/TextButton";
@@ -83,6 +84,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
           onPress={navigation.goBack}
         />
       </Row>
+      {Boolean(linkToken) && <Notice message={t("signInCode.linkNotice")} />}
     </FormScreen>
   );
 };
