@@ -1,8 +1,8 @@
-import { StyleSheet } from "react-native";
 import { useTranslation } from "react-i18next";
 import { shadows } from "@assets/scales";
 import Card from "@components/Card";
 import Touchable from "@components/Touchable";
+import { createThemedStyles } from "@hooks/useTheme";
 import QuestionSummary from "./QuestionSummary";
 import { QUESTION_TYPE_PRESENTATIONS } from "./questionTypes";
 
@@ -18,6 +18,7 @@ const QuestionCard = ({
   onMove,
 }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const moveActions = [
     index > 0 && { name: "moveUp", label: t("feedbackForms.moveUp") },
     !isLast && { name: "moveDown", label: t("feedbackForms.moveDown") },
@@ -45,10 +46,14 @@ const QuestionCard = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: "row", gap: 0, padding: 0 },
-  dragged: { boxShadow: shadows.raised, transform: [{ scale: 1.02 }] },
+  dragged: {
+    borderColor: colors.info,
+    boxShadow: shadows.raised,
+    transform: [{ scale: 1.02 }],
+  },
   summary: { flex: 1 },
-});
+}));
 
 export default QuestionCard;

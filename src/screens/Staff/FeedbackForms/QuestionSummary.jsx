@@ -16,9 +16,7 @@ const QuestionSummary = ({
   <Row style={styles.row}>
     <IconTile icon={icon} tone={tone} size={sizes.smallButton} />
     <Column isFlexible>
-      <AppText weight="medium" numberOfLines={2}>
-        {label}
-      </AppText>
+      <AppText weight="medium">{label}</AppText>
       <AppText
         variant="caption"
         color={errorMessage ? "error" : "textSecondary"}
