@@ -119,6 +119,25 @@ export async function claimAlert(context, { caller, alertId }) {
   return alert;
 }
 
+/** Reopens the unresolved alerts that `userId` has claimed. Without `hostelId`, in every hostel. */
+export async function releaseClaimedAlerts(context, tx, { userId, hostelId }) {
+  const releasedAlerts = await tx
+    .update(alerts)
+    .set({ status: "open", claimedBy: null })
+    .where(
+      and(
+        eq(alerts.claimedBy, userId),
+        eq(alerts.status, "claimed"),
+        hostelId && eq(alerts.hostelId, hostelId),
+      ),
+    )
+    .returning();
+
+  for (const alert of releasedAlerts) {
+    announceFeedbackChange(context, tx, alert);
+  }
+}
+
 /** Any staff member may resolve an alert, because its owner's shift may have ended. A repeat changes nothing. */
 export async function resolveAlert(
   context,

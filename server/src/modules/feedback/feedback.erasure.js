@@ -1,6 +1,7 @@
-import { and, eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { equalsAny } from "../../db/conditions.js";
 import { alerts, feedbackResponses } from "../../db/schema/feedback.js";
+import { releaseClaimedAlerts } from "./alerts.service.js";
 
 const ratingAnswers = sql`(
   select coalesce(jsonb_object_agg(key, value), '{}')
@@ -23,8 +24,5 @@ export async function eraseUserData(context, tx, { userId, stayIds }) {
       managerEmailDueAt: null,
     })
     .where(equalsAny(alerts.stayId, stayIds));
-  await tx
-    .update(alerts)
-    .set({ status: "open", claimedBy: null })
-    .where(and(eq(alerts.claimedBy, userId), eq(alerts.status, "claimed")));
+  await releaseClaimedAlerts(context, tx, { userId });
 }

@@ -3,10 +3,10 @@ import { requests } from "../../db/schema/requests.js";
 import { runAfterCommit } from "../../db/transaction.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
 import { deleteThreads } from "../threads/threads.service.js";
-import { REQUEST_FILTERS } from "./requests.service.js";
+import { releaseClaimedRequests } from "./requestClaims.service.js";
 
 /** Deletes the user's requests with their threads, and releases the requests that they claimed as staff. */
-export async function eraseUserData({ realtime }, tx, { userId, stayIds }) {
+export async function eraseUserData(context, tx, { userId, stayIds }) {
   const deletedRequests = await tx
     .delete(requests)
     .where(equalsAny(requests.stayId, stayIds))
@@ -16,14 +16,12 @@ export async function eraseUserData({ realtime }, tx, { userId, stayIds }) {
     deletedRequests.map(({ id }) => id),
   );
 
-  const releasedRequests = await tx
-    .update(requests)
-    .set({ status: "open", claimedBy: null })
-    .where(REQUEST_FILTERS.mine(userId))
-    .returning();
+  await releaseClaimedRequests(context, tx, { userId });
 
-  const staffRooms = [...deletedRequests, ...releasedRequests].map(
-    ({ hostelId }) => getStaffRoom(hostelId),
+  const staffRooms = deletedRequests.map(({ hostelId }) =>
+    getStaffRoom(hostelId),
   );
-  runAfterCommit(tx, () => realtime.invalidateTags(staffRooms, ["inbox"]));
+  runAfterCommit(tx, () =>
+    context.realtime.invalidateTags(staffRooms, ["inbox"]),
+  );
 }

@@ -10,6 +10,8 @@ import {
 import { selectPage } from "../../http/pagination.js";
 import { getStaffRoom } from "../../realtime/rooms.js";
 import { assertManagerAccess } from "../access/access.rules.js";
+import { releaseClaimedAlerts } from "../feedback/alerts.service.js";
+import { releaseClaimedRequests } from "../requests/requestClaims.service.js";
 
 function selectTeamMembers(db) {
   return db
@@ -150,6 +152,8 @@ export function removeTeamMember(context, { caller, hostelId, userId }) {
     await assertNotLastManager(tx, { userId, hostelId });
     await revokeSentInvites(tx, { userId, hostelId });
     await tx.delete(memberships).where(matchesMembership({ userId, hostelId }));
+    await releaseClaimedAlerts(context, tx, { userId, hostelId });
+    await releaseClaimedRequests(context, tx, { userId, hostelId });
     propagateMembershipChange(context, tx, { userId, hostelId });
   });
 }
