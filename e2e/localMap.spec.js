@@ -3,10 +3,11 @@ import { createGuest } from "../server/test/factories/stays.js";
 import { createTip } from "../server/test/factories/tips.js";
 import { countPixels } from "../server/test/support/countPixels.js";
 import { expect, test } from "./support/fixtures.js";
-import { openLocalMap } from "./support/localSteps.js";
+import { openLocalMap, waitForIdleMap } from "./support/localSteps.js";
 import {
   getButton,
   getText,
+  openTab,
   pressButton,
   selectOption,
 } from "./support/phone.js";
@@ -125,4 +126,38 @@ test("a hostel outside the bundled map gets pins and a scale", async ({
   await expect(getButton(page, "Your hostel")).toBeInViewport();
   await expect(getButton(page, "Miradouro")).toBeInViewport();
   await expect(page.getByRole("img", { name: "Scale: 200 m" })).toBeVisible();
+});
+
+/** Opens Local for a hostel without streets, whose only tip is 4 km away. */
+async function openRuralHostel({ server, openApp }) {
+  const hostel = await createHostel(server, { lat: 37.32, lng: -8.8 });
+  await createTip(hostel, { title: "Surf beach", lat: 37.33, lng: -8.845 });
+  const page = await openApp(await createGuest(hostel));
+  await openTab(page, "Local");
+  return page;
+}
+
+test("without streets, the map opens with the nearest tip's name in view", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openRuralHostel({ server, openApp });
+
+  await selectOption(page, "Map");
+
+  const map = await waitForIdleMap(page);
+  await expect(map.getByText("Surf beach")).toBeInViewport({ ratio: 1 });
+});
+
+test("without streets, a tip's small map also shows the hostel", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openRuralHostel({ server, openApp });
+
+  await pressButton(page, /Surf beach/);
+
+  await expect(
+    getButton(page, "Show on the map").getByText("Your hostel"),
+  ).toBeInViewport({ ratio: 1 });
 });

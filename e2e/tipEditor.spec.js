@@ -62,6 +62,24 @@ test("dragging the map below the pin moves a tip", async ({
   ]);
 });
 
+test("pasted coordinates move a tip", async ({ hostel, openApp }) => {
+  await createTip(hostel);
+  const page = await openApp(hostel.manager);
+  await openManagedTipList(page);
+  await pressButton(page, /Plaza Independencia/);
+
+  await pressButton(page, "Paste from a maps app");
+  await fillField(page, "Coordinates or link", "(-34.9057, -56.2117)");
+  await pressSheetButton(page, "Use this spot");
+  await getText(page, "710 m from hostel").waitFor();
+  await pressButton(page, "Save");
+  await getButton(page, "New tip").waitFor();
+
+  expect(await listTips(hostel)).toMatchObject([
+    { lat: -34.9057, lng: -56.2117 },
+  ]);
+});
+
 test("a manager deletes a tip after confirming", async ({
   hostel,
   openApp,

@@ -3,6 +3,7 @@ import { createGuest } from "../../server/test/factories/stays.js";
 import { createTip } from "../../server/test/factories/tips.js";
 import { waitForIdleMap } from "../support/localSteps.js";
 import {
+  fillField,
   getButton,
   getText,
   openTab,
@@ -103,6 +104,59 @@ test("a new hostel outside the bundled map", async ({
   await capture(page, "local-tip-deleted");
 });
 
+const LISBON_TIPS = [
+  {
+    title: "Pastel de nata bakery",
+    category: "food",
+    lat: 38.7108,
+    lng: -9.1437,
+  },
+  { title: "Castle walls", category: "sights", lat: 38.7139, lng: -9.1335 },
+  { title: "Pink Street", category: "nightlife", lat: 38.7072, lng: -9.1436 },
+  { title: "Fado in Alfama", category: "music", lat: 38.7114, lng: -9.129 },
+  { title: "Ginjinha stand", category: "food", lat: 38.7149, lng: -9.1388 },
+  { title: LONG_TITLE, category: "sights", lat: 38.7153, lng: -9.1441 },
+];
+
+test("tips without streets", async ({ server, openApp, capture, t }) => {
+  const hostel = await createHostel(server, { lat: 38.7107, lng: -9.1396 });
+  await Promise.all(LISBON_TIPS.map((tip) => createTip(hostel, tip)));
+  const page = await openApp(await createGuest(hostel));
+  await pressButton(page, t("home.houseGuide"));
+  await waitForIdleMap(page);
+  await capture(page, "local-no-streets-house-guide");
+  await pressButton(page, t("common.back"));
+  await openTab(page, t("local.title"));
+  await pressButton(page, /Pastel de nata bakery/);
+  await waitForIdleMap(page);
+  await getButton(page, t("map.showOnMap")).scrollIntoViewIfNeeded();
+  await capture(page, "local-no-streets-tip");
+  await pressButton(page, t("common.back"));
+  await selectOption(page, t("local.map"));
+  await waitForIdleMap(page);
+  await capture(page, "local-no-streets-map");
+});
+
+test("tip editor without streets", async ({ server, openApp, capture, t }) => {
+  const hostel = await createHostel(server, { lat: 38.7107, lng: -9.1396 });
+  const page = await openApp(hostel.manager);
+  await openManagedTipList(page, t);
+  await pressButton(page, t("content.createFirst"));
+  await pressButton(page, t("pastePosition.title"));
+  await fillField(page, t("pastePosition.label"), "Rua Augusta 24");
+  await pressSheetButton(page, t("positionField.confirm"));
+  await getText(page, t("pastePosition.invalid")).waitFor();
+  await capture(page, "local-no-streets-paste");
+  await fillField(page, t("pastePosition.label"), "38.7114, -9.1385");
+  await pressSheetButton(page, t("positionField.confirm"));
+  await waitForIdleMap(page);
+  await getText(page, /120 m/).scrollIntoViewIfNeeded();
+  await capture(page, "local-no-streets-editor");
+  await pressButton(page, t("positionField.movePin"));
+  await waitForIdleMap(page.getByRole("dialog"));
+  await capture(page, "local-no-streets-picker");
+});
+
 test("load states", async ({
   hostel,
   openApp,
@@ -178,10 +232,7 @@ test("tip editor", async ({ demo, openApp, capture, t }) => {
   await capture(page, "local-managed-list");
   await pressButton(page, /Punta Carretas lighthouse/);
   await capture(page, "local-editor");
-  await getText(
-    page,
-    t("tipEditor.positionDescription"),
-  ).scrollIntoViewIfNeeded();
+  await getButton(page, t("tipEditor.delete")).scrollIntoViewIfNeeded();
   await waitForIdleMap(page);
   await capture(page, "local-editor-position");
   await pressButton(page, t("positionField.movePin"));

@@ -6,25 +6,35 @@ import { spacing } from "@assets/scales";
 import { useDevice } from "@hooks/useDevice";
 import { createThemedStyles, useTheme } from "@hooks/useTheme";
 import { isInBundledMap, toLngLat } from "@utils/positions";
+import HostelLabel from "./HostelLabel";
 import MapLegend from "./MapLegend";
+import { useHostelPosition } from "./useHostelPosition";
 
 export const MAX_ZOOM = 18;
 
 const MIN_ZOOM_WITHOUT_STREETS = 6;
 const MOVE_DURATION_MS = 350;
 
+const createHostelMarker = (position) => ({
+  id: "hostel",
+  position,
+  anchor: "bottom",
+  element: <HostelLabel />,
+});
+
 /**
  * The street map with its legend, between optional `controls` and `footer` at the bottom edge.
+ * When it opens outside the bundled area, the hostel and rings around it take the place of streets.
  * @param {{ lat, lng, zoom? }} props.target The map opens on it, and moves whenever it is a new object.
  * @param {{ id, position, anchor?, onPress?, element }[]} [props.markers]
- * @param {{ lat, lng }} [props.ringCenter] Gets distance rings when the map opens outside the bundled area.
+ * @param {boolean} [props.labelsHostel] False when one of `markers` already shows the hostel.
  * @param {(camera: { center, zoom }) => void} [props.onCameraChange] Called when a movement ends.
  */
 const MapView = ({
   target,
   initialZoom,
   markers = [],
-  ringCenter,
+  labelsHostel = true,
   isInteractive = true,
   onPress,
   onCameraChange,
@@ -40,6 +50,12 @@ const MapView = ({
   const [initialCamera] = useState({ center: target, zoom: initialZoom });
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
+  const hasStreets = isInBundledMap(initialCamera.center);
+  const hostelPosition = useHostelPosition();
+  const hostelMarkers =
+    labelsHostel && !hasStreets && hostelPosition
+      ? [createHostelMarker(hostelPosition)]
+      : [];
 
   useEffect(() => {
     if (isReady && target !== initialCamera.center) {
@@ -66,16 +82,12 @@ const MapView = ({
         <StreetMap
           cameraRef={cameraRef}
           initialCamera={initialCamera}
-          minZoom={
-            isInBundledMap(initialCamera.center)
-              ? coverage.minZoom
-              : MIN_ZOOM_WITHOUT_STREETS
-          }
+          minZoom={hasStreets ? coverage.minZoom : MIN_ZOOM_WITHOUT_STREETS}
           maxZoom={MAX_ZOOM}
           colorScheme={colorScheme}
           isInteractive={isInteractive}
-          markers={markers}
-          ringCenter={ringCenter}
+          markers={[...hostelMarkers, ...markers]}
+          ringCenter={hostelPosition}
           onReady={() => setIsReady(true)}
           onPress={onPress}
           onCameraChange={handleCameraChange}

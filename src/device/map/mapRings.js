@@ -2,11 +2,18 @@ import range from "lodash/range";
 import { formatDistance } from "@utils/positions";
 
 const RINGS_ID = "rings";
-const RADII_METERS = [250, 500, 1000, 2000];
+// Below its minZoom, a ring would merge with the next one.
+const RINGS = [
+  { radiusMeters: 250, minZoom: 13 },
+  { radiusMeters: 500, minZoom: 12 },
+  { radiusMeters: 1000, minZoom: 11 },
+  { radiusMeters: 2000, minZoom: 10 },
+  { radiusMeters: 5000, minZoom: 9 },
+  { radiusMeters: 10_000, minZoom: 8 },
+  { radiusMeters: 20_000, minZoom: 7 },
+];
 const METERS_PER_LATITUDE_DEGREE = 111_320;
 const SEGMENT_COUNT = 90;
-// Further out, the inner rings would merge.
-const MIN_RING_ZOOM = 12;
 
 /** Returns a closed list of `[lng, lat]` points around `center`. */
 export function createRingCoordinates(center, radiusMeters) {
@@ -22,10 +29,10 @@ export function createRingCoordinates(center, radiusMeters) {
   });
 }
 
-function createRingFeature(center, radiusMeters) {
+function createRingFeature(center, { radiusMeters, minZoom }) {
   return {
     type: "Feature",
-    properties: { label: formatDistance(radiusMeters) },
+    properties: { label: formatDistance(radiusMeters), minZoom },
     geometry: {
       type: "Polygon",
       coordinates: [createRingCoordinates(center, radiusMeters)],
@@ -39,7 +46,7 @@ function createRingLayers(palette) {
       id: "ringAreas",
       type: "fill",
       // The areas overlap, so the colour is strongest at the centre.
-      paint: { "fill-color": palette.water, "fill-opacity": 0.06 },
+      paint: { "fill-color": palette.water, "fill-opacity": 0.04 },
     },
     {
       id: "ringOutlines",
@@ -59,14 +66,16 @@ function createRingLayers(palette) {
       },
       paint: { "text-color": palette.waterLabel },
     },
-  ].map((layer) => ({ ...layer, source: RINGS_ID, minzoom: MIN_RING_ZOOM }));
+  ].map((layer) => ({
+    ...layer,
+    source: RINGS_ID,
+    filter: [">=", ["zoom"], ["get", "minZoom"]],
+  }));
 }
 
 /** Returns the MapLibre `style` with labelled circles around `center`. */
 export function addDistanceRings(style, { center, palette }) {
-  const features = RADII_METERS.map((radiusMeters) =>
-    createRingFeature(center, radiusMeters),
-  );
+  const features = RINGS.map((ring) => createRingFeature(center, ring));
   const source = {
     type: "geojson",
     data: { type: "FeatureCollection", features },

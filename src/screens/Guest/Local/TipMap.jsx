@@ -6,6 +6,8 @@ import MapView from "@components/map/MapView";
 import Notice from "@components/Notice";
 import { useSheet } from "@hooks/useSheet";
 import { useWatchedPosition } from "@hooks/useWatchedPosition";
+import { isInBundledMap } from "@utils/positions";
+import { getInitialZoom } from "./initialZoom";
 import LocationDeniedNotice from "./LocationDeniedNotice";
 import { HostelMapCard, TipMapCard } from "./MapCards";
 import MapControls from "./MapControls";
@@ -17,9 +19,6 @@ import {
 import TipClusterSheet from "./TipClusterSheet";
 import { useMapTarget } from "./useMapTarget";
 
-// About a kilometre across a phone.
-const INITIAL_ZOOM = 14.5;
-
 const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
   const { t } = useTranslation();
   const { status, requestPermission, requestPosition } = locationAccess;
@@ -28,7 +27,8 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
   const selectedTip = pinnedTips.find(({ id }) => id === selectedId);
   const selection = selectedId === hostel.id ? hostel : selectedTip;
   const { target, moveTo } = useMapTarget({ hostel, selection, guestPosition });
-  const [zoom, setZoom] = useState(INITIAL_ZOOM);
+  const initialZoom = getInitialZoom({ hostel, tips: pinnedTips, selectedTip });
+  const [zoom, setZoom] = useState(initialZoom);
   const [listedTips, setListedTips] = useState([]);
   const clusterSheet = useSheet();
 
@@ -75,6 +75,7 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
     ...createTipMarkers(pinnedTips, {
       selectedTip,
       zoom,
+      hasLabels: !isInBundledMap(hostel),
       onSelect,
       onExpand: expandCluster,
     }),
@@ -84,9 +85,9 @@ const TipMap = ({ hostel, tips, selectedId, locationAccess, onSelect }) => {
     <>
       <MapView
         target={target}
-        initialZoom={INITIAL_ZOOM}
+        initialZoom={initialZoom}
         markers={markers}
-        ringCenter={hostel}
+        labelsHostel={false}
         onPress={() => onSelect(undefined)}
         onCameraChange={(camera) => setZoom(camera.zoom)}
         controls={

@@ -1,37 +1,33 @@
 import { View } from "react-native";
 import { useTranslation } from "react-i18next";
 import without from "lodash/without";
-import BedDouble from "lucide-react-native/icons/bed-double";
 import { radii, sizes, spacing } from "@assets/scales";
 import AppText from "@components/AppText";
-import Icon from "@components/Icon";
+import HostelLabel from "@components/map/HostelLabel";
 import MapPin, { PIN_SHADOW } from "@components/map/MapPin";
-import Row from "@components/Row";
 import Touchable from "@components/Touchable";
 import { createThemedStyles } from "@hooks/useTheme";
 import { getPosition } from "@utils/positions";
 import { TIP_CATEGORY_ICONS } from "@screens/common/Tips/tipCategories";
 import { clusterTips } from "./tipClusters";
 
-const HostelPin = ({ onPress }) => {
-  const { t } = useTranslation();
+/** Hidden from screen readers, because the pin above it has the same label. */
+const PinLabel = ({ title }) => {
   const styles = useStyles();
 
   return (
-    <Touchable onPress={onPress} style={styles.hostelFrame}>
-      <Row gap="xs" style={styles.hostelLabel}>
-        <Icon icon={BedDouble} size={15} color="background" />
-        <AppText
-          variant="caption"
-          weight="bold"
-          color="background"
-          maxFontSizeMultiplier={1.2}
-        >
-          {t("map.yourHostel")}
-        </AppText>
-      </Row>
-      <View style={styles.hostelStem} />
-    </Touchable>
+    <View aria-hidden collapsable={false} style={styles.labelFrame}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {title}
+      </AppText>
+    </View>
   );
 };
 
@@ -83,6 +79,17 @@ function createTipMarker(tip, { isSelected, onSelect }) {
   return { id: tip.id, position: tip.position, onPress, element };
 }
 
+function createLabelMarker(tip, { onSelect }) {
+  return {
+    id: `label:${tip.id}`,
+    position: tip.position,
+    anchor: "top",
+    // A native marker receives the taps on its frame, which overlaps the pin.
+    onPress: () => onSelect(tip.id),
+    element: <PinLabel title={tip.title} />,
+  };
+}
+
 function createClusterMarker(cluster, { onExpand }) {
   const { position, tips } = cluster;
   const onPress = () => onExpand(cluster);
@@ -97,14 +104,19 @@ function createClusterMarker(cluster, { onExpand }) {
 /** `selectedTip` stays out of the clusters, so that its pin is always visible. */
 export function createTipMarkers(
   tips,
-  { selectedTip, zoom, onSelect, onExpand },
+  { selectedTip, zoom, hasLabels, onSelect, onExpand },
 ) {
-  const markers = clusterTips(without(tips, selectedTip), zoom).map(
-    (cluster) =>
-      cluster.tips.length === 1
-        ? createTipMarker(cluster.tips[0], { isSelected: false, onSelect })
-        : createClusterMarker(cluster, { onExpand }),
-  );
+  const clusters = clusterTips(without(tips, selectedTip), zoom, { hasLabels });
+  const markers = clusters.flatMap((cluster) => {
+    if (cluster.tips.length > 1) {
+      return [createClusterMarker(cluster, { onExpand })];
+    }
+    const [tip] = cluster.tips;
+    const pinMarker = createTipMarker(tip, { isSelected: false, onSelect });
+    return hasLabels
+      ? [createLabelMarker(tip, { onSelect }), pinMarker]
+      : [pinMarker];
+  });
   return selectedTip
     ? [...markers, createTipMarker(selectedTip, { isSelected: true, onSelect })]
     : markers;
@@ -116,7 +128,11 @@ export function createHostelMarker(hostel, { onPress }) {
     position: getPosition(hostel),
     anchor: "bottom",
     onPress,
-    element: <HostelPin onPress={onPress} />,
+    element: (
+      <Touchable onPress={onPress}>
+        <HostelLabel />
+      </Touchable>
+    ),
   };
 }
 
@@ -125,25 +141,14 @@ export function createGuestMarker(position) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hostelFrame: {
-    minHeight: sizes.touchTarget,
-    alignItems: "center",
-    justifyContent: "flex-end",
-  },
-  hostelLabel: {
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.white,
-    backgroundColor: colors.info,
-    boxShadow: PIN_SHADOW,
-  },
-  hostelStem: {
-    width: 3,
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.info,
+  // The padding clears the lower half of the pin.
+  labelFrame: { maxWidth: 100, paddingTop: 20, pointerEvents: "none" },
+  label: {
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    overflow: "hidden",
+    borderRadius: spacing.sm,
+    backgroundColor: colors.background,
   },
   cluster: {
     width: sizes.touchTarget,

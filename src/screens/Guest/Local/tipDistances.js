@@ -1,10 +1,6 @@
-import { t } from "i18next";
 import sortBy from "lodash/sortBy";
-import {
-  formatDistance,
-  getDistanceMeters,
-  getPosition,
-} from "@utils/positions";
+import { getDistanceMeters, getPosition } from "@utils/positions";
+import { formatDistanceFromHostel } from "@screens/common/Tips/tipText";
 
 const STATUSES_WITH_DISTANCES = ["undetermined", "granted"];
 
@@ -26,7 +22,5 @@ export function formatTipDistance(tip, locationStatus) {
   if (!tip.position || !STATUSES_WITH_DISTANCES.includes(locationStatus)) {
     return null;
   }
-  return t("tip.distanceFromHostel", {
-    distance: formatDistance(tip.distanceMeters),
-  });
+  return formatDistanceFromHostel(tip.distanceMeters);
 }

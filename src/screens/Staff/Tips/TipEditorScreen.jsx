@@ -15,10 +15,10 @@ import { pickChangedFields } from "@utils/changedFields";
 import { getPosition } from "@utils/positions";
 import { showSuccessToast } from "@utils/toasts";
 import ContentImageField from "@screens/common/ContentImageField";
-import PositionField from "@screens/common/PositionField";
 import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
 import { listTipCategoryOptions } from "@screens/common/Tips/tipCategories";
 import DeleteContentButton from "../Content/DeleteContentButton";
+import TipPositionField from "./TipPositionField";
 
 function getFormValues(tip) {
   return {
@@ -102,12 +102,7 @@ const TipEditorScreen = ({ navigation, route }) => {
         isWrapping
         maxLength={200}
       />
-      <PositionField
-        name="position"
-        label={t("tipEditor.position")}
-        hint={t("common.optional")}
-        description={t("tipEditor.positionDescription")}
-      />
+      <TipPositionField />
       {tip && (
         <DeleteContentButton
           form={form}
