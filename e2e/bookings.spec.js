@@ -174,3 +174,32 @@ test("staff extend a booking and the guest's Home shows the new date", async ({
 
   await expect(getText(guestPage, "Tue 2 Apr")).toBeVisible();
 });
+
+test("the editor says when it restores changes that were not saved", async ({
+  hostel,
+  openApp,
+}) => {
+  await createBooking(hostel, { room: "Dorm 4" });
+  const page = await openBookings(openApp, hostel);
+  await pressButton(page, /Lopez/);
+  await pressButton(page, "Change dates or room");
+  await fillField(page, "Room", "Dorm 9");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Change dates or room");
+
+  await expect(getText(page, "These changes aren't saved yet.")).toBeVisible();
+});
+
+test("a walk-in that arrives tomorrow keeps its night", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openBookings(openApp, hostel);
+  await getButton(page, "Add a walk-in").first().click();
+
+  await pressButton(page, /^Arrive:/);
+  await selectOption(page, /^15 Mar 2030/);
+
+  await expect(getButton(page, "Leave: Sat 16 Mar")).toBeVisible();
+});

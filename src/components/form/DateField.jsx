@@ -7,7 +7,7 @@ import Sheet from "../sheets/Sheet";
 import FieldFrame from "./FieldFrame";
 import PickerButton from "./PickerButton";
 
-/** Picks a calendar date from a sheet. */
+/** Picks a calendar date from a sheet. `onChange` is called with the date that the user picked. */
 const DateField = ({
   name,
   minDate,
@@ -15,6 +15,7 @@ const DateField = ({
   formatValue = formatStayDate,
   isRequired,
   validate,
+  onChange,
   ...frameProps
 }) => {
   const field = useFormField({ name, isRequired, validate });
@@ -22,6 +23,7 @@ const DateField = ({
 
   function selectDate(date) {
     field.onChange(date);
+    onChange?.(date);
     sheet.close();
   }
 

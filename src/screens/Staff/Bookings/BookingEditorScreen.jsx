@@ -3,6 +3,7 @@ import { useCreateManualBookingMutation } from "@api";
 import FormScreen from "@components/form/FormScreen";
 import PersonHeader from "@components/PersonHeader";
 import { useApiForm } from "@hooks/useApiForm";
+import RestoredDraftNotice from "@screens/common/RestoredDraftNotice";
 import { getBookingName } from "./BookingRow";
 import BookingStayFields from "./BookingStayFields";
 
@@ -12,10 +13,11 @@ const BookingEditorScreen = ({ navigation, route }) => {
   const { hostelId, reference, surname, arrival, departure, room, guestCount } =
     booking;
   const [createManualBooking] = useCreateManualBookingMutation();
+  const savedValues = { arrival, departure, room, guestCount };
 
   const form = useApiForm({
     draftKey: `booking:${booking.id}`,
-    defaultValues: { arrival, departure, room, guestCount },
+    defaultValues: savedValues,
     async onSubmit(values) {
       // The same reference and surname update the existing booking.
       await createManualBooking({
@@ -32,6 +34,7 @@ const BookingEditorScreen = ({ navigation, route }) => {
       submitTitle={t("manualBooking.submit")}
     >
       <PersonHeader name={getBookingName(booking)} subtitle={reference} />
+      <RestoredDraftNotice form={form} savedValues={savedValues} />
       <BookingStayFields />
     </FormScreen>
   );
