@@ -19,6 +19,9 @@ import { formatStayDate } from "@utils/dates";
 import { formatCheckInQrCode } from "@utils/text";
 import NotchedDivider from "./NotchedDivider";
 
+// Beside the badge, a longer name would break inside a word.
+const MAX_NAME_LENGTH_WITH_BADGE = 24;
+
 const LabelledValue = ({ label, value }) => {
   const styles = useStyles();
 
@@ -36,7 +39,9 @@ const LabelledValue = ({ label, value }) => {
 const CheckInQrScreen = ({ stay: { checkIn, booking } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const hasBadge =
+    !useIsNarrowLayout() &&
+    checkIn.fullName.length <= MAX_NAME_LENGTH_WITH_BADGE;
 
   return (
     <Screen background="accent">
@@ -70,7 +75,7 @@ const CheckInQrScreen = ({ stay: { checkIn, booking } }) => {
                   {t("checkInQr.booking", { reference: booking.reference })}
                 </AppText>
               </Column>
-              {!isNarrow && (
+              {hasBadge && (
                 <Badge
                   tone="success"
                   icon={Check}
