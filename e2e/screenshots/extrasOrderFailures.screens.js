@@ -81,6 +81,36 @@ test("an order that sold out before its payment", async ({
   await capture(page, "extras-receipt-unavailable");
 });
 
+test("an order that can no longer be paid", async ({
+  server,
+  hostel,
+  openApp,
+  capture,
+  t,
+}) => {
+  const guest = await createGuest(hostel);
+  const offer = await createOffer(hostel, { dailyCapacity: 3 });
+  await createPaidOrder(server, { guest, offer });
+  await createPendingOrder(guest, offer, { quantity: 2 });
+  await server.advanceTime({ hours: 1 });
+  await createPaidOrder(server, { guest: await createGuest(hostel), offer });
+
+  const page = await openApp(guest);
+  await pressRow(page, t("payment.resume"));
+  await pressButton(
+    page,
+    new RegExp(`^${t("payment.pay", { amount: ".*" })}$`),
+  );
+  await getText(page, t("errors.CAPACITY_EXCEEDED")).waitFor();
+  await capture(page, "extras-pay-sold-out");
+  await pressButton(page, t("payment.reorder"));
+  await getText(
+    page,
+    t("offer.alreadyBooked", { quantity: 1 }),
+  ).scrollIntoViewIfNeeded();
+  await capture(page, "extras-offer-already-booked");
+});
+
 test("load states of an order", async ({
   server,
   hostel,

@@ -64,7 +64,7 @@ const QuantityRow = ({
 
 const OrderFields = ({ offer, orderForm }) => {
   const { t } = useTranslation();
-  const { form, quote } = orderForm;
+  const { form, quote, paidQuantity } = orderForm;
 
   if (!quote.serviceDate) {
     const messageKey =
@@ -100,6 +100,12 @@ const OrderFields = ({ offer, orderForm }) => {
           style={styles.edgeToEdge}
         />
       </Column>
+      {paidQuantity > 0 && (
+        <Notice
+          tone="success"
+          message={t("offer.alreadyBooked", { quantity: paidQuantity })}
+        />
+      )}
       <QuantityRow offer={offer} orderForm={orderForm} />
     </>
   );

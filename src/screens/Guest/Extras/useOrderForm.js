@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useNavigation } from "@react-navigation/native";
 import isMatch from "lodash/isMatch";
+import sumBy from "lodash/sumBy";
 import { useGetOrderQuoteQuery } from "@api";
 import { useActiveStay } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
@@ -8,10 +9,9 @@ import { getOrderStage } from "@screens/common/Extras/orderStage";
 import routeNames from "@utils/routeNames";
 import { useOrderCreation, useOrdersQuery } from "../Orders/orderQueries";
 
-function findConfirmingOrder(orders, selection) {
-  return orders.find(
-    (order) =>
-      isMatch(order, selection) && getOrderStage(order) === "confirming",
+function filterOrders(orders, selection, stage) {
+  return orders.filter(
+    (order) => isMatch(order, selection) && getOrderStage(order) === stage,
   );
 }
 
@@ -37,16 +37,16 @@ export function useOrderForm(offer) {
   const quote = query.isError ? query.currentData : query.data;
   // A deal on a free offer would be used up for nothing.
   const bestDeal = offer.priceMinor > 0 ? quote?.deals[0] : undefined;
+  const selection = {
+    stayId,
+    offerId: offer.id,
+    serviceDate: quote?.serviceDate,
+  };
 
   async function submitOrder(values, { clientId }) {
-    const selection = {
-      stayId,
-      offerId: offer.id,
-      serviceDate: quote.serviceDate,
-    };
     // A new order would replace the one that the guest has just paid, and ask for a second payment.
     const order =
-      findConfirmingOrder(orders, selection) ??
+      filterOrders(orders, selection, "confirming")[0] ??
       (await createPendingOrder({
         ...selection,
         id: clientId,
@@ -68,6 +68,7 @@ export function useOrderForm(offer) {
     isQuoteStale: !query.currentData,
     bestDeal,
     quantity,
+    paidQuantity: sumBy(filterOrders(orders, selection, "paid"), "quantity"),
     remainingCapacity,
     exceedsCapacity: quantity > remainingCapacity,
   };

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Lock from "lucide-react-native/icons/lock";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
@@ -21,7 +22,16 @@ import { useSheet } from "@hooks/useSheet";
 import OrderSummaryCard from "@screens/common/Extras/OrderSummaryCard";
 import { getErrorMessage } from "@utils/errorMessages";
 import { formatMoney } from "@utils/money";
+import routeNames from "@utils/routeNames";
+import { useOrderableStay } from "../Extras/useOrderableStay";
 import DealPicker from "./DealPicker";
+
+// Another attempt to pay the same order would fail in the same way.
+const UNAVAILABLE_ERROR_CODES = [
+  "CAPACITY_EXCEEDED",
+  "SERVICE_DATE_OUT_OF_RANGE",
+  "OFFER_NOT_FOUND",
+];
 
 const ReservationCountdown = ({ order }) => {
   const { t } = useTranslation();
@@ -87,8 +97,31 @@ const CancelOrderButton = ({ order }) => {
   );
 };
 
+/** Cancels first, because a pending order would keep its single-use deal from the next one. */
+const ReorderButton = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [cancelUnpaidOrder] = useCancelUnpaidOrderMutation();
+
+  async function cancelAndOpenOffer() {
+    await cancelUnpaidOrder({ id: order.id }).unwrap();
+    navigation.popTo(routeNames.offerDetail, { offerId: order.offerId });
+  }
+
+  return (
+    <Button
+      title={t("payment.reorder")}
+      requiresConnection
+      onPress={cancelAndOpenOffer}
+    />
+  );
+};
+
 const UnpaidOrderScreen = ({ order, isDeclined, error, onPay }) => {
   const { t } = useTranslation();
+  const isCurrentStay = useOrderableStay()?.id === order.stayId;
+  const needsReorder =
+    isCurrentStay && UNAVAILABLE_ERROR_CODES.includes(error?.code);
   const payTitle = t(isDeclined || error ? "payment.retry" : "payment.pay", {
     amount: formatMoney(order),
   });
@@ -97,12 +130,16 @@ const UnpaidOrderScreen = ({ order, isDeclined, error, onPay }) => {
     <Screen
       title={t("payment.title")}
       footer={
-        <Button
-          title={payTitle}
-          icon={Lock}
-          requiresConnection
-          onPress={onPay}
-        />
+        needsReorder ? (
+          <ReorderButton order={order} />
+        ) : (
+          <Button
+            title={payTitle}
+            icon={Lock}
+            requiresConnection
+            onPress={onPay}
+          />
+        )
       }
     >
       <ScreenScrollView>
@@ -116,8 +153,12 @@ const UnpaidOrderScreen = ({ order, isDeclined, error, onPay }) => {
           />
         )}
         <OrderSummaryCard order={order} />
-        <DealRow order={order} />
-        <ReservationCountdown order={order} />
+        {!needsReorder && (
+          <>
+            <DealRow order={order} />
+            <ReservationCountdown order={order} />
+          </>
+        )}
         <CancelOrderButton order={order} />
       </ScreenScrollView>
     </Screen>

@@ -47,7 +47,7 @@ const DealEditorScreen = ({ navigation, route }) => {
       submitTitle={t("common.save")}
     >
       <RestoredDraftNotice form={form} savedValues={savedValues} />
-      <DealFields today={today} />
+      <DealFields savedDeal={deal} today={today} />
       {deal && (
         <DeleteContentButton
           form={form}

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import uniqBy from "lodash/uniqBy";
 import AppText from "@components/AppText";
 import Column from "@components/Column";
 import ChoiceField from "@components/form/ChoiceField";
@@ -70,9 +71,24 @@ const LimitFields = ({ offers }) => {
   );
 };
 
-const DealFields = ({ today }) => {
+/** Returns the hostel's offers, and the offer of `savedDeal` if that was deleted. */
+function useDealOffers(savedDeal) {
   const { t } = useTranslation();
-  const offers = useManagedOffersQuery().currentData?.items ?? [];
+  const offers = useManagedOffersQuery().currentData?.items;
+  if (!offers || !savedDeal?.offerId) {
+    return offers ?? [];
+  }
+
+  const deletedOffer = {
+    id: savedDeal.offerId,
+    title: t("dealEditor.deletedOffer", { title: savedDeal.offerTitle }),
+  };
+  return uniqBy([...offers, deletedOffer], "id");
+}
+
+const DealFields = ({ savedDeal, today }) => {
+  const { t } = useTranslation();
+  const offers = useDealOffers(savedDeal);
   const [audience, forFutureBooking] = useWatch({
     name: ["audience", "forFutureBooking"],
   });

@@ -12,11 +12,17 @@ import DealCard from "@screens/common/Extras/DealCard";
 import { getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import ContentListScreen from "../Content/ContentListScreen";
+import { useManagedOffersQuery } from "../Offers/useManagedOffersQuery";
 import { getDealAudience } from "./dealFormValues";
 
 const ManagedDealCard = ({ deal, onPress }) => {
   const { t } = useTranslation();
   const isExpired = deal.validUntil < getLocalDate(useCurrentHostel().timezone);
+  const offers = useManagedOffersQuery().currentData?.items;
+  // Guests do not see a deal while its offer is hidden or deleted.
+  const isOfferUnavailable =
+    Boolean(deal.offerId && offers) &&
+    !offers.some(({ id, active }) => id === deal.offerId && active);
 
   return (
     <DealCard
@@ -32,6 +38,9 @@ const ManagedDealCard = ({ deal, onPress }) => {
           label={t(`dealEditor.audiences.${getDealAudience(deal)}.label`)}
         />
         {!deal.active && <Badge label={t("content.inactive")} />}
+        {isOfferUnavailable && (
+          <Badge tone="error" label={t("deal.offerUnavailable")} />
+        )}
         {isExpired && <Badge tone="error" label={t("deal.expired")} />}
       </Row>
     </DealCard>
