@@ -22,7 +22,7 @@ const MapLegend = ({ camera }) => {
 
   if (isInBundledMap(camera.center)) {
     return (
-      <View style={styles.attribution}>
+      <View style={styles.label}>
         <LegendText>{t("map.attribution")}</LegendText>
       </View>
     );
@@ -32,19 +32,25 @@ const MapLegend = ({ camera }) => {
   const distance = formatDistance(meters);
   return (
     <View style={styles.scaleRow}>
-      <View accessible role="img" aria-label={t("map.scale", { distance })}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("map.scale", { distance })}
+        style={[styles.label, styles.scale]}
+      >
         <LegendText>{distance}</LegendText>
         <View style={[styles.scaleBar, { width }]} />
       </View>
-      <LegendText align="right" style={styles.note}>
-        {t("map.noStreets")}
-      </LegendText>
+      <View style={styles.label}>
+        <LegendText align="right">{t("map.noStreets")}</LegendText>
+      </View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  attribution: {
+  label: {
+    flexShrink: 1,
     alignSelf: "flex-end",
     paddingHorizontal: 6,
     borderRadius: spacing.sm,
@@ -54,16 +60,17 @@ const useStyles = createThemedStyles((colors) => ({
   scaleRow: {
     flexDirection: "row",
     alignItems: "flex-end",
-    gap: spacing.md,
+    justifyContent: "space-between",
+    gap: spacing.xs,
     pointerEvents: "none",
   },
+  scale: { flexShrink: 0, paddingBottom: spacing.xs },
   scaleBar: {
     height: 6,
     borderWidth: 2,
     borderTopWidth: 0,
     borderColor: colors.textSecondary,
   },
-  note: { flex: 1 },
 }));
 
 export default MapLegend;
