@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, sql } from "drizzle-orm";
+import { and, count, eq, sql } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { stays } from "../../db/schema/stays.js";
@@ -18,20 +18,29 @@ export async function getCommunity({ db, clock }, { caller, hostelId }) {
   const { timezone } =
     findMembership(caller, hostelId) ?? findActiveStay(caller, hostelId);
 
-  const [{ guestCount, names }] = await db
-    .select({
-      guestCount: countDistinct(users.id),
-      names: sql`array_agg(distinct ${users.displayName}) filter (where ${users.communityRulesAccepted})`,
-    })
-    .from(bookings)
-    .innerJoin(stays, eq(stays.bookingId, bookings.id))
-    .innerJoin(users, eq(users.id, stays.userId))
-    .where(
-      and(
-        eq(bookings.hostelId, hostelId),
-        isActiveStay(getLocalDate(clock.now(), timezone)),
+  const guests = db.$with("guests").as(
+    db
+      .selectDistinct({ userId: stays.userId })
+      .from(bookings)
+      .innerJoin(stays, eq(stays.bookingId, bookings.id))
+      .where(
+        and(
+          eq(bookings.hostelId, hostelId),
+          isActiveStay(getLocalDate(clock.now(), timezone)),
+        ),
       ),
-    );
+  );
+  // Unsorted, so that the limit ends the join before it has read every guest's user row.
+  const sampleNames = db
+    .select({ displayName: users.displayName })
+    .from(guests)
+    .innerJoin(users, eq(users.id, guests.userId))
+    .where(users.communityRulesAccepted)
+    .limit(SAMPLE_NAME_COUNT);
 
-  return { guestCount, sampleNames: names?.slice(0, SAMPLE_NAME_COUNT) ?? [] };
+  const [community] = await db
+    .with(guests)
+    .select({ guestCount: count(), sampleNames: sql`array${sampleNames}` })
+    .from(guests);
+  return community;
 }
