@@ -92,7 +92,7 @@ test("new request", async ({ hostel, openApp, capture, t }) => {
   await capture(page, "inbox-request-photo");
   await pressButton(page, t("request.openPhoto"));
   await page.getByRole("dialog").waitFor();
-  await capture(page, "inbox-request-photo-sheet");
+  await capture(page, "inbox-request-photo-viewer");
 });
 
 test("a draft whose photo is gone", async ({ hostel, openApp, capture, t }) => {

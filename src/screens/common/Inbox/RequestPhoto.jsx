@@ -1,25 +1,27 @@
-import { Image } from "react-native";
+import { Image, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import ImageOff from "lucide-react-native/icons/image-off";
+import Maximize2 from "lucide-react-native/icons/maximize-2";
 import { useGetRequestPhotoUriQuery } from "@api/chatEndpoints";
-import { radii } from "@assets/scales";
+import { radii, spacing } from "@assets/scales";
 import Button from "@components/Button";
 import Card from "@components/Card";
+import Icon from "@components/Icon";
 import IconText from "@components/IconText";
-import Sheet from "@components/sheets/Sheet";
 import QueryContent from "@components/states/QueryContent";
 import Skeleton from "@components/states/Skeleton";
 import Touchable from "@components/Touchable";
 import { useSheet } from "@hooks/useSheet";
 import { createThemedStyles } from "@hooks/useTheme";
+import PhotoViewer from "./PhotoViewer";
 
 const THUMBNAIL_HEIGHT = 160;
 
-/** A private photo that opens in a sheet. */
+/** A private photo that opens in a full-screen viewer. */
 const RequestPhoto = ({ photoUrl }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sheet = useSheet();
+  const viewer = useSheet();
   const photoQuery = useGetRequestPhotoUriQuery(photoUrl, {
     refetchOnMountOrArgChange: false,
     refetchOnFocus: false,
@@ -50,18 +52,19 @@ const RequestPhoto = ({ photoUrl }) => {
 
   return (
     <>
-      <Touchable aria-label={t("request.openPhoto")} onPress={sheet.open}>
+      <Touchable aria-label={t("request.openPhoto")} onPress={viewer.open}>
         <Image source={{ uri }} style={styles.thumbnail} />
+        <View style={styles.expandBadge}>
+          <Icon icon={Maximize2} size={16} color="white" />
+        </View>
       </Touchable>
-      <Sheet sheet={sheet} title={t("request.photo")}>
-        <Image
-          aria-label={t("request.photo")}
-          role="img"
-          source={{ uri }}
-          resizeMode="contain"
-          style={styles.photo}
+      {viewer.isOpen && (
+        <PhotoViewer
+          uri={uri}
+          label={t("request.photo")}
+          onClose={viewer.close}
         />
-      </Sheet>
+      )}
     </>
   );
 };
@@ -73,11 +76,13 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
   },
   thumbnail: { height: THUMBNAIL_HEIGHT, borderRadius: radii.input },
-  photo: {
-    width: "100%",
-    aspectRatio: 3 / 4,
-    borderRadius: radii.card,
-    backgroundColor: colors.black,
+  expandBadge: {
+    position: "absolute",
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.backdrop,
   },
 }));
 
