@@ -2,6 +2,8 @@ import { createActivity } from "../../server/test/factories/activities.js";
 import {
   createCommunityGuest,
   createMessage,
+  createMessages,
+  markRead,
   muteGuest,
 } from "../../server/test/factories/messages.js";
 import { createGuest } from "../../server/test/factories/stays.js";
@@ -84,6 +86,28 @@ test("community loading, error and empty", async ({
     { capture, captureLoadStates, t },
     { page, tabName: "community", segments },
   );
+});
+
+test("unread messages", async ({ hostel, openApp, capture, t }) => {
+  const author = await createCommunityGuest(hostel, {
+    displayName: "Yuna Seo",
+  });
+  const reader = await createCommunityGuest(hostel);
+  await markRead(reader, await createMessage(reader, hostel.id));
+  await createMessages(
+    author,
+    hostel.id,
+    Array.from({ length: 20 }, (value, index) => `Quiz question ${index + 1}`),
+  );
+
+  const page = await openApp(reader);
+  await openTab(page, t("community.title"));
+  const jumpButton = getButton(page, t("chat.unreadCount", { count: 20 }));
+  await jumpButton.waitFor();
+  await capture(page, "community-chat-unread-button");
+  await jumpButton.click();
+  await jumpButton.waitFor({ state: "hidden" });
+  await capture(page, "community-chat-unread-divider");
 });
 
 test("uncached chat offline", async ({ hostel, openApp, capture, t }) => {

@@ -1,3 +1,4 @@
+import max from "lodash/max";
 import orderBy from "lodash/orderBy";
 import uniqBy from "lodash/uniqBy";
 
@@ -9,6 +10,7 @@ const RETAINED_MESSAGE_COUNT = 200;
  * @property {import("./generated/schema").Message[]} messages Newest first.
  * @property {boolean} hasOlderMessages
  * @property {number} latestSequence Every change up to this sequence has been applied.
+ * @property {number} [lastReadSequence] How far the user has read. Absent from a cache that version 1.0.0 stored.
  * @property {string} visibilityKey
  * @property {boolean} isStaffView
  * @property {string | null} postRestriction
@@ -63,6 +65,11 @@ export function applyChanges(history, { items, nextCursor, ...threadState }) {
       history.latestSequence,
       threadState.latestSequence,
     ),
+    // The cache is ahead of the server until the read receipt arrives there.
+    lastReadSequence: max([
+      history.lastReadSequence,
+      threadState.lastReadSequence,
+    ]),
   };
 }
 
@@ -83,4 +90,11 @@ export function applyOlderPage(history, { items, nextCursor }) {
     messages: [...history.messages, ...items],
     hasOlderMessages: nextCursor !== null,
   };
+}
+
+export function hasAllMessagesAfter(history, sequence) {
+  return (
+    !history?.hasOlderMessages ||
+    history.messages.at(-1).sequence <= sequence + 1
+  );
 }

@@ -1,7 +1,9 @@
+import max from "lodash/max";
 import { chatApi, selectThreadHistory } from "@api/chatEndpoints";
 import {
   applyNewMessage,
   applyOlderPage,
+  hasAllMessagesAfter,
   trimHistory,
 } from "@api/threadHistory";
 import { isCommunityThread } from "@utils/threadKinds";
@@ -91,7 +93,23 @@ export const loadOlderMessages = (threadId) => async (dispatch, getState) => {
   );
 };
 
+/** Loads older pages until the history holds every message after `sequence`. */
+export const loadMessagesAfter =
+  ({ threadId, sequence }) =>
+  async (dispatch, getState) => {
+    while (
+      !hasAllMessagesAfter(selectThreadHistory(getState(), threadId), sequence)
+    ) {
+      await dispatch(loadOlderMessages(threadId));
+    }
+  };
+
 export const discardOlderMessages = (threadId) =>
   chatApi.util.updateQueryData("getThreadHistory", { threadId }, (history) =>
     trimHistory(history),
   );
+
+export const advanceLastReadSequence = ({ threadId, sequence }) =>
+  chatApi.util.updateQueryData("getThreadHistory", { threadId }, (history) => {
+    history.lastReadSequence = max([history.lastReadSequence, sequence]);
+  });

@@ -24,6 +24,7 @@ export function buildMessagePage(items, fields) {
       0,
       ...items.map(({ changeSequence }) => changeSequence),
     ),
+    lastReadSequence: 0,
     visibilityKey: "key-1",
     isStaffView: false,
     postRestriction: null,

@@ -72,6 +72,40 @@ test("a read receipt does not cover messages that do not exist yet", async ({
   expect(await getUnreadCountsByKind(ana)).toMatchObject({ hostel: 1 });
 });
 
+test("a page holds the caller's own lastReadSequence", async ({
+  hostel,
+  ana,
+  tom,
+  mia,
+}) => {
+  const [first, second] = await createMessages(mia, hostel.id, ["one", "two"]);
+  await markRead(ana, first);
+  await markRead(tom, second);
+
+  expect((await getMessagePage(ana, hostel.id)).lastReadSequence).toBe(1);
+});
+
+test("staff share the lastReadSequence of a private thread", async ({
+  hostel,
+  ana,
+  mia,
+}) => {
+  await markRead(mia, await createMessage(ana, ana.stay.id));
+
+  const page = await getMessagePage(hostel.manager, ana.stay.id);
+
+  expect(page.lastReadSequence).toBe(1);
+});
+
+test("the staff's receipt is not the guest's lastReadSequence", async ({
+  ana,
+  mia,
+}) => {
+  await markRead(mia, await createMessage(mia, ana.stay.id));
+
+  expect((await getMessagePage(ana, ana.stay.id)).lastReadSequence).toBe(0);
+});
+
 test("the guest sees when staff read their message", async ({ ana, mia }) => {
   await markRead(mia, await createMessage(ana, ana.stay.id));
 

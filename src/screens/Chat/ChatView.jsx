@@ -13,6 +13,7 @@ import MessageList from "./MessageList";
 import ReadOnlyNotice from "./ReadOnlyNotice";
 import { useMarkThreadRead } from "./useMarkThreadRead";
 import { useMessageRows } from "./useMessageRows";
+import { useUnreadBoundary } from "./useUnreadBoundary";
 
 /**
  * The messages and composer of a thread of any kind. Give it a `key` when `threadId` can change.
@@ -32,7 +33,12 @@ const ChatView = ({
   const listRef = useRef(null);
   const historyQuery = useGetThreadHistoryQuery({ threadId });
   const history = getVisibleData(historyQuery);
-  const rows = useMessageRows(threadId, history);
+  const unreadBoundary = useUnreadBoundary({
+    history,
+    fetchedAtMs: historyQuery.fulfilledTimeStamp,
+    isCommunity,
+  });
+  const rows = useMessageRows({ threadId, history, unreadBoundary });
   const postRestriction = history?.postRestriction;
   const hasLoadFailed = !history && historyQuery.isError;
 
@@ -56,6 +62,7 @@ const ChatView = ({
           threadId={threadId}
           rows={rows}
           hasOlderMessages={history.hasOlderMessages}
+          unreadBoundary={unreadBoundary}
           isCommunity={isCommunity}
           intro={intro}
         />

@@ -12,6 +12,11 @@ const SEND_OPERATION = "POST /threads/stay-1/messages";
 const FAILING_SEND = {
   [SEND_OPERATION]: createErrorResponse(500, { code: "INTERNAL_ERROR" }),
 };
+const READ_THREAD = {
+  [LIST_OPERATION]: buildMessagePage([buildMessage(1)], {
+    lastReadSequence: 1,
+  }),
+};
 
 async function openChat(responses) {
   const app = await renderApp({
@@ -43,6 +48,13 @@ async function sendText(user, text) {
 /** AppText builds a new style array on each render, so the same array means that the row did not render. */
 const getRenderedStyle = (text) => screen.getByText(text).props.style;
 
+/** Oldest first, as on screen. */
+const listRowTexts = () =>
+  screen
+    .getAllByText(/^(Message \d+|New messages)$/)
+    .map(({ children }) => children.join(""))
+    .reverse();
+
 test("typing does not re-render a message", async () => {
   const { user } = await openChat();
   const initialStyle = getRenderedStyle("Message 1");
@@ -61,6 +73,51 @@ test("a new message does not re-render the others", async () => {
 
   await screen.findByText("Message 2");
   expect(getRenderedStyle("Message 1")).toBe(initialStyle);
+});
+
+test("a fetch that reports the thread as read keeps the unread divider", async () => {
+  const { fakeApiServer } = await openChat();
+  fakeApiServer.responses[LIST_OPERATION] = buildMessagePage(
+    [buildMessage(2)],
+    {
+      lastReadSequence: 2,
+    },
+  );
+
+  fakeApiServer.io.emit("access:update");
+
+  await screen.findByText("Message 2");
+  expect(listRowTexts()).toEqual(["New messages", "Message 1", "Message 2"]);
+});
+
+test("the unread divider skips the user's own messages", async () => {
+  await openChat({
+    [LIST_OPERATION]: buildMessagePage([
+      buildMessage(2),
+      buildMessage(1, { authorId: "user-1" }),
+    ]),
+  });
+
+  expect(listRowTexts()).toEqual(["Message 1", "New messages", "Message 2"]);
+});
+
+test("a message that arrives in the open thread has no unread divider", async () => {
+  const { fakeApiServer } = await openChat(READ_THREAD);
+
+  fakeApiServer.io.emit("message:new", buildMessage(2));
+
+  await screen.findByText("Message 2");
+  expect(listRowTexts()).toEqual(["Message 1", "Message 2"]);
+});
+
+test("a message that a reconnect fetches has the unread divider", async () => {
+  const { fakeApiServer } = await openChat(READ_THREAD);
+  fakeApiServer.responses[LIST_OPERATION] = buildMessagePage([buildMessage(2)]);
+
+  fakeApiServer.io.emit("access:update");
+
+  await screen.findByText("New messages");
+  expect(listRowTexts()).toEqual(["Message 1", "New messages", "Message 2"]);
 });
 
 test("a tap on a link in a message opens it", async () => {

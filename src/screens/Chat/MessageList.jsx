@@ -6,13 +6,18 @@ import { useDispatch } from "react-redux";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { radii, sizes, spacing } from "@assets/scales";
 import Button from "@components/Button";
+import Column from "@components/Column";
 import Icon from "@components/Icon";
 import { useAsyncAction } from "@hooks/useAsyncAction";
 import { useIsOffline } from "@hooks/useIsOffline";
 import { createThemedStyles } from "@hooks/useTheme";
-import { loadOlderMessages } from "@redux/threadThunks";
+import { loadMessagesAfter, loadOlderMessages } from "@redux/threadThunks";
 import MessageActionSheet from "./MessageActionSheet";
 import MessageRow from "./MessageRow";
+import UnreadDivider from "./UnreadDivider";
+import UnreadJumpButton from "./UnreadJumpButton";
+import { useDividerDirection } from "./useDividerDirection";
+import { useScrollToIndex } from "./useScrollToIndex";
 
 disableMaintenanceNotice();
 
@@ -32,11 +37,27 @@ const convertToListItem = (row) => ({
   row,
 });
 
+/** The divider is an item of its own, so that the list reports when it is on screen. */
+function buildListItems(rows, unreadBoundary) {
+  const dividerItem = {
+    _id: `unread-${unreadBoundary}`,
+    system: true,
+    isDivider: true,
+    unreadBoundary,
+  };
+  return rows.flatMap((row) =>
+    row.isFirstUnread
+      ? [convertToListItem(row), dividerItem]
+      : convertToListItem(row),
+  );
+}
+
 const MessageList = ({
   listRef,
   threadId,
   rows,
   hasOlderMessages,
+  unreadBoundary,
   isCommunity,
   intro,
 }) => {
@@ -48,7 +69,13 @@ const MessageList = ({
     dispatch(loadOlderMessages(threadId)),
   );
   const canLoadOlder = !useIsOffline() && hasOlderMessages;
-  const listItems = useMemo(() => rows.map(convertToListItem), [rows]);
+  const listItems = useMemo(
+    () => buildListItems(rows, unreadBoundary),
+    [rows, unreadBoundary],
+  );
+  const dividerIndex = listItems.findIndex(({ isDivider }) => isDivider);
+  const divider = useDividerDirection(unreadBoundary);
+  const dividerScroll = useScrollToIndex(listRef, dividerIndex);
   const selectedRow = rows.find(
     ({ message }) => message.id === selectedMessageId,
   );
@@ -57,6 +84,11 @@ const MessageList = ({
     Keyboard.dismiss();
     setSelectedMessageId(id);
   }, []);
+
+  async function scrollToDivider() {
+    await dispatch(loadMessagesAfter({ threadId, sequence: unreadBoundary }));
+    dividerScroll.startScroll();
+  }
 
   const listStart = hasOlderMessages ? (
     <Button
@@ -73,17 +105,21 @@ const MessageList = ({
   );
 
   return (
-    <>
+    <Column isFlexible>
       <GiftedChat
         messagesContainerRef={listRef}
         messages={listItems}
-        renderMessage={({ currentMessage }) => (
-          <MessageRow
-            {...currentMessage.row}
-            isCommunity={isCommunity}
-            onSelect={selectMessage}
-          />
-        )}
+        renderMessage={({ currentMessage: { row } }) =>
+          row ? (
+            <MessageRow
+              {...row}
+              isCommunity={isCommunity}
+              onSelect={selectMessage}
+            />
+          ) : (
+            <UnreadDivider />
+          )
+        }
         renderInputToolbar={renderNothing}
         renderFooter={renderNothing}
         isAlignedTop={Boolean(intro)}
@@ -107,8 +143,20 @@ const MessageList = ({
           maintainVisibleContentPosition: SCROLL_ANCHOR,
           onEndReached: canLoadOlder ? olderPageLoad.runAction : null,
           onEndReachedThreshold: 0.5,
+          ...divider.listProps,
+          ...dividerScroll.listProps,
         }}
       />
+      {divider.direction && (
+        <UnreadJumpButton
+          rows={rows}
+          unreadBoundary={unreadBoundary}
+          isDividerLoaded={dividerIndex !== -1}
+          direction={divider.direction}
+          onPress={scrollToDivider}
+          onDismiss={divider.clearDirection}
+        />
+      )}
       {selectedRow && (
         <MessageActionSheet
           message={selectedRow.message}
@@ -117,7 +165,7 @@ const MessageList = ({
           onClose={() => setSelectedMessageId(null)}
         />
       )}
-    </>
+    </Column>
   );
 };
 

@@ -1,4 +1,6 @@
+import { hasAllMessagesAfter } from "@api/threadHistory";
 import { getLocalDate } from "@utils/dates";
+import { listUnreadMessages } from "./unreadMessages";
 
 const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
 
@@ -22,11 +24,13 @@ function isDisplayed({ status }, showsHiddenMessages) {
  * Returns the props of each MessageRow, newest first. All but `message` are primitives, so the rows can be memoized.
  * @param {object} input
  * @param {import("@api/threadHistory").ThreadHistory} input.history
+ * @param {number | null} input.unreadBoundary From useUnreadBoundary. No group spans it.
  * @param {import("@redux/slices/outboxSlice").OutboxMessage[]} input.outboxMessages Oldest first.
  */
 export function buildMessageRows({
   history,
   outboxMessages,
+  unreadBoundary,
   userId,
   timezone,
   showsHiddenMessages,
@@ -50,15 +54,25 @@ export function buildMessageRows({
       ({ authorId, sequence }) =>
         authorId === userId && sequence <= receipt.lastReadSequence,
     );
+  const firstUnreadMessage =
+    hasAllMessagesAfter(history, unreadBoundary) &&
+    listUnreadMessages(messages, {
+      lastReadSequence: unreadBoundary,
+      userId,
+    }).at(-1);
+  const continuesGroup = (index) =>
+    messages[index] !== firstUnreadMessage &&
+    isSameGroup(messages[index], messages[index + 1]);
 
   return messages.map((message, index) => {
     const startsDay = dates[index] !== dates[index + 1];
     return {
       message,
       isOwn: message.authorId === userId,
+      isFirstUnread: message === firstUnreadMessage,
       separatorDate: startsDay ? dates[index] : null,
-      startsGroup: startsDay || !isSameGroup(message, messages[index + 1]),
-      endsGroup: !isSameGroup(messages[index - 1], message),
+      startsGroup: startsDay || !continuesGroup(index),
+      endsGroup: !continuesGroup(index - 1),
       canRetry: message.deliveryStatus === "failed" && !history.postRestriction,
       readAt: message === lastReadMessage ? receipt.readAt : null,
     };

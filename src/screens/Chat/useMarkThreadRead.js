@@ -1,21 +1,20 @@
 import { useEffect, useMemo } from "react";
-import { useSelector } from "react-redux";
-import { useIsFocused } from "@react-navigation/native";
+import { useDispatch } from "react-redux";
 import throttle from "lodash/throttle";
-import { api, useMarkThreadReadMutation } from "@api";
+import { useMarkThreadReadMutation } from "@api";
 import { useIsOffline } from "@hooks/useIsOffline";
+import { advanceLastReadSequence } from "@redux/threadThunks";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 const RECEIPT_INTERVAL_MS = 2000;
 
-const selectIsAppActive = (state) => state[api.reducerPath].config.focused;
-
 /** Reports `latestSequence` as read while the thread is on screen. A busy thread makes one request per interval. */
 export function useMarkThreadRead(threadId, latestSequence) {
+  const dispatch = useDispatch();
   const [markThreadRead] = useMarkThreadReadMutation();
-  const isFocused = useIsFocused();
-  const isAppActive = useSelector(selectIsAppActive);
+  const isScreenVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
-  const isReading = isFocused && isAppActive && !isOffline;
+  const canSendReceipt = isScreenVisible && !isOffline;
 
   const sendReceipt = useMemo(
     () =>
@@ -28,10 +27,16 @@ export function useMarkThreadRead(threadId, latestSequence) {
   );
 
   useEffect(() => {
-    if (isReading && latestSequence !== undefined) {
+    if (isScreenVisible && latestSequence !== undefined) {
+      dispatch(advanceLastReadSequence({ threadId, sequence: latestSequence }));
+    }
+  }, [dispatch, isScreenVisible, latestSequence, threadId]);
+
+  useEffect(() => {
+    if (canSendReceipt && latestSequence !== undefined) {
       sendReceipt(latestSequence);
     }
-  }, [isReading, latestSequence, sendReceipt]);
+  }, [canSendReceipt, latestSequence, sendReceipt]);
 
-  useEffect(() => () => sendReceipt.flush(), [isReading, sendReceipt]);
+  useEffect(() => () => sendReceipt.flush(), [canSendReceipt, sendReceipt]);
 }

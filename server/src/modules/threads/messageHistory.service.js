@@ -127,6 +127,8 @@ export async function listMessages(
     items,
     nextCursor: rows.length > limit ? String(items.at(-1)[cursorField]) : null,
     latestSequence,
+    lastReadSequence:
+      thread.lastReadSequencesByReaderId?.[access.readerId] ?? 0,
     visibilityKey: getVisibilityKey(access),
     isStaffView: access.isStaff,
     postRestriction: access.postRestriction,

@@ -5,7 +5,7 @@ import { activities, activityMembers } from "../../db/schema/activities.js";
 import { bookings } from "../../db/schema/bookings.js";
 import { userBlocks, userMutes } from "../../db/schema/moderation.js";
 import { stays } from "../../db/schema/stays.js";
-import { threads } from "../../db/schema/threads.js";
+import { readReceipts, threads } from "../../db/schema/threads.js";
 import { getThreadAccess } from "./threads.rules.js";
 
 // One statement loads everything that decides access to a thread of any kind.
@@ -35,6 +35,11 @@ const selectThread = defineBatchedQuery({
       blockedUserIds: sql`array(
         select ${userBlocks.blockedUserId} from ${userBlocks}
         where ${userBlocks.userId} = ${callerId} order by 1
+      )`,
+      // The caller's readerId is one of these two.
+      lastReadSequencesByReaderId: sql`(
+        select json_object_agg(${readReceipts.readerId}, ${readReceipts.lastReadSequence}) from ${readReceipts}
+        where ${readReceipts.threadId} = ${threads.id} and ${readReceipts.readerId} = any(array[${callerId}, ${threads.hostelId}])
       )`,
     })
       .from(threads)

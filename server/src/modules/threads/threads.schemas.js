@@ -39,6 +39,9 @@ export const Message = z
 export const MessagePage = createPageSchema(Message)
   .extend({
     latestSequence: Sequence,
+    lastReadSequence: Sequence.meta({
+      description: "How far the caller has read. 0 before their first receipt.",
+    }),
     visibilityKey: z.string().meta({
       description:
         "When it changes, discard the cached messages and load them again.",
