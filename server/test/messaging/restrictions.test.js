@@ -1,5 +1,9 @@
 import { expect } from "vitest";
-import { createActivity, postActivity } from "../factories/activities.js";
+import {
+  createActivity,
+  joinActivity,
+  postActivity,
+} from "../factories/activities.js";
 import {
   createMessage,
   getMessagePage,
@@ -39,6 +43,19 @@ test("a blocked guest's activities are not listed", async ({
   const response = await tom.get("/activities", { hostelId: hostel.id });
 
   expect(response.body.items).toEqual([]);
+});
+
+test("a member who blocks the creator still finds the activity, to read its chat or leave", async ({
+  hostel,
+  ana,
+  tom,
+}) => {
+  await joinActivity(tom, await createActivity(ana));
+  await tom.put(`/me/blocks/${ana.id}`);
+
+  const response = await tom.get("/activities", { hostelId: hostel.id });
+
+  expect(response.body.items).toMatchObject([{ isMember: true }]);
 });
 
 test("unblocking returns the messages under a new visibilityKey", async ({

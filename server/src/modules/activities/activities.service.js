@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, lt, not, sql } from "drizzle-orm";
+import { and, eq, exists, gte, isNull, lt, not, or, sql } from "drizzle-orm";
 import { addDuration } from "../../calendar.js";
 import { activities, activityMembers } from "../../db/schema/activities.js";
 import { messages } from "../../db/schema/threads.js";
@@ -150,11 +150,24 @@ export async function listActivities(
   });
   const now = context.clock.now();
   const instant = new Date(Math.min(now, access.visibleUntil));
+  const callerMembership = context.db
+    .select()
+    .from(activityMembers)
+    .where(
+      and(
+        eq(activityMembers.activityId, activities.id),
+        eq(activityMembers.userId, caller.userId),
+      ),
+    );
 
   const page = await selectPage(selectActivities(context.db, access), {
     where: and(
       isListedActivity({ hostelId, instant }),
-      isNotBlocked(activities.creatorId, access.blockedUserIds),
+      // A member who has blocked the creator still needs the activity, to read its chat or to leave.
+      or(
+        isNotBlocked(activities.creatorId, access.blockedUserIds),
+        exists(callerMembership),
+      ),
     ),
     sortBy: { startsAt: activities.startsAt, id: activities.id },
     cursor,
