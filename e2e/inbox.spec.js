@@ -143,6 +143,36 @@ test("the guest sees a request being resolved", async ({ hostel, openApp }) => {
   await expect(getText(guestPage, "Done")).toBeVisible();
 });
 
+test("staff reopen a request that they resolved", async ({
+  hostel,
+  openApp,
+}) => {
+  await createRequest(await createGuest(hostel));
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Inbox");
+  await pressButton(page, /Reading light is broken/);
+  await pressButton(page, "Resolve");
+
+  await pressButton(page, "Reopen");
+
+  await expect(getText(page, "Yours")).toBeVisible();
+});
+
+test("the Dashboard's tile shows the open requests after another filter", async ({
+  hostel,
+  openApp,
+}) => {
+  await createRequest(await createGuest(hostel));
+  const page = await openApp(hostel.manager);
+  await openTab(page, "Inbox");
+  await selectOption(page, "Resolved");
+  await openTab(page, "Dashboard");
+
+  await pressButton(page, "Open requests: 1");
+
+  await expect(getText(page, "Reading light is broken")).toBeVisible();
+});
+
 test("a saved reply reaches the guest as unread", async ({
   hostel,
   openApp,

@@ -184,6 +184,7 @@ const INBOX = {
   claimRequest: TEAM,
   releaseRequest: TEAM,
   resolveRequest: TEAM,
+  reopenRequest: TEAM,
   listReplyTemplates: TEAM,
   createReplyTemplate: TEAM,
   deleteReplyTemplate: TEAM,

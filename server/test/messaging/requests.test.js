@@ -151,6 +151,37 @@ test("a guest's reply reopens a resolved request", async ({ ana, mia }) => {
   });
 });
 
+test("staff reopen a resolved request as its owner", async ({
+  hostel,
+  ana,
+  mia,
+}) => {
+  const { id } = await createRequest(ana);
+  await hostel.manager.post(`/requests/${id}/resolve`);
+
+  const response = await mia.post(`/requests/${id}/reopen`);
+
+  expect(response.body).toMatchObject({
+    status: "claimed",
+    claimedByName: "Mia Torres",
+    resolvedAt: null,
+  });
+});
+
+test("a second reopen does not take the request from its owner", async ({
+  hostel,
+  ana,
+  mia,
+}) => {
+  const { id } = await createRequest(ana);
+  await mia.post(`/requests/${id}/resolve`);
+  await mia.post(`/requests/${id}/reopen`);
+
+  const response = await hostel.manager.post(`/requests/${id}/reopen`);
+
+  expect(response.body.claimedByName).toBe("Mia Torres");
+});
+
 test("a guest's reply to a claimed request notifies only its owner", async ({
   hostel,
   ana,

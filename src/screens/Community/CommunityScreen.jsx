@@ -8,7 +8,7 @@ import routeNames from "@utils/routeNames";
 import ChatView from "../Chat/ChatView";
 import HeaderCreateButton from "../Chat/HeaderCreateButton";
 import SegmentBar from "../Chat/SegmentBar";
-import { useSegment } from "../Chat/useSegment";
+import { useRouteParamState } from "../Chat/useRouteParamState";
 import {
   useUnreadCount,
   useUnreadCountSubscription,
@@ -23,7 +23,7 @@ const CommunityScreen = ({ moderationButton }) => {
   const navigation = useNavigation();
   const hostel = useCurrentHostel();
   const canParticipate = useCanParticipate();
-  const [segment, setSegment] = useSegment("chat");
+  const [segment, setSegment] = useRouteParamState("segment", "chat");
   const chatUnreadCount = useUnreadCount(({ kind }) => kind === "hostel");
   const activityUnreadCount = useUnreadCount(({ kind }) => kind === "activity");
   useUnreadCountSubscription();

@@ -104,6 +104,22 @@ export function resolveRequest(context, { caller, requestId }) {
   });
 }
 
+/** Undoes a resolve. The caller becomes the owner. */
+export function reopenRequest(context, { caller, requestId }) {
+  return updateRequestStatus(context, {
+    caller,
+    requestId,
+    condition: REQUEST_FILTERS.resolved(),
+    changes: {
+      status: "claimed",
+      claimedBy: caller.userId,
+      resolvedBy: null,
+      resolvedAt: null,
+    },
+    messageKey: "inbox.requestClaimed",
+  });
+}
+
 /** Updates the request whose thread received `message`, and returns its row. */
 export async function recordRequestReply(tx, message) {
   const isRequest = eq(requests.id, message.threadId);

@@ -34,6 +34,11 @@ async function addClaimedRequest({ guest, manager }) {
   return getResponseBody(manager.post(`/requests/${request.id}/claim`));
 }
 
+async function addResolvedRequest({ guest, manager }) {
+  const request = await createRequest(guest);
+  return getResponseBody(manager.post(`/requests/${request.id}/resolve`));
+}
+
 export const inboxRequests = {
   listMessages: defineGuestRequest(addStaffChatMessage),
   sendMessage: defineGuestRequest(getStaffThread, {
@@ -72,6 +77,7 @@ export const inboxRequests = {
   claimRequest: defineStaffRequest(addRequest),
   releaseRequest: defineStaffRequest(addClaimedRequest),
   resolveRequest: defineStaffRequest(addRequest),
+  reopenRequest: defineStaffRequest(addResolvedRequest),
 
   listReplyTemplates: defineListRequest(addTemplate),
   createReplyTemplate: ({ hostelId }) => ({

@@ -8,7 +8,7 @@ import ChatView from "@screens/Chat/ChatView";
 import HeaderCreateButton from "@screens/Chat/HeaderCreateButton";
 import { appendToMessageDraft } from "@screens/Chat/messageDrafts";
 import SegmentBar from "@screens/Chat/SegmentBar";
-import { useSegment } from "@screens/Chat/useSegment";
+import { useRouteParamState } from "@screens/Chat/useRouteParamState";
 import { useUnreadCount } from "@screens/Chat/useUnreadCount";
 import routeNames from "@utils/routeNames";
 import GuestNoteList from "./GuestNoteList";
@@ -18,7 +18,7 @@ const InboxScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { staffThreadId, accessStatus, hostel } = useActiveStay();
-  const [segment, setSegment] = useSegment("requests");
+  const [segment, setSegment] = useRouteParamState("segment", "requests");
   const requestUnreadCount = useUnreadCount(({ kind }) => kind === "request");
   const chatUnreadCount = useUnreadCount(({ kind }) => kind === "staff");
   const showsCreateButton = segment === "requests" && accessStatus === "active";

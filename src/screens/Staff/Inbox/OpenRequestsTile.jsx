@@ -14,7 +14,10 @@ const OpenRequestsTile = ({ dashboard }) => {
       value={dashboard.openRequestCount}
       label={t("staffInbox.openRequests")}
       onPress={() =>
-        navigation.navigate(routeNames.staffInbox, { segment: "requests" })
+        navigation.navigate(routeNames.staffInbox, {
+          segment: "requests",
+          filter: "active",
+        })
       }
     />
   );

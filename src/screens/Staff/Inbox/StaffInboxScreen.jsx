@@ -3,7 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import SegmentBar from "@screens/Chat/SegmentBar";
-import { useSegment } from "@screens/Chat/useSegment";
+import { useRouteParamState } from "@screens/Chat/useRouteParamState";
 import routeNames from "@utils/routeNames";
 import StaffChatList from "./StaffChatList";
 import StaffRequestList from "./StaffRequestList";
@@ -11,7 +11,7 @@ import { useStaffInboxCounts } from "./useStaffInboxCounts";
 
 const StaffInboxScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const [segment, setSegment] = useSegment("requests");
+  const [segment, setSegment] = useRouteParamState("segment", "requests");
   const counts = useStaffInboxCounts();
 
   return (

@@ -4,6 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import {
   useGetRequestQuery,
   useReleaseRequestMutation,
+  useReopenRequestMutation,
   useResolveRequestMutation,
 } from "@api";
 import { sizes, spacing } from "@assets/scales";
@@ -24,6 +25,7 @@ const RequestActionBar = ({ request }) => {
   const { t } = useTranslation();
   const [releaseRequest] = useReleaseRequestMutation();
   const [resolveRequest] = useResolveRequestMutation();
+  const [reopenRequest] = useReopenRequestMutation();
   const { timezone } = useCurrentHostel();
   const { id, status, resolvedAt } = request;
 
@@ -42,9 +44,18 @@ const RequestActionBar = ({ request }) => {
         )}
         {status === "open" && <ClaimRequestButton request={request} />}
         {status === "resolved" ? (
-          <AppText variant="small" color="textSecondary">
-            {formatLocalDateTime(resolvedAt, timezone)}
-          </AppText>
+          <>
+            <AppText variant="small" color="textSecondary">
+              {formatLocalDateTime(resolvedAt, timezone)}
+            </AppText>
+            <Button
+              title={t("staffInbox.reopen")}
+              variant="secondary"
+              isSmall
+              requiresConnection
+              onPress={() => reopenRequest({ id }).unwrap()}
+            />
+          </>
         ) : (
           <Button
             title={t("staffInbox.resolve")}

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { api } from "@api";
@@ -9,6 +8,7 @@ import { useCurrentHostel } from "@hooks/useAccount";
 import { useCurrentTime } from "@hooks/useCurrentTime";
 import { usePagedQuery } from "@hooks/usePagedQuery";
 import { selectIsPermissionMissing } from "@redux/slices/notificationsSlice";
+import { useRouteParamState } from "@screens/Chat/useRouteParamState";
 import NotificationsDeniedBanner from "@screens/Notifications/NotificationsDeniedBanner";
 import StaffRequestRow from "./StaffRequestRow";
 
@@ -16,7 +16,7 @@ const FILTERS = ["active", "unclaimed", "mine", "resolved"];
 
 const StaffRequestList = ({ requestCounts = {} }) => {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState("active");
+  const [filter, setFilter] = useRouteParamState("filter", "active");
   const nowMs = useCurrentTime();
   const isPermissionMissing = useSelector(selectIsPermissionMissing);
   const requestsQuery = usePagedQuery(api.endpoints.listStaffRequestsPages, {

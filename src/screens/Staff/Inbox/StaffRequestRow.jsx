@@ -27,6 +27,7 @@ const StaffRequestRow = ({ request, nowMs }) => {
     room,
     category,
     text,
+    photoUrl,
     status,
     openedAt,
     lastMessage,
@@ -76,7 +77,11 @@ const StaffRequestRow = ({ request, nowMs }) => {
             }
           >
             <AppText variant="small" color="textSecondary">
-              {joinDetails([t(`request.categories.${category}`), room])}
+              {joinDetails([
+                t(`request.categories.${category}`),
+                room,
+                photoUrl && t("request.photo"),
+              ])}
             </AppText>
           </ActionRow>
         </Column>
