@@ -10,6 +10,7 @@ import {
   createMessages,
   hideMessage,
   listMessageTexts,
+  muteGuest,
 } from "../server/test/factories/messages.js";
 import { createGuest } from "../server/test/factories/stays.js";
 import { openMessageActions, sendChatMessage } from "./support/chatSteps.js";
@@ -159,6 +160,51 @@ test("scrolling up loads the older page", async ({ hostel, openApp }) => {
   await getButton(page, "Message 11").scrollIntoViewIfNeeded();
 
   await expect(getButton(page, "Message 1")).toBeAttached();
+});
+
+test("a message that arrives below the reading position is counted on the scroll button", async ({
+  hostel,
+  openApp,
+}) => {
+  await createMessages(hostel.manager, hostel.id, buildTexts(1, 30));
+  const page = await openCommunity(openApp, await createGuest(hostel));
+  await pressButton(page, "30 new messages");
+  await getButton(page, "Go to the latest message").waitFor();
+
+  await createMessage(hostel.manager, hostel.id, "Message 31");
+
+  await expect(
+    getButton(page, "Go to the latest message · 1 new message"),
+  ).toBeVisible();
+});
+
+test("the scroll button returns to the newest message", async ({
+  hostel,
+  openApp,
+}) => {
+  await createMessages(hostel.manager, hostel.id, buildTexts(1, 30));
+  const page = await openCommunity(openApp, await createGuest(hostel));
+  await pressButton(page, "30 new messages");
+
+  await pressButton(page, "Go to the latest message");
+
+  await expect(getText(page, "Message 30")).toBeInViewport();
+});
+
+test("a muted guest is told before they fill in a new activity", async ({
+  hostel,
+  openApp,
+}) => {
+  const guest = await createCommunityGuest(hostel);
+  await muteGuest(hostel.manager, guest);
+  const page = await openCommunity(openApp, guest);
+  await selectOption(page, "Activities");
+
+  await pressButton(page, "Plan one");
+
+  await expect(
+    getText(page, "You can't plan activities right now"),
+  ).toBeVisible();
 });
 
 test("staff hide a reported message, and it leaves the reporter's chat", async ({

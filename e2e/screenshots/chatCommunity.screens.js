@@ -107,6 +107,12 @@ test("unread messages", async ({ hostel, openApp, capture, t }) => {
   await capture(page, "community-chat-unread-button");
   await jumpButton.click();
   await jumpButton.waitFor({ state: "hidden" });
+  await getButton(page, t("chat.scrollToLatest")).waitFor();
+  await createMessage(author, hostel.id);
+  await getButton(
+    page,
+    new RegExp(t("chat.unreadCount", { count: 1 })),
+  ).waitFor();
   await capture(page, "community-chat-unread-divider");
 });
 
@@ -201,4 +207,10 @@ test("a muted guest reads long names and a link", async ({
   await pressButton(page, /Sunrise hike/);
   await getText(page, t("activity.meetingPoint")).waitFor();
   await capture(page, "community-activity-long-name");
+  await pressButton(page, t("common.back"));
+
+  await selectOption(page, t("community.activities"));
+  await pressButton(page, t("community.plan"));
+  await getText(page, t("newActivity.mutedTitle")).waitFor();
+  await capture(page, "community-new-activity-muted");
 });

@@ -1,19 +1,18 @@
 import { memo, useCallback, useMemo, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 import { useDispatch } from "react-redux";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { radii, sizes, spacing } from "@assets/scales";
+import { spacing } from "@assets/scales";
 import Button from "@components/Button";
 import Column from "@components/Column";
-import Icon from "@components/Icon";
 import { useAsyncAction } from "@hooks/useAsyncAction";
 import { useIsOffline } from "@hooks/useIsOffline";
-import { createThemedStyles } from "@hooks/useTheme";
 import { loadMessagesAfter, loadOlderMessages } from "@redux/threadThunks";
+import { buildListItems } from "./listItems";
 import MessageActionSheet from "./MessageActionSheet";
 import MessageRow from "./MessageRow";
+import ScrollToLatestButton from "./ScrollToLatestButton";
 import UnreadDivider from "./UnreadDivider";
 import UnreadJumpButton from "./UnreadJumpButton";
 import { useDividerDirection } from "./useDividerDirection";
@@ -27,30 +26,9 @@ const KEYBOARD_AVOIDANCE = { enabled: false };
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 // About one screen. The list renders the other rows in later frames.
 const INITIAL_ROW_COUNT = 7;
+const SCROLL_BUTTON_OFFSET = 200;
 
 const renderNothing = () => null;
-
-// Without `createdAt`, GiftedChat draws no day separators. Its own use the phone's time zone, not the hostel's.
-const convertToListItem = (row) => ({
-  _id: row.message.id,
-  user: { _id: row.message.authorId },
-  row,
-});
-
-/** The divider is an item of its own, so that the list reports when it is on screen. */
-function buildListItems(rows, unreadBoundary) {
-  const dividerItem = {
-    _id: `unread-${unreadBoundary}`,
-    system: true,
-    isDivider: true,
-    unreadBoundary,
-  };
-  return rows.flatMap((row) =>
-    row.isFirstUnread
-      ? [convertToListItem(row), dividerItem]
-      : convertToListItem(row),
-  );
-}
 
 const MessageList = ({
   listRef,
@@ -62,9 +40,9 @@ const MessageList = ({
   intro,
 }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useDispatch();
   const [selectedMessageId, setSelectedMessageId] = useState(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
   const olderPageLoad = useAsyncAction(() =>
     dispatch(loadOlderMessages(threadId)),
   );
@@ -76,6 +54,7 @@ const MessageList = ({
   const dividerIndex = listItems.findIndex(({ isDivider }) => isDivider);
   const divider = useDividerDirection(unreadBoundary);
   const dividerScroll = useScrollToIndex(listRef, dividerIndex);
+  const messages = rows.map(({ message }) => message);
   const selectedRow = rows.find(
     ({ message }) => message.id === selectedMessageId,
   );
@@ -124,13 +103,6 @@ const MessageList = ({
         renderFooter={renderNothing}
         isAlignedTop={Boolean(intro)}
         isDayAnimationEnabled={false}
-        isScrollToBottomEnabled
-        scrollToBottomComponent={() => (
-          <View role="button" aria-label={t("chat.scrollToLatest")}>
-            <Icon icon={ChevronDown} />
-          </View>
-        )}
-        scrollToBottomContentStyle={styles.scrollButton}
         disableKeyboardProvider
         keyboardAvoidingViewProps={KEYBOARD_AVOIDANCE}
         listProps={{
@@ -143,18 +115,26 @@ const MessageList = ({
           maintainVisibleContentPosition: SCROLL_ANCHOR,
           onEndReached: canLoadOlder ? olderPageLoad.runAction : null,
           onEndReachedThreshold: 0.5,
+          onScroll: ({ contentOffset }) =>
+            setIsScrolledUp(contentOffset.y > SCROLL_BUTTON_OFFSET),
           ...divider.listProps,
           ...dividerScroll.listProps,
         }}
       />
       {divider.direction && (
         <UnreadJumpButton
-          rows={rows}
+          messages={messages}
           unreadBoundary={unreadBoundary}
           isDividerLoaded={dividerIndex !== -1}
           direction={divider.direction}
           onPress={scrollToDivider}
           onDismiss={divider.clearDirection}
+        />
+      )}
+      {isScrolledUp && (
+        <ScrollToLatestButton
+          messages={messages}
+          onPress={() => listRef.current.scrollToOffset({ offset: 0 })}
         />
       )}
       {selectedRow && (
@@ -169,18 +149,10 @@ const MessageList = ({
   );
 };
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   listStart: { paddingTop: spacing.xs },
   loadButton: { alignSelf: "center" },
-  scrollButton: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));
+});
 
 export default memo(MessageList);

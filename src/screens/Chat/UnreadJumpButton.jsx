@@ -14,7 +14,7 @@ const DIRECTION_ICONS = { up: ArrowUp, down: ArrowDown };
 
 /** Floats over the list. Until `isDividerLoaded`, older pages hold more unread messages than it can count. */
 const UnreadJumpButton = ({
-  rows,
+  messages,
   unreadBoundary,
   isDividerLoaded,
   direction,
@@ -23,10 +23,10 @@ const UnreadJumpButton = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = listUnreadMessages(
-    rows.map(({ message }) => message),
-    { lastReadSequence: unreadBoundary, userId: useMe().user.id },
-  ).length;
+  const count = listUnreadMessages(messages, {
+    lastReadSequence: unreadBoundary,
+    userId: useMe().user.id,
+  }).length;
 
   if (count === 0) {
     return null;

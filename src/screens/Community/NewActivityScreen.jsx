@@ -4,6 +4,7 @@ import FormScreen from "@components/form/FormScreen";
 import StepperField from "@components/form/StepperField";
 import TextField from "@components/form/TextField";
 import Notice from "@components/Notice";
+import Screen from "@components/screen/Screen";
 import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { useSheet } from "@hooks/useSheet";
@@ -11,8 +12,9 @@ import FutureDateTimeFields from "@screens/common/FutureDateTimeFields";
 import { getInstant, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import CommunityRulesSheet from "./CommunityRulesSheet";
+import MutedState from "./MutedState";
 import TitleSuggestions from "./TitleSuggestions";
-import { useMustAcceptRules } from "./useCommunityAccess";
+import { useIsMuted, useMustAcceptRules } from "./useCommunityAccess";
 
 const MAX_TITLE_LENGTH = 80;
 const DEFAULT_CAP = 6;
@@ -22,6 +24,7 @@ const NewActivityScreen = ({ navigation, route }) => {
   const { id: hostelId, timezone } = useCurrentHostel();
   const [createActivity] = useCreateActivityMutation();
   const mustAcceptRules = useMustAcceptRules();
+  const isMuted = useIsMuted();
   const rulesSheet = useSheet();
   const today = getLocalDate(timezone);
   const { title = "", date: initialDate = today } = route.params ?? {};
@@ -50,6 +53,13 @@ const NewActivityScreen = ({ navigation, route }) => {
     ? form.handleSubmit(rulesSheet.open)
     : form.submit;
 
+  if (isMuted) {
+    return (
+      <Screen title={t("newActivity.title")}>
+        <MutedState />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       form={{ ...form, submit }}

@@ -1,4 +1,11 @@
-import { useActiveStay, useMe, useMode } from "@hooks/useAccount";
+import { useSelector } from "react-redux";
+import { selectThreadHistory } from "@api/chatEndpoints";
+import {
+  useActiveStay,
+  useCurrentHostel,
+  useMe,
+  useMode,
+} from "@hooks/useAccount";
 
 export function useMustAcceptRules() {
   const { user } = useMe();
@@ -9,4 +16,12 @@ export function useMustAcceptRules() {
 export function useCanParticipate() {
   const stay = useActiveStay();
   return useMode() === "staff" || stay?.accessStatus === "active";
+}
+
+export function useIsMuted() {
+  const hostelId = useCurrentHostel().id;
+  return useSelector(
+    (state) =>
+      selectThreadHistory(state, hostelId)?.postRestriction === "USER_MUTED",
+  );
 }
