@@ -267,3 +267,17 @@ test("a member's group chat becomes read-only when the creator cancels", async (
     getText(memberPage, "This activity is off, so the chat is read-only."),
   ).toBeVisible();
 });
+
+test("yesterday's activity card says that it has ended", async ({
+  server,
+  hostel,
+  openApp,
+}) => {
+  const guest = await createCommunityGuest(hostel);
+  await createActivity(guest);
+  await server.advanceTime({ days: 1 });
+
+  const page = await openCommunity(openApp, guest);
+
+  await expect(getButton(page, "Ended")).toBeDisabled();
+});

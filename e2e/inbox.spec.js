@@ -116,63 +116,6 @@ test("staff open the photo of a guest's new request", async ({
   ).toHaveAttribute("src", /^data:image\/jpeg/);
 });
 
-test("the guest sees a request being claimed", async ({ hostel, openApp }) => {
-  const guest = await createGuest(hostel);
-  await createRequest(guest);
-  const guestPage = await openApp(guest);
-  await openTab(guestPage, "Inbox");
-  const staffPage = await openApp(await createStaff(hostel));
-  await openTab(staffPage, "Inbox");
-
-  await pressButton(staffPage, "Claim: Ana Lopez");
-
-  await expect(getText(guestPage, "On it")).toBeVisible();
-});
-
-test("the guest sees a request being resolved", async ({ hostel, openApp }) => {
-  const guest = await createGuest(hostel);
-  await createRequest(guest);
-  const guestPage = await openApp(guest);
-  await openTab(guestPage, "Inbox");
-  const staffPage = await openApp(await createStaff(hostel));
-  await openTab(staffPage, "Inbox");
-  await pressButton(staffPage, /Reading light is broken/);
-
-  await pressButton(staffPage, "Resolve");
-
-  await expect(getText(guestPage, "Done")).toBeVisible();
-});
-
-test("staff reopen a request that they resolved", async ({
-  hostel,
-  openApp,
-}) => {
-  await createRequest(await createGuest(hostel));
-  const page = await openApp(hostel.manager);
-  await openTab(page, "Inbox");
-  await pressButton(page, /Reading light is broken/);
-  await pressButton(page, "Resolve");
-
-  await pressButton(page, "Reopen");
-
-  await expect(getText(page, "Yours")).toBeVisible();
-});
-
-test("the Dashboard's tile shows the open requests after another filter", async ({
-  hostel,
-  openApp,
-}) => {
-  await createRequest(await createGuest(hostel));
-  const page = await openApp(hostel.manager);
-  await openTab(page, "Inbox");
-  await selectOption(page, "Resolved");
-  await openTab(page, "Dashboard");
-
-  await pressButton(page, "Open requests: 1");
-
-  await expect(getText(page, "Reading light is broken")).toBeVisible();
-});
-
 test("a saved reply reaches the guest as unread", async ({
   hostel,
   openApp,

@@ -223,3 +223,19 @@ test("an expired guest sees no activity from after their access", async ({
 
   expect(await listActivityTitles(ana)).toEqual(["Before"]);
 });
+
+test.for([
+  { hours: 5, isPast: false },
+  { hours: 7, isPast: true },
+])(
+  "$hours hours after the start, isPast is $isPast",
+  async ({ hours, isPast }, { ana }) => {
+    const { id, startsAt } = await createActivity(ana);
+    await server.setTime(startsAt);
+    await server.advanceTime({ hours });
+
+    const response = await ana.get(`/activities/${id}`);
+
+    expect(response.body.isPast).toBe(isPast);
+  },
+);

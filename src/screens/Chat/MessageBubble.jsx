@@ -8,7 +8,13 @@ import LinkedText from "./LinkedText";
 
 const TAIL_RADIUS = 6;
 
-const MessageBubble = ({ message, isOwn, hasTail, onSelect }) => {
+const MessageBubble = ({
+  message,
+  isOwn,
+  isFromOwnTeam,
+  hasTail,
+  onSelect,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isHidden = message.status === "hidden";
@@ -22,7 +28,7 @@ const MessageBubble = ({ message, isOwn, hasTail, onSelect }) => {
       onPress={hasFailed ? onSelect : undefined}
       style={[
         styles.bubble,
-        isOwn && styles.own,
+        (isOwn || isFromOwnTeam) && styles.own,
         hasTail && (isOwn ? styles.ownTail : styles.receivedTail),
         isHidden && styles.hidden,
         hasFailed && styles.failed,

@@ -4,7 +4,7 @@ import { spacing } from "@assets/scales";
 import AppText from "@components/AppText";
 import Avatar from "@components/Avatar";
 import Column from "@components/Column";
-import { useCurrentHostel } from "@hooks/useAccount";
+import { useCurrentHostel, useMode } from "@hooks/useAccount";
 import { formatRelativeDate } from "@utils/dates";
 import ActivityMessageCard from "../Community/ActivityMessageCard";
 import DeliveryCaption from "./DeliveryCaption";
@@ -26,6 +26,8 @@ const MessageRow = ({
   onSelect,
 }) => {
   const { timezone } = useCurrentHostel();
+  const isFromOwnTeam =
+    useMode() === "staff" && message.isFromStaff && !isCommunity;
   const isActivityCard =
     Boolean(message.activityId) && message.status === "visible";
   const selectMessage = () => onSelect(message);
@@ -62,6 +64,7 @@ const MessageRow = ({
           <MessageBubble
             message={message}
             isOwn={isOwn}
+            isFromOwnTeam={isFromOwnTeam}
             hasTail={endsGroup}
             onSelect={selectMessage}
           />

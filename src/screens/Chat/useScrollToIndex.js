@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 const ATTEMPT_INTERVAL_MS = 50;
 
@@ -10,11 +11,12 @@ const ATTEMPT_INTERVAL_MS = 50;
  */
 export function useScrollToIndex(listRef, index) {
   const isAnimated = !useReducedMotion();
+  const isScreenVisible = useIsScreenVisible();
   const [isScrolling, setIsScrolling] = useState(false);
   const hasAttemptFailedRef = useRef(false);
 
   useEffect(() => {
-    if (!isScrolling) {
+    if (!isScrolling || !isScreenVisible) {
       return undefined;
     }
 
@@ -30,7 +32,7 @@ export function useScrollToIndex(listRef, index) {
       setIsScrolling(hasAttemptFailedRef.current);
     }, ATTEMPT_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [index, isAnimated, isScrolling, listRef]);
+  }, [index, isAnimated, isScreenVisible, isScrolling, listRef]);
 
   function scrollToLastMeasuredItem({ highestMeasuredFrameIndex }) {
     hasAttemptFailedRef.current = true;

@@ -10,14 +10,15 @@ import {
   getCreatorName,
   getJoinRestrictionKey,
   isActivityOpen,
+  isUserAttending,
 } from "./activityRules";
 
 const StatusBadge = ({ activity }) => {
   const { t } = useTranslation();
-  const { isMember, memberCount, cap } = activity;
+  const { memberCount, cap } = activity;
   const restrictionKey = getJoinRestrictionKey(activity);
 
-  if (isMember) {
+  if (isUserAttending(activity)) {
     return <Badge tone="primary" icon={Check} label={t("activity.going")} />;
   }
   if (restrictionKey) {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Check from "lucide-react-native/icons/check";
 import { useJoinActivityMutation } from "@api";
 import Button from "@components/Button";
-import { getJoinRestrictionKey, isActivityOpen } from "./activityRules";
+import { getJoinRestrictionKey, isUserAttending } from "./activityRules";
 import { useCanParticipate } from "./useCommunityAccess";
 
 const ActivityJoinButton = ({ activity, isSmall, onMemberPress }) => {
@@ -11,7 +11,7 @@ const ActivityJoinButton = ({ activity, isSmall, onMemberPress }) => {
   const [joinActivity] = useJoinActivityMutation();
   const restrictionKey = getJoinRestrictionKey(activity);
 
-  if (activity.isMember && isActivityOpen(activity)) {
+  if (isUserAttending(activity)) {
     return (
       <Button
         title={t("activity.going")}

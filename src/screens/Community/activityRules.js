@@ -3,8 +3,15 @@ export function isActivityOpen({ status }) {
   return status === "scheduled" || status === "started";
 }
 
+export function isUserAttending(activity) {
+  return activity.isMember && isActivityOpen(activity) && !activity.isPast;
+}
+
 /** Returns the translation key of why a user who is not a member cannot join, or null. */
-export function getJoinRestrictionKey({ status, memberCount, cap }) {
+export function getJoinRestrictionKey({ status, isPast, memberCount, cap }) {
+  if (status === "started" && isPast) {
+    return "activity.status.past";
+  }
   if (status !== "scheduled") {
     return `activity.status.${status}`;
   }

@@ -28,6 +28,9 @@ export const Activity = z
     cap: z.int(),
     hidden: z.boolean(),
     status: z.enum(ACTIVITY_STATUSES),
+    isPast: z
+      .boolean()
+      .meta({ description: "True once it started too long ago to be listed." }),
     members: z.array(z.object({ userId: Id, displayName: z.string() })),
     memberCount: z.int(),
     isMember: z.boolean(),

@@ -14,13 +14,13 @@ import { getActivityStatus } from "./activities.rules.js";
 // Members still use the chat while the activity is under way.
 const LISTED_HOURS_AFTER_START = 6;
 
+const getEarliestListedStart = (instant) =>
+  addDuration(instant, { hours: -LISTED_HOURS_AFTER_START });
+
 export function isListedActivity({ hostelId, instant }) {
   return and(
     eq(activities.hostelId, hostelId),
-    gte(
-      activities.startsAt,
-      addDuration(instant, { hours: -LISTED_HOURS_AFTER_START }),
-    ),
+    gte(activities.startsAt, getEarliestListedStart(instant)),
     not(activities.hidden),
     isNull(activities.cancelledAt),
   );
@@ -66,6 +66,7 @@ function serializeActivity(row, { caller, now }) {
   return {
     ...activity,
     status: getActivityStatus(row, now),
+    isPast: row.startsAt < getEarliestListedStart(now),
     memberCount: row.members.length,
     isMember: row.members.some(({ userId }) => userId === caller.userId),
   };

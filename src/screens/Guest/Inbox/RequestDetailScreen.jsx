@@ -15,14 +15,21 @@ const STATUS_ICONS = { open: Clock, claimed: UserCheck, resolved: CircleCheck };
 const RequestDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const { requestId } = route.params;
+  const { id: stayId, accessStatus } = useActiveStay();
   const requestQuery = useGetRequestQuery({ id: requestId });
   // The list is persisted, so the request also opens offline.
   const listQuery = usePagedQuery(api.endpoints.listRequestsPages, {
-    stayId: useActiveStay().id,
+    stayId,
   });
   const listedRequest = listQuery.currentData?.items.find(
     ({ id }) => id === requestId,
   );
+
+  // The full notices speak of replies, which an ended stay's thread no longer takes.
+  const getStatusText = ({ status, claimedByName }) =>
+    accessStatus === "ended"
+      ? t(`request.status.${status}`)
+      : t(`request.statusNotice.${status}`, { name: claimedByName });
 
   return (
     <Screen title={t("request.title")}>
@@ -36,9 +43,7 @@ const RequestDetailScreen = ({ route }) => {
           <Notice
             tone={REQUEST_STATUS_TONES[status]}
             icon={STATUS_ICONS[status]}
-            message={t(`request.statusNotice.${status}`, {
-              name: claimedByName,
-            })}
+            message={getStatusText({ status, claimedByName })}
           />
         )}
       />
