@@ -191,6 +191,18 @@ test("the editor says when it restores changes that were not saved", async ({
   await expect(getText(page, "These changes aren't saved yet.")).toBeVisible();
 });
 
+test("staff correct a mistyped surname", async ({ hostel, openApp }) => {
+  await createBooking(hostel, { firstName: "Priya", surname: "Niar" });
+  const page = await openBookings(openApp, hostel);
+  await pressButton(page, /Niar/);
+
+  await pressButton(page, "Correct the name");
+  await fillField(page, "Surname", "Nair");
+  await pressSheetButton(page, "Save");
+
+  await expect(getText(page, "Priya Nair")).toBeVisible();
+});
+
 test("a walk-in that arrives tomorrow keeps its night", async ({
   hostel,
   openApp,

@@ -71,6 +71,9 @@ test("manual booking with a long name", async ({
   await pressButton(page, t("booking.edit"));
   await capture(page, "bookings-editor");
   await pressButton(page, t("common.back"));
+  await pressButton(page, t("booking.editName"));
+  await capture(page, "bookings-name");
+  await pressSheetButton(page, t("common.close"));
   await pressButton(page, t("booking.cancel"));
   await capture(page, "bookings-cancel");
   await pressSheetButton(page, t("booking.cancel"));

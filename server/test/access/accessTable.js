@@ -34,6 +34,7 @@ const ARRIVAL = {
   createManualBooking: TEAM,
   getBooking: TEAM,
   updateBookingStatus: TEAM,
+  updateBookingName: TEAM,
   importBookings: MANAGER,
   listBookingNotes: GUESTS_AND_TEAM,
   createBookingNote: TEAM,

@@ -78,6 +78,10 @@ function isStatusOutdated(booking, row) {
   );
 }
 
+export function buildSearchName({ firstName, surname }) {
+  return foldName(`${firstName ?? ""} ${surname}`);
+}
+
 function mergeRow(booking, row) {
   const merged = {};
   for (const field of SOURCE_FIELDS) {
@@ -93,7 +97,7 @@ function mergeRow(booking, row) {
     merged.reference = booking.reference;
     merged.channelReference = booking.channelReference;
   }
-  merged.searchName = foldName(`${merged.firstName ?? ""} ${merged.surname}`);
+  merged.searchName = buildSearchName(merged);
   return merged;
 }
 

@@ -40,6 +40,11 @@ export const ManualBookingInput = BookingFields.safeExtend({
 
 export const BookingStatusChange = z.object({ status: BookingStatus });
 
+export const BookingNameChange = z.object({
+  surname: BookingFields.shape.surname,
+  firstName: BookingFields.shape.firstName,
+});
+
 export const BookingsUpdatedEvent = z.object({
   type: z.literal("bookings.updated"),
   timestamp: InstantInput,

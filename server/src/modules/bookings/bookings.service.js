@@ -14,6 +14,7 @@ import { assertStaffAccess } from "../access/access.rules.js";
 import { isBookingInHouse } from "../stays/stays.conditions.js";
 import { bookingSummaryFields } from "../stays/stays.service.js";
 import { propagateBookingChanges } from "./bookingChanges.js";
+import { buildSearchName } from "./bookingUpsert.rules.js";
 import { lockHostelBookings, upsertBookings } from "./bookingUpsert.service.js";
 
 const guestsSubquery = sql`
@@ -160,19 +161,33 @@ export function createManualBooking(context, { caller, hostelId, ...row }) {
   });
 }
 
-export async function updateBookingStatus(
-  context,
-  { caller, bookingId, status },
-) {
+async function updateBooking(context, { caller, bookingId, changes }) {
   const { hostelId } = await getBooking(context, { caller, bookingId });
 
   return runTransaction(context.db, async (tx) => {
     await lockHostelBookings(tx, hostelId);
-    await tx.update(bookings).set({ status }).where(eq(bookings.id, bookingId));
+    await tx.update(bookings).set(changes).where(eq(bookings.id, bookingId));
     await propagateBookingChanges(context, tx, {
       hostelId,
       bookingIds: [bookingId],
     });
     return loadBooking(tx, bookingId);
+  });
+}
+
+export function updateBookingStatus(context, { caller, bookingId, status }) {
+  return updateBooking(context, { caller, bookingId, changes: { status } });
+}
+
+/** Also clears `fullName`, whose trailing words would still match as a surname. */
+export function updateBookingName(
+  context,
+  { caller, bookingId, surname, firstName = null },
+) {
+  const searchName = buildSearchName({ firstName, surname });
+  return updateBooking(context, {
+    caller,
+    bookingId,
+    changes: { surname, firstName, fullName: null, searchName },
   });
 }

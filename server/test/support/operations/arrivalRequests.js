@@ -53,6 +53,7 @@ export const arrivalRequests = {
   updateBookingStatus: defineStaffRequest(getOwnBooking, {
     status: "in_house",
   }),
+  updateBookingName: defineStaffRequest(getOwnBooking, { surname: "Lopez" }),
   importBookings: ({ hostelId }) => ({
     body: { hostelId },
     file: Buffer.from(

@@ -5,6 +5,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Pencil from "lucide-react-native/icons/pencil";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import Undo from "lucide-react-native/icons/undo-2";
+import UserPen from "lucide-react-native/icons/user-pen";
 import { useGetBookingQuery, useUpdateBookingStatusMutation } from "@api";
 import Avatar from "@components/Avatar";
 import ListRow from "@components/ListRow";
@@ -22,6 +23,7 @@ import routeNames from "@utils/routeNames";
 import { showErrorToast } from "@utils/toasts";
 import CheckInStatusBadge from "../CheckIns/CheckInStatusBadge";
 import BookingCard from "./BookingCard";
+import BookingNameSheet from "./BookingNameSheet";
 import { getBookingName } from "./BookingRow";
 import BookingStatusBadge from "./BookingStatusBadge";
 import BookingStatusButton from "./BookingStatusButton";
@@ -55,6 +57,7 @@ const BookingActions = ({ booking }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [updateBookingStatus] = useUpdateBookingStatusMutation();
+  const nameSheet = useSheet();
   const cancelSheet = useSheet();
   // A booking from the PMS is changed and cancelled there.
   const isCancellable = status === "confirmed" && !pmsBookingId;
@@ -93,6 +96,13 @@ const BookingActions = ({ booking }) => {
             }
           />
         )}
+        {!pmsBookingId && (
+          <ListRow
+            icon={UserPen}
+            title={t("booking.editName")}
+            onPress={nameSheet.open}
+          />
+        )}
         {status === "in_house" && (
           <ListRow
             icon={Undo}
@@ -111,6 +121,11 @@ const BookingActions = ({ booking }) => {
           />
         )}
       </RowGroup>
+      <BookingNameSheet
+        key={getBookingName(booking)}
+        sheet={nameSheet}
+        booking={booking}
+      />
       <ConfirmSheet
         sheet={cancelSheet}
         title={t("booking.cancelTitle", { reference })}

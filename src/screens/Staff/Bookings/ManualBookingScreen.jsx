@@ -8,6 +8,7 @@ import { useCurrentHostel } from "@hooks/useAccount";
 import { useApiForm } from "@hooks/useApiForm";
 import { addDays, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
+import BookingNameFields from "./BookingNameFields";
 import BookingStayFields from "./BookingStayFields";
 
 const generateReference = () => `W${generateUuid().slice(0, 6).toUpperCase()}`;
@@ -44,23 +45,7 @@ const ManualBookingScreen = ({ navigation }) => {
       title={t("manualBooking.title")}
       submitTitle={t("manualBooking.submit")}
     >
-      <TextField
-        name="firstName"
-        label={t("manualBooking.firstName")}
-        hint={t("common.optional")}
-        maxLength={200}
-        autoCapitalize="words"
-        autoCorrect={false}
-        nextFieldName="surname"
-      />
-      <TextField
-        name="surname"
-        label={t("manualBooking.surname")}
-        isRequired
-        maxLength={200}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <BookingNameFields />
       <BookingStayFields />
       <TextField
         name="reference"
