@@ -24,6 +24,17 @@ async function saveHostel(page, hostel) {
   return getResponseBody(hostel.manager.get(`/hostels/${hostel.id}`));
 }
 
+test("a new hostel's Dashboard leads its manager to the first step", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await openApp(hostel.manager);
+
+  await pressButton(page, "Continue");
+
+  await expect(getText(page, "Hostel profile")).toBeVisible();
+});
+
 test("completing a step advances the checklist", async ({
   hostel,
   openApp,

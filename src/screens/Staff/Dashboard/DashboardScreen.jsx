@@ -4,7 +4,7 @@ import IconButton from "@components/IconButton";
 import Screen from "@components/screen/Screen";
 import ScreenScrollView from "@components/screen/ScreenScrollView";
 import QueryContent from "@components/states/QueryContent";
-import { useCurrentHostel } from "@hooks/useAccount";
+import { useStaffMembership } from "@hooks/useAccount";
 import { useIsNarrowLayout } from "@hooks/useIsNarrowLayout";
 import { useRefreshAll } from "@hooks/useRefreshAll";
 import AvatarButton from "@screens/common/AvatarButton";
@@ -14,6 +14,7 @@ import { formatStayDate, getLocalDate } from "@utils/dates";
 import routeNames from "@utils/routeNames";
 import { joinDetails } from "@utils/text";
 import DashboardAlerts from "../Alerts/DashboardAlerts";
+import SetupProgressCard from "../Manage/Setup/SetupProgressCard";
 import ArrivalsSection from "./ArrivalsSection";
 import DashboardSkeleton from "./DashboardSkeleton";
 import DashboardTiles from "./DashboardTiles";
@@ -21,7 +22,7 @@ import { useDashboardQuery } from "./useDashboardQuery";
 
 const DashboardScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const hostel = useCurrentHostel();
+  const { role, hostel } = useStaffMembership();
   const dashboardQuery = useDashboardQuery();
   const refreshAll = useRefreshAll();
   const isNarrow = useIsNarrowLayout();
@@ -56,6 +57,9 @@ const DashboardScreen = ({ navigation }) => {
           {(dashboard) => (
             <>
               <DashboardTiles dashboard={dashboard} />
+              {role === "manager" && dashboard.arrivalCount === 0 && (
+                <SetupProgressCard />
+              )}
               <ArrivalsSection arrivalCount={dashboard.arrivalCount} />
             </>
           )}
