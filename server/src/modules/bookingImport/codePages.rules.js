@@ -2,6 +2,7 @@ import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import compact from "lodash-es/compact.js";
 import orderBy from "lodash-es/orderBy.js";
+import sortBy from "lodash-es/sortBy.js";
 import union from "lodash-es/union.js";
 import uniq from "lodash-es/uniq.js";
 import uniqBy from "lodash-es/uniqBy.js";
@@ -34,7 +35,8 @@ export const CODE_PAGES = [
 // Matches bytes. The later bytes of a Chinese, Japanese or Korean character can be digits, or as low as "@".
 const WORD_PATTERN = /[0-9@-\xff]+/g;
 const LAST_ASCII_BYTE = 0x7f;
-const UNDEFINED_CHARACTER_PATTERN = /[\p{Cc}\p{Co}\ufffd]/u;
+const UNDEFINED_CHARACTER_PATTERN = /[\p{Cc}\p{Co}\ufffd]/gu;
+const REPLACEMENT_CHARACTER = "\ufffd";
 // Longer than any value that is imported.
 const MAX_WORD_BYTE_COUNT = 1000;
 const MIN_SAMPLE_WORD_COUNT = 2;
@@ -45,7 +47,8 @@ function listNonAsciiWords(bytes, delimiter) {
   const byteText = bytes.toString("latin1").replaceAll(delimiter, " ");
   const wordsByByte = {};
   for (const [word] of byteText.matchAll(WORD_PATTERN)) {
-    if (word.length > MAX_WORD_BYTE_COUNT) {
+    // A word of no-break spaces would be a blank option.
+    if (word.length > MAX_WORD_BYTE_COUNT || word.trim() === "") {
       continue;
     }
     for (const byte of word) {
@@ -59,8 +62,15 @@ function listNonAsciiWords(bytes, delimiter) {
   );
 }
 
-/** Returns the code pages that define every character of `words`, the likeliest first. */
-function listPossibleCodePages(words) {
+/** Marks each character that `codePage` does not define. Left invisible, it would make "Jaroš" read as "Jaro". */
+function decodeSample(bytes, codePage) {
+  return iconv
+    .decode(bytes, codePage)
+    .replace(UNDEFINED_CHARACTER_PATTERN, REPLACEMENT_CHARACTER);
+}
+
+/** Returns the default, then the likeliest. Those that lack a character of `words` come last. */
+function sortCodePages(words) {
   const bytes = Buffer.concat(
     words.flatMap((word) => [word, Buffer.from(" ")]),
   );
@@ -72,9 +82,9 @@ function listPossibleCodePages(words) {
     })
     .map(({ encoding }) => encoding);
 
-  return union(compact(rankedCodePages), CODE_PAGES).filter(
-    (codePage) =>
-      !UNDEFINED_CHARACTER_PATTERN.test(iconv.decode(bytes, codePage)),
+  return sortBy(
+    union([DEFAULT_CODE_PAGE], compact(rankedCodePages), CODE_PAGES),
+    (codePage) => decodeSample(bytes, codePage).includes(REPLACEMENT_CHARACTER),
   );
 }
 
@@ -82,7 +92,7 @@ function listPossibleCodePages(words) {
 function listDistinctOptions(words, codePages) {
   const options = codePages.map((codePage) => {
     const spellings = words.map((word) =>
-      cleanCell(iconv.decode(word, codePage).slice(0, MAX_SAMPLE_WORD_LENGTH)),
+      cleanCell(decodeSample(word, codePage).slice(0, MAX_SAMPLE_WORD_LENGTH)),
     );
     return { codePage, sampleText: spellings.join(", ") };
   });
@@ -110,7 +120,7 @@ function selectSampleWords(words, codePages) {
 }
 
 /**
- * Returns one option for each distinct reading of a CSV file that is not Unicode, the default first.
+ * Returns one option for each distinct reading of a CSV file that is not Unicode.
  * @returns {{ codePage: string, sampleText: string }[]} Empty when the file has only ASCII.
  */
 export function listCodePageOptions(bytes, delimiter) {
@@ -119,6 +129,6 @@ export function listCodePageOptions(bytes, delimiter) {
     return [];
   }
 
-  const codePages = union([DEFAULT_CODE_PAGE], listPossibleCodePages(words));
+  const codePages = sortCodePages(words);
   return listDistinctOptions(selectSampleWords(words, codePages), codePages);
 }
