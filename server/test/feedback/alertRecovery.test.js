@@ -72,6 +72,19 @@ test("a later response ends the follow-up prompt", async () => {
   expect(await getFollowUpAlertId(guest)).toBeNull();
 });
 
+test("a later response is the alert's followUpScore", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+  await createFollowUpRequest(hostel, guest);
+  await server.advanceTime({ days: 3 });
+
+  await createFeedback(guest, { trigger: "checkout", overallScore: 5 });
+
+  expect(await listAlerts(hostel, { filter: "resolved" })).toMatchObject([
+    { followUpScore: 5 },
+  ]);
+});
+
 test("of two follow-up requests, the guest is asked about the newer alert", async () => {
   const { guest, newerAlert } = await createTwoFollowUpRequests();
 

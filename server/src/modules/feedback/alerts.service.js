@@ -11,6 +11,7 @@ import { getStaffRoom } from "../../realtime/rooms.js";
 import { assertStaffAccess } from "../access/access.rules.js";
 import { notifyUsers } from "../notifications/notifications.service.js";
 import { loadStay } from "../stays/stays.service.js";
+import { effectiveFollowUpScore } from "./alerts.sql.js";
 import { announceFeedbackChange } from "./feedbackChanges.js";
 
 const ALERT_FILTERS = {
@@ -36,7 +37,7 @@ const alertFields = {
   claimedBy: alerts.claimedBy,
   claimerName: claimers.displayName,
   isFollowUpRequested: alerts.isFollowUpRequested,
-  followUpScore: alerts.followUpScore,
+  followUpScore: effectiveFollowUpScore,
   createdAt: alerts.createdAt,
 };
 

@@ -1,5 +1,4 @@
-import { and, desc, eq, gt, isNull, notExists } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, desc, eq, isNull, notExists } from "drizzle-orm";
 import { getLocalDate } from "../../calendar.js";
 import { equalsAny } from "../../db/conditions.js";
 import {
@@ -9,9 +8,8 @@ import {
 } from "../../db/schema/feedback.js";
 import { stays } from "../../db/schema/stays.js";
 import { getOwnActiveStay } from "../access/access.rules.js";
+import { effectiveFollowUpScore } from "./alerts.sql.js";
 import { getPromptAt, isCheckingOut } from "./feedback.rules.js";
-
-const answeredAlerts = alias(alerts, "answered_alerts");
 
 /** Returns `{ stay, formId, trigger }` for each active form that a stay can still answer, mid-stay first. */
 async function listUnansweredForms({ db, clock }, callerStays) {
@@ -77,27 +75,8 @@ export async function listStayFeedbackPrompts(context, callerStays) {
     .filter(({ promptAt }) => promptAt !== null);
 }
 
-/** Any score that the guest sends after a follow-up request answers it. Of several requests, the newest alert's is asked. */
+/** Of several unanswered follow-up requests, the newest alert's is asked. */
 async function findFollowUpAlertId(db, stayId) {
-  const laterResponseQuery = db
-    .select({ id: feedbackResponses.id })
-    .from(feedbackResponses)
-    .where(
-      and(
-        eq(feedbackResponses.stayId, stayId),
-        gt(feedbackResponses.createdAt, alerts.resolvedAt),
-      ),
-    );
-  const laterFollowUpQuery = db
-    .select({ id: answeredAlerts.id })
-    .from(answeredAlerts)
-    .where(
-      and(
-        eq(answeredAlerts.stayId, stayId),
-        gt(answeredAlerts.followUpAt, alerts.resolvedAt),
-      ),
-    );
-
   const [alert] = await db
     .select({ id: alerts.id })
     .from(alerts)
@@ -105,9 +84,7 @@ async function findFollowUpAlertId(db, stayId) {
       and(
         eq(alerts.stayId, stayId),
         eq(alerts.isFollowUpRequested, true),
-        isNull(alerts.followUpScore),
-        notExists(laterResponseQuery),
-        notExists(laterFollowUpQuery),
+        isNull(effectiveFollowUpScore),
       ),
     )
     .orderBy(desc(alerts.createdAt))
