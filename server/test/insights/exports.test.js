@@ -9,6 +9,7 @@ import { createOffer, createPaidOrder } from "../factories/extras.js";
 import {
   createFeedback,
   createFollowUpRequest,
+  listAlerts,
 } from "../factories/feedback.js";
 import { createHostel, createStaff } from "../factories/hostels.js";
 import { createGuest } from "../factories/stays.js";
@@ -119,6 +120,26 @@ test("exports a follow-up score in the row of its response", async () => {
       "Follow-up score": "5",
       "Follow-up comment": "Fixed, thanks.",
     },
+  ]);
+});
+
+test("a follow-up comment stays on the line of its score", async () => {
+  const hostel = await createHostel(server);
+  const guest = await createGuest(hostel);
+  const firstAlert = await createFollowUpRequest(hostel, guest);
+  await guest.post(`/alerts/${firstAlert.id}/follow-up-score`, { score: 2 });
+  await server.advanceTime({ minutes: 1 });
+  const [{ id }] = await listAlerts(hostel, { filter: "unresolved" });
+  await hostel.manager.post(`/alerts/${id}/resolve`, {
+    requestFollowUpScore: true,
+  });
+  await guest.post(`/alerts/${id}/follow-up-score`, {
+    score: 5,
+    comment: "Great now",
+  });
+
+  expect(await downloadRows(hostel, "feedback")).toMatchObject([
+    { "Follow-up score": "2\n5", "Follow-up comment": "\nGreat now" },
   ]);
 });
 

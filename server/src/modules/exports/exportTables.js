@@ -117,10 +117,7 @@ async function getFollowUpsByResponseId(db, responseIds) {
 
 /** A guest who stays unhappy can be asked more than once. Their follow-ups share a cell. */
 function getFollowUpCell(followUps = [], fieldName) {
-  return followUps
-    .map((followUp) => followUp[fieldName])
-    .filter(Boolean)
-    .join("\n");
+  return followUps.map((followUp) => followUp[fieldName] ?? "").join("\n");
 }
 
 async function buildFeedbackTable({ db }, range) {
