@@ -4,7 +4,8 @@ const NUMBER = String.raw`(-?\d+\.\d+)`;
 const LINK_PATTERNS = [
   // A Google Maps link lists earlier places before the selected one.
   `.*!3d${NUMBER}!4d${NUMBER}`,
-  `[?&](?:coordinate|ll|q|query)=${NUMBER}(?:,|%2C)${NUMBER}`,
+  // Other services put the longitude first in these parameters.
+  `(?:google|apple)[.].*[?&](?:coordinate|ll|q|query)=${NUMBER}(?:,|%2C)${NUMBER}`,
   `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
   `geo:${NUMBER},${NUMBER}`,
 ].map((source) => new RegExp(source, "i"));
@@ -41,6 +42,8 @@ export function parsePastedPosition(text, language) {
     return null;
   }
 
-  const [lat, lng] = match.slice(1).map((angle) => parseAngle(angle, language));
+  const angles = match.slice(1).map((angle) => parseAngle(angle, language));
+  const isLongitudeFirst = /[NS]$/.test(match[2]);
+  const [lat, lng] = isLongitudeFirst ? angles.reverse() : angles;
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }

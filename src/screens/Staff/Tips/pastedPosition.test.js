@@ -4,6 +4,7 @@ test.each([
   " 38.7107, -9.1396\n",
   "(38,7107, −9,1396)",
   "38.7107° N, 9.1396° W",
+  "9.1396° W, 38.7107° N",
   `38°42'38.5"N 9°08'22.6"W`,
   "https://www.google.com/maps/place/Bar/@38.72,-9.15,17z/data=!3d38.1!4d-9.9!8m2!3d38.7107!4d-9.1396",
   "https://www.google.com/maps/search/?api=1&query=38.7107%2C-9.1396",
@@ -31,6 +32,10 @@ test.each([
 test.each([
   ["a short link", "https://maps.app.goo.gl/x7Kq2"],
   ["a link to a view", "https://www.google.com/maps/@38.72,-9.15,14z"],
+  [
+    "a link with an unknown order of coordinates",
+    "https://maps.example.com/?ll=28.9784,41.0082",
+  ],
   ["an address", "Rua Augusta 24, 1100-053 Lisboa"],
   ["one number with a decimal comma", "38,71"],
   ["a latitude above 90", "139.69, 35.68"],
