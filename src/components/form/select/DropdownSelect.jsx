@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Keyboard, useWindowDimensions } from "react-native";
+import { Keyboard, StatusBar, useWindowDimensions } from "react-native";
 import { useTranslation } from "react-i18next";
 import { Dropdown } from "react-native-element-dropdown";
 import Check from "lucide-react-native/icons/check";
@@ -73,6 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
   value: { paddingVertical: spacing.md, lineHeight: 22 },
   placeholder: { color: colors.textSecondary },
   menu: {
+    // On Android, Dropdown adds the status bar's height to a position that includes it in edge-to-edge mode.
+    top: -(StatusBar.currentHeight ?? 0),
     marginVertical: spacing.xs,
     overflow: "hidden",
     borderRadius: radii.input,
