@@ -43,7 +43,7 @@ const ChatView = ({
   const hasLoadFailed = !history && historyQuery.isError;
 
   useSuppressThreadNotifications(threadId);
-  useMarkThreadRead(threadId, history?.latestSequence);
+  useMarkThreadRead(threadId, history);
   useEffect(
     () => () => dispatch(discardOlderMessages(threadId)),
     [dispatch, threadId],

@@ -110,6 +110,19 @@ test("a message that arrives in the open thread has no unread divider", async ()
   expect(listRowTexts()).toEqual(["Message 1", "Message 2"]);
 });
 
+test("a message that arrives after a gap in the sequences has no unread divider", async () => {
+  const { fakeApiServer } = await openChat(READ_THREAD);
+  fakeApiServer.responses[LIST_OPERATION] = buildMessagePage([
+    buildMessage(2),
+    buildMessage(3),
+  ]);
+
+  fakeApiServer.io.emit("message:new", buildMessage(3));
+
+  await screen.findByText("Message 2");
+  expect(listRowTexts()).toEqual(["Message 1", "Message 2", "Message 3"]);
+});
+
 test("a message that a reconnect fetches has the unread divider", async () => {
   const { fakeApiServer } = await openChat(READ_THREAD);
   fakeApiServer.responses[LIST_OPERATION] = buildMessagePage([buildMessage(2)]);

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { useDispatch } from "react-redux";
+import max from "lodash/max";
 import throttle from "lodash/throttle";
 import { useMarkThreadReadMutation } from "@api";
 import { useIsOffline } from "@hooks/useIsOffline";
@@ -8,8 +9,11 @@ import { useIsScreenVisible } from "./useIsScreenVisible";
 
 const RECEIPT_INTERVAL_MS = 2000;
 
-/** Reports `latestSequence` as read while the thread is on screen. A busy thread makes one request per interval. */
-export function useMarkThreadRead(threadId, latestSequence) {
+/** Reports `history` as read while the thread is on screen. A busy thread makes one request per interval. */
+export function useMarkThreadRead(threadId, history) {
+  const latestSequence = history?.latestSequence;
+  // After a gap in the socket's sequences, the newest message is ahead of `latestSequence`.
+  const visibleSequence = max([latestSequence, history?.messages[0]?.sequence]);
   const dispatch = useDispatch();
   const [markThreadRead] = useMarkThreadReadMutation();
   const isScreenVisible = useIsScreenVisible();
@@ -27,10 +31,12 @@ export function useMarkThreadRead(threadId, latestSequence) {
   );
 
   useEffect(() => {
-    if (isScreenVisible && latestSequence !== undefined) {
-      dispatch(advanceLastReadSequence({ threadId, sequence: latestSequence }));
+    if (isScreenVisible && visibleSequence !== undefined) {
+      dispatch(
+        advanceLastReadSequence({ threadId, sequence: visibleSequence }),
+      );
     }
-  }, [dispatch, isScreenVisible, latestSequence, threadId]);
+  }, [dispatch, isScreenVisible, threadId, visibleSequence]);
 
   useEffect(() => {
     if (canSendReceipt && latestSequence !== undefined) {
