@@ -80,6 +80,7 @@ test("empty dashboard and scanner", async ({
 }) => {
   const page = await openApp(hostel.manager);
   await getText(page, t("dashboard.noArrivals")).waitFor();
+  await getText(page, t("setup.heading")).waitFor();
   await capture(page, "reception-dashboard-empty");
   await captureLoadStates(page, "reception-dashboard", {
     url: /\/dashboard\?/,
