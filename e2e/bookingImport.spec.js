@@ -133,6 +133,24 @@ test("the chosen spelling decides the surname in a file that is not Unicode", as
   expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Wałęsa" }]);
 });
 
+test("a manager changes a wrongly chosen spelling", async ({
+  hostel,
+  openApp,
+}) => {
+  const page = await previewFile(
+    openApp,
+    hostel,
+    getImportFixturePath("windows-1250.csv"),
+  );
+  await pressButton(page, "Wa³êsa");
+
+  await pressButton(page, "Spelling: Wa³êsa");
+  await selectOption(page, "Wałęsa");
+  await importOneBooking(page);
+
+  expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Wałęsa" }]);
+});
+
 test("a manager maps a column that was not recognized", async ({
   hostel,
   openApp,

@@ -150,6 +150,15 @@ test("codePage does not apply to a UTF-8 file", async () => {
   expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Wałęsa" }]);
 });
 
+test("a second import with the right codePage corrects the surname", async () => {
+  const content = buildCsv(["Wałęsa"], "windows-1250");
+  await importBookings(hostel, content, { codePage: "cp1252" });
+
+  await importBookings(hostel, content, { codePage: "cp1250" });
+
+  expect(await listAllBookings(hostel)).toMatchObject([{ surname: "Wałęsa" }]);
+});
+
 test("an unknown codePage is refused", async () => {
   const response = await postBookingImport(
     hostel,
